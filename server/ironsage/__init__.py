@@ -1,0 +1,1 @@
+"""The Ironsage server: hosted plans and the Pro entitlement."""

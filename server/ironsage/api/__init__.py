@@ -1,0 +1,1 @@
+"""HTTP conventions shared by every route: JSON models, validation and errors."""

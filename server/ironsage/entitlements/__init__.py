@@ -1,0 +1,1 @@
+"""Subscriptions and the Pro entitlement that they grant."""

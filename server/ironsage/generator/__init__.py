@@ -1,0 +1,1 @@
+"""Plan generation by a model provider."""

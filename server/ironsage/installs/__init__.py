@@ -1,0 +1,1 @@
+"""App installs, identified by a bearer token in place of an account."""

@@ -1,0 +1,1 @@
+"""Hosted plan requests: idempotency, limits and budgets."""

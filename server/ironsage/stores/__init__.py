@@ -1,0 +1,1 @@
+"""Receipt verification with the App Store and Google Play."""

@@ -1,0 +1,1 @@
+"""The training context that the app sends and the draft that it receives."""
