@@ -19,7 +19,10 @@ def create_app(config: Config, services: Services) -> Flask:
     app = Flask("ironsage", static_folder=None)
     app.json = StrictJsonProvider(app)
     app.config.update(
-        SQLALCHEMY_DATABASE_URI=config.database_url, SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS
+        SQLALCHEMY_DATABASE_URI=config.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        # Otherwise Flask-Login prefers a `remember_token` cookie to the request loader.
+        REMEMBER_COOKIE_NAME=None,
     )
     app.extensions["ironsage.config"] = config
     app.extensions["ironsage.services"] = services

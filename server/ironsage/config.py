@@ -1,6 +1,8 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
+from typing import TypeVar
+
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -31,3 +33,18 @@ class Config(DatabaseConfig):
     pro_plans_per_month: NonNegativeInt = 100
     pro_attempts_per_day: NonNegativeInt = 100
     pro_daily_budget: NonNegativeInt = 2000
+
+
+ConfigT = TypeVar("ConfigT", bound=EnvironmentConfig)
+
+
+def load_config(config_type: type[ConfigT]) -> ConfigT:
+    """Read `config_type` from the environment, or exit with a line naming the bad variables."""
+    try:
+        return config_type()
+    except ValidationError as error:
+        prefix = config_type.model_config["env_prefix"]
+        problems = "; ".join(
+            f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        )
+        raise SystemExit(f"Invalid settings. {problems}") from None
