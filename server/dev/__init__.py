@@ -1,0 +1,1 @@
+"""The development server. Production runs without this directory."""
