@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const weightUnitSchema = z.enum(['kg', 'lb']);
+export type WeightUnit = z.infer<typeof weightUnitSchema>;
+
+/** A non-negative decimal with at most three fraction digits, such as `62.5`. */
+export const decimalStringSchema = z.string().regex(/^\d+(\.\d{1,3})?$/);
+
+export const weightSchema = z.object({ value: decimalStringSchema, unit: weightUnitSchema });
+
+/** A weight in the unit it was entered in. Arithmetic on `value` uses decimal.js. */
+export type Weight = z.infer<typeof weightSchema>;
