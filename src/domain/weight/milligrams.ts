@@ -7,10 +7,7 @@ import type { Weight, WeightUnit } from './weight';
  */
 export type Milligrams = number;
 
-export const MILLIGRAMS_PER_UNIT: Record<WeightUnit, Decimal> = {
-  kg: new Decimal('1000000'),
-  lb: new Decimal('453592.37'),
-};
+export const MILLIGRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1_000_000, lb: 453_592.37 };
 
 // A log repeats a few hundred distinct values, so each is converted once.
 const conversionCache = { kg: new Map<string, Milligrams>(), lb: new Map<string, Milligrams>() };
@@ -18,7 +15,7 @@ const conversionCache = { kg: new Map<string, Milligrams>(), lb: new Map<string,
 export function toMilligrams({ value, unit }: Weight): Milligrams {
   let milligrams = conversionCache[unit].get(value);
   if (milligrams === undefined) {
-    milligrams = MILLIGRAMS_PER_UNIT[unit].times(value).round().toNumber();
+    milligrams = new Decimal(value).times(MILLIGRAMS_PER_UNIT[unit]).round().toNumber();
     conversionCache[unit].set(value, milligrams);
   }
   return milligrams;

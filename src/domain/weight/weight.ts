@@ -10,3 +10,6 @@ export const weightSchema = z.object({ value: decimalStringSchema, unit: weightU
 
 /** A weight in the unit it was entered in. Arithmetic on `value` uses decimal.js. */
 export type Weight = z.infer<typeof weightSchema>;
+
+/** The heaviest weight that can be entered or prescribed: 1000 kg, rounded down in pounds. */
+export const MAX_WEIGHT: Record<WeightUnit, number> = { kg: 1000, lb: 2204.6 };
