@@ -48,8 +48,10 @@ export const MUSCLE_GROUP_BY_MUSCLE: Record<Muscle, MuscleGroup> = {
   obliques: 'core',
 };
 
+/** `specialtyBar` is an EZ bar, trap bar or landmine: the barbell's weight does not apply. */
 export const equipmentSchema = z.enum([
   'barbell',
+  'specialtyBar',
   'dumbbell',
   'machine',
   'cable',
