@@ -132,7 +132,7 @@ export const BACK_FAMILIES: MovementFamily[] = [
         name: 'Lat Pulldown',
         equipment: 'cable',
         cue: 'Lift your chest and drive your elbows down to your sides.',
-        aliases: ['Pulldown', 'Wide-Grip Lat Pulldown'],
+        aliases: ['Pulldown'],
       },
       {
         id: 'pull-up',
@@ -179,6 +179,12 @@ export const BACK_FAMILIES: MovementFamily[] = [
         equipment: 'machine',
         loadType: 'assisted',
         cue: 'Keep your palms toward you and lower all the way.',
+      },
+      {
+        id: 'wide-grip-lat-pulldown',
+        name: 'Wide-Grip Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Grip past the bends of the bar and pull it to your collarbones.',
       },
       {
         id: 'close-grip-lat-pulldown',

@@ -6,6 +6,8 @@ import { weightSchema, weightUnitSchema } from '../weight/weight';
 export const targetOverrideSchema = z.object({
   weight: weightSchema.nullable(),
   reps: z.int().positive(),
+  /** The exercise's rep range at `createdAt`. A later change of the range clamps `reps`. */
+  repRange: z.object({ repMin: z.int().positive(), repMax: z.int().positive() }),
   date: localDateSchema,
   createdAt: timestampSchema,
 });
@@ -30,3 +32,6 @@ export const exerciseSchema = storedRecordSchema.extend({
 
 /** A plan entry. Days that list the same exercise share its progression state. */
 export type Exercise = z.infer<typeof exerciseSchema>;
+
+/** The fields of an exercise that the lifter edits in the plan. */
+export type ExerciseSettings = Omit<Exercise, 'id' | 'updatedAt' | 'movementId' | 'override'>;
