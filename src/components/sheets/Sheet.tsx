@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { durations } from '../../theme';
+import { QueuedModal } from './QueuedModal';
+import type { SheetProps } from './SheetContent';
+import { SheetPanel } from './SheetPanel';
+
+/**
+ * Sibling sheets appear one after another, so one event may close a sheet and open the next.
+ * To show a sheet on top of an open one, render it among that sheet's children.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isVisible, title, onClose } = props;
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  const exitDuration = useReducedMotion() ? 0 : durations.sheet;
+  const isExiting = isOnScreen && !isVisible;
+
+  useEffect(() => {
+    if (!isExiting) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setIsOnScreen(false), exitDuration);
+    return () => clearTimeout(timeout);
+  }, [isExiting, exitDuration]);
+
+  if (!isVisible && !isOnScreen) {
+    return null;
+  }
+  return (
+    <QueuedModal label={title} onShow={() => setIsOnScreen(true)} onRequestClose={() => onClose()}>
+      <SheetPanel {...props} />
+    </QueuedModal>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './dimensions';
+export * from './motion';
+export * from './tint';
+export * from './typography';
