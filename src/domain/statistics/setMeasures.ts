@@ -4,9 +4,9 @@ import { toMilligrams, type Milligrams } from '../weight/milligrams';
 
 const MAX_ESTIMATED_REPS = 12;
 
-/** Returns whether statistics count `set`: it is done and is not a warm-up. */
+/** Returns whether statistics count `set`: it is done, is not a warm-up and is not a missed lift. */
 export function isCountedSet(set: SetLog): boolean {
-  return set.done && set.kind !== 'warmup';
+  return set.done && set.kind !== 'warmup' && getRepsOrSeconds(set) > 0;
 }
 
 export function getSetWeight(set: Pick<SetLog, 'weight'>): Milligrams {
