@@ -18,6 +18,8 @@ export const prescriptionSchema = z.object({
 /** The parameters that the engine applies to an exercise. Timed movements count seconds as reps. */
 export type Prescription = z.infer<typeof prescriptionSchema>;
 
+export type RepRange = Pick<Prescription, 'repMin' | 'repMax'>;
+
 export const exerciseStateSchema = z.object({
   workingWeight: weightSchema.nullable(),
   targetReps: z.int(),
