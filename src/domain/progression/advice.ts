@@ -2,7 +2,14 @@ import { clamp } from 'es-toolkit';
 import type { Exercise } from '../program/exercise';
 import type { SessionExercise } from '../session/session';
 import type { Weight } from '../weight/weight';
-import { compareWeights, findBaseWeight, getLowestReps, listEvaluatedSets, listSetsAtOrAbove, type EvaluatedSet } from './evaluatedSets';
+import {
+  compareWeights,
+  findBaseWeight,
+  getLowestReps,
+  listEvaluatedSets,
+  listSetsAtOrAbove,
+  type EvaluatedSet,
+} from './evaluatedSets';
 import { findExclusion } from './getNextState';
 import { buildTargetOverride } from './overrides';
 import { getRepLimit } from './prescription';
@@ -67,7 +74,10 @@ export function getProgressionAdvice(
     return exclusion === 'lightDay' ? buildLightDayAdvice(sets, prescription) : null;
   }
   const heavySets = sets.filter(
-    ({ weight, reps }) => reps > 0 && reps < prescription.repMin && compareWeights(weight, workingWeight, prescription) > 0,
+    ({ weight, reps }) =>
+      reps > 0 &&
+      reps < prescription.repMin &&
+      compareWeights(weight, workingWeight, prescription) > 0,
   );
   return heavySets.length > sets.length / 2 ? buildRepRangeAdvice(heavySets, prescription) : null;
 }

@@ -1,8 +1,21 @@
 import { clamp } from 'es-toolkit';
 import { toMilligrams } from '../weight/milligrams';
 import type { Weight } from '../weight/weight';
-import { EFFORT_GATE_RPE, MAX_RPE_FOR_INCREASE, SECONDS_INCREMENT, STALL_FAIL_STREAK, STALL_PERCENTAGE } from './constants';
-import { compareWeights, compareWithTolerance, findBaseWeight, getLowestReps, listSetsAtOrAbove, type EvaluatedSet } from './evaluatedSets';
+import {
+  EFFORT_GATE_RPE,
+  MAX_RPE_FOR_INCREASE,
+  SECONDS_INCREMENT,
+  STALL_FAIL_STREAK,
+  STALL_PERCENTAGE,
+} from './constants';
+import {
+  compareWeights,
+  compareWithTolerance,
+  findBaseWeight,
+  getLowestReps,
+  listSetsAtOrAbove,
+  type EvaluatedSet,
+} from './evaluatedSets';
 import { getRepLimit } from './prescription';
 import type { ExerciseState, Prescription } from './progression';
 import type { Baseline, SuccessReason } from './reason';
@@ -21,7 +34,11 @@ interface Evaluation {
 function isFailure({ sets, prescription, baseline }: Evaluation, targetWeight: Weight): boolean {
   return (
     prescription.loadType !== 'timed' &&
-    sets.some(set => set.reps < baseline.reps && compareWithTolerance(set.weight, targetWeight, prescription) <= 0)
+    sets.some(
+      set =>
+        set.reps < baseline.reps &&
+        compareWithTolerance(set.weight, targetWeight, prescription) <= 0,
+    )
   );
 }
 
@@ -59,7 +76,10 @@ function applyPartial(evaluation: Evaluation, completedSetCount: number): Outcom
   };
 }
 
-function classifySuccess({ sets, prescription, baseline: { weight } }: Evaluation, highestRpe: number): SuccessReason['code'] {
+function classifySuccess(
+  { sets, prescription, baseline: { weight } }: Evaluation,
+  highestRpe: number,
+): SuccessReason['code'] {
   if (prescription.loadType === 'timed') {
     return 'repAdded';
   }
@@ -100,7 +120,11 @@ function applySuccess(evaluation: Evaluation): Outcome {
 }
 
 /** Applies the first matching rule of failure, partial, add weight and add a rep to `sets`. */
-export function applyProgressionRules(state: ExerciseState, sets: EvaluatedSet[], prescription: Prescription): Outcome {
+export function applyProgressionRules(
+  state: ExerciseState,
+  sets: EvaluatedSet[],
+  prescription: Prescription,
+): Outcome {
   const targetWeight = state.workingWeight;
   const weight = findBaseWeight(sets, targetWeight, prescription);
   const isRestart = !targetWeight || compareWeights(weight, targetWeight, prescription) > 0;
@@ -111,7 +135,9 @@ export function applyProgressionRules(state: ExerciseState, sets: EvaluatedSet[]
   if (targetWeight && isFailure(evaluation, targetWeight)) {
     return applyFailure(evaluation, targetWeight);
   }
-  const completedSets = listSetsAtOrAbove(sets, weight, prescription).filter(set => set.reps >= reps);
+  const completedSets = listSetsAtOrAbove(sets, weight, prescription).filter(
+    set => set.reps >= reps,
+  );
   return completedSets.length < prescription.setCount
     ? applyPartial(evaluation, completedSets.length)
     : applySuccess(evaluation);

@@ -21,7 +21,10 @@ function estimateWeightForReps(oneRepMax: Milligrams, reps: number): Milligrams 
   return reps === 1 ? oneRepMax : Math.round((oneRepMax * 30) / (30 + reps));
 }
 
-function seedFromHistory({ topWeight, topReps, oneRepMax }: MovementHistoryEntry, prescription: Prescription): Seed {
+function seedFromHistory(
+  { topWeight, topReps, oneRepMax }: MovementHistoryEntry,
+  prescription: Prescription,
+): Seed {
   const { repMin, repMax, unit, minWeight } = prescription;
   if (oneRepMax !== null && (topReps < repMin || topReps > repMax)) {
     const lowerLimit = Math.min(topWeight, toMilligrams({ value: minWeight, unit }));

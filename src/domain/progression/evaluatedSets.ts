@@ -32,7 +32,11 @@ export function compareWeights(a: Weight, b: Weight, { loadType }: Prescription)
 }
 
 /** Compares like `compareWeights`, but returns 0 within the tolerance of `targetWeight`. */
-export function compareWithTolerance(weight: Weight, targetWeight: Weight, prescription: Prescription): number {
+export function compareWithTolerance(
+  weight: Weight,
+  targetWeight: Weight,
+  prescription: Prescription,
+): number {
   const order = compareWeights(weight, targetWeight, prescription);
   if (order === 0) {
     return 0;
@@ -46,12 +50,20 @@ export function getLowestReps(sets: EvaluatedSet[]): number {
 }
 
 /** Lists the sets that were done at `weight` or heavier. */
-export function listSetsAtOrAbove(sets: EvaluatedSet[], weight: Weight, prescription: Prescription): EvaluatedSet[] {
+export function listSetsAtOrAbove(
+  sets: EvaluatedSet[],
+  weight: Weight,
+  prescription: Prescription,
+): EvaluatedSet[] {
   return sets.filter(set => compareWeights(set.weight, weight, prescription) >= 0);
 }
 
 /** Returns the weight that progression continues from. `sets` must not be empty. */
-export function findBaseWeight(sets: EvaluatedSet[], targetWeight: Weight | null, prescription: Prescription): Weight {
+export function findBaseWeight(
+  sets: EvaluatedSet[],
+  targetWeight: Weight | null,
+  prescription: Prescription,
+): Weight {
   if (targetWeight && sets.some(set => isSameWeight(set.weight, targetWeight))) {
     return targetWeight;
   }

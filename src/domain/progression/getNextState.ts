@@ -1,7 +1,13 @@
 import type { LocalDate } from '../calendar/localDate';
 import type { SessionExercise } from '../session/session';
 import { applyProgressionRules } from './applyProgressionRules';
-import { compareWithTolerance, getLowestReps, listEvaluatedSets, listSetsAtOrAbove, type EvaluatedSet } from './evaluatedSets';
+import {
+  compareWithTolerance,
+  getLowestReps,
+  listEvaluatedSets,
+  listSetsAtOrAbove,
+  type EvaluatedSet,
+} from './evaluatedSets';
 import type { ExercisePlan, ExerciseState } from './progression';
 import { isSameWeight } from './weightSteps';
 
@@ -19,7 +25,8 @@ export function findExclusion(
   if (isJustToday) {
     return 'justToday';
   }
-  const isLightDay = weight && sets.every(set => compareWithTolerance(set.weight, weight, prescription) < 0);
+  const isLightDay =
+    weight && sets.every(set => compareWithTolerance(set.weight, weight, prescription) < 0);
   return isLightDay ? 'lightDay' : null;
 }
 
@@ -28,9 +35,15 @@ function holdState(state: ExerciseState, code: Exclusion): ExerciseState {
   return weight ? { ...state, reason: { code, baseline: { weight, reps } } } : state;
 }
 
-function isRampEndedEarly({ state, target, prescription }: ExercisePlan, sets: EvaluatedSet[]): boolean {
+function isRampEndedEarly(
+  { state, target, prescription }: ExercisePlan,
+  sets: EvaluatedSet[],
+): boolean {
   const { workingWeight, targetReps } = state;
-  if (!workingWeight || listSetsAtOrAbove(sets, workingWeight, prescription).length < prescription.setCount) {
+  if (
+    !workingWeight ||
+    listSetsAtOrAbove(sets, workingWeight, prescription).length < prescription.setCount
+  ) {
     return false;
   }
   // A ramp that scales reps prescribes the working weight, so only the full reps can end it.

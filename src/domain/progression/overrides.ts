@@ -12,7 +12,10 @@ export function buildTargetOverride(
 }
 
 /** Builds the override that ends a comeback ramp and restores the full target. */
-export function buildSkipRampOverride({ state, prescription }: ExercisePlan, now: number): TargetOverride {
+export function buildSkipRampOverride(
+  { state, prescription }: ExercisePlan,
+  now: number,
+): TargetOverride {
   const target = { weight: state.workingWeight, reps: state.targetReps };
   return buildTargetOverride(target, prescription, now);
 }

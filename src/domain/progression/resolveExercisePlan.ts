@@ -35,11 +35,15 @@ function applyRepRange(state: ExerciseState, previous: RepRange, current: RepRan
     return state;
   }
   const targetReps = clamp(state.targetReps, current.repMin, current.repMax);
-  const isReasonValid = targetReps === state.targetReps && !RANGE_DEPENDENT_CODES.includes(state.reason.code);
+  const isReasonValid =
+    targetReps === state.targetReps && !RANGE_DEPENDENT_CODES.includes(state.reason.code);
   return isReasonValid ? state : { ...state, targetReps, reason: { code: 'repRangeChanged' } };
 }
 
-function deriveState({ exercise, result, movementSummary }: ExercisePlanInput, prescription: Prescription): ExerciseState {
+function deriveState(
+  { exercise, result, movementSummary }: ExercisePlanInput,
+  prescription: Prescription,
+): ExerciseState {
   const entries = movementSummary?.recentEntries ?? [];
   const plan = result?.exercise.plan;
   if (!plan || plan.prescription.loadType !== prescription.loadType) {
@@ -54,12 +58,19 @@ function deriveState({ exercise, result, movementSummary }: ExercisePlanInput, p
   return createInitialState(prescription, exercise.startingWeight, otherEntries.at(-1));
 }
 
-function findActiveOverride({ exercise: { override }, result }: ExercisePlanInput): TargetOverride | null {
+function findActiveOverride({
+  exercise: { override },
+  result,
+}: ExercisePlanInput): TargetOverride | null {
   const isSuperseded = override && result?.exercise.plan && result.startedAt > override.createdAt;
   return isSuperseded ? null : override;
 }
 
-function applyOverride({ lastDone }: ExerciseState, override: TargetOverride, prescription: Prescription): ExerciseState {
+function applyOverride(
+  { lastDone }: ExerciseState,
+  override: TargetOverride,
+  prescription: Prescription,
+): ExerciseState {
   const { loadType, unit } = prescription;
   const state: ExerciseState = {
     workingWeight: override.weight ?? (isWeightRequired(loadType) ? null : { value: '0', unit }),
@@ -80,13 +91,19 @@ function applyUnit(state: ExerciseState, prescription: Prescription): ExerciseSt
   return { ...state, workingWeight: roundToIncrement(toMilligrams(workingWeight), prescription) };
 }
 
-function applyComeback(state: ExerciseState, override: TargetOverride | null, date: LocalDate): ExerciseState {
+function applyComeback(
+  state: ExerciseState,
+  override: TargetOverride | null,
+  date: LocalDate,
+): ExerciseState {
   const isSuppressed = override && countDaysBetween(override.date, date) < COMEBACK_DAY_COUNT;
   if (isSuppressed || !state.workingWeight || !state.lastDone) {
     return state;
   }
   const dayCount = countDaysBetween(state.lastDone, date);
-  return dayCount < COMEBACK_DAY_COUNT ? state : { ...state, rampStep: 1, reason: { code: 'comeback', dayCount } };
+  return dayCount < COMEBACK_DAY_COUNT
+    ? state
+    : { ...state, rampStep: 1, reason: { code: 'comeback', dayCount } };
 }
 
 /** Resolves an exercise's prescription, state and target for `date` from stored records alone. */
@@ -95,5 +112,8 @@ export function resolveExercisePlan(input: ExercisePlanInput): ExercisePlan {
   const override = findActiveOverride(input);
   const derivedState = deriveState(input, prescription);
   const state = override ? applyOverride(derivedState, override, prescription) : derivedState;
-  return buildPlan(prescription, applyComeback(applyUnit(state, prescription), override, input.date));
+  return buildPlan(
+    prescription,
+    applyComeback(applyUnit(state, prescription), override, input.date),
+  );
 }

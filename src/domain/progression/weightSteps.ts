@@ -37,7 +37,11 @@ function getReductionLimit(value: Decimal, prescription: Prescription): Decimal 
  * Steps down from `weight` in whole increments until it is at or below `percentage`, which keeps
  * the offset of a bar, sled or stack. Assistance steps up by the same share, at least once.
  */
-export function reduceWeight(weight: Weight, percentage: number, prescription: Prescription): Weight {
+export function reduceWeight(
+  weight: Weight,
+  percentage: number,
+  prescription: Prescription,
+): Weight {
   const value = new Decimal(weight.value);
   const reduction = value
     .times(100 - percentage)

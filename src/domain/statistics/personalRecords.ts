@@ -7,7 +7,8 @@ import type { WeightUnit } from '../weight/weight';
 import type { MovementHistoryEntry } from './movementHistory';
 import { updateBests, type MovementBests } from './movementSummary';
 
-export type RecordKind = 'heaviestWeight' | 'oneRepMax' | 'setVolume' | 'mostReps' | 'leastAssistance' | 'longestTime';
+export type RecordKind =
+  'heaviestWeight' | 'oneRepMax' | 'setVolume' | 'mostReps' | 'leastAssistance' | 'longestTime';
 
 export interface PersonalRecord {
   kind: RecordKind;
@@ -54,7 +55,11 @@ function getTolerance(kind: RecordKind, entry: MovementHistoryEntry): number {
 }
 
 /** Lists the records that `entry` sets. Null `earlierBests` is a first session, which sets none. */
-export function findRecords(entry: MovementHistoryEntry, earlierBests: MovementBests | null, loadType: LoadType): PersonalRecord[] {
+export function findRecords(
+  entry: MovementHistoryEntry,
+  earlierBests: MovementBests | null,
+  loadType: LoadType,
+): PersonalRecord[] {
   if (!earlierBests || entry.totalReps === 0) {
     return [];
   }
@@ -81,7 +86,10 @@ export function listRecords(history: MovementHistoryEntry[], loadType: LoadType)
 }
 
 /** Formats a record's measure: `62.5 kg`, `1,250 kg`, `15 reps` or `75 s`. */
-export function formatRecordValue({ kind, value }: Pick<PersonalRecord, 'kind' | 'value'>, unit: WeightUnit): string {
+export function formatRecordValue(
+  { kind, value }: Pick<PersonalRecord, 'kind' | 'value'>,
+  unit: WeightUnit,
+): string {
   switch (kind) {
     case 'mostReps':
       return formatReps(value, 'bodyweight');
@@ -95,7 +103,11 @@ export function formatRecordValue({ kind, value }: Pick<PersonalRecord, 'kind' |
 }
 
 /** Formats the top set of `entry`: `62.5 kg × 8`. */
-export function formatTopSet(entry: MovementHistoryEntry, loadType: LoadType, unit: WeightUnit): string {
+export function formatTopSet(
+  entry: MovementHistoryEntry,
+  loadType: LoadType,
+  unit: WeightUnit,
+): string {
   const weight = toDisplayWeight(entry.topWeight, unit);
   return formatSet({ weight, reps: entry.topReps, seconds: null }, loadType, unit);
 }

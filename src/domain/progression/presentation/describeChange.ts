@@ -37,6 +37,7 @@ export function describeRampTarget({ state, target, prescription }: ExercisePlan
   }
   const percentage = RAMP_PERCENTAGES[rampStep];
   const actualPercentage = Decimal.div(target.weight.value, workingWeight.value).times(100);
-  const isAccurate = actualPercentage.lte(percentage) && actualPercentage.gte(percentage - MAX_ROUNDING_PERCENTAGE);
+  const isAccurate =
+    actualPercentage.lte(percentage) && actualPercentage.gte(percentage - MAX_ROUNDING_PERCENTAGE);
   return isAccurate ? `${percentage}%` : describeLoad(target.weight, prescription);
 }

@@ -1,6 +1,15 @@
 import { formatCount } from '../../../utils/formatNumber';
 import { formatReps } from '../../session/formatSet';
-import { COMEBACK_DAY_COUNT, EFFORT_GATE_RPE, MAX_RPE_FOR_INCREASE, RAMP_PERCENTAGES, SECONDS_INCREMENT, STALL_FAIL_STREAK, STALL_PERCENTAGE, WEIGHT_TOLERANCE_PERCENTAGE } from '../constants';
+import {
+  COMEBACK_DAY_COUNT,
+  EFFORT_GATE_RPE,
+  MAX_RPE_FOR_INCREASE,
+  RAMP_PERCENTAGES,
+  SECONDS_INCREMENT,
+  STALL_FAIL_STREAK,
+  STALL_PERCENTAGE,
+  WEIGHT_TOLERANCE_PERCENTAGE,
+} from '../constants';
 import type { ExercisePlan } from '../progression';
 import type { Reason, SuccessReason } from '../reason';
 import { isSameWeight, isWeightRequired } from '../weightSteps';
@@ -33,7 +42,10 @@ const RULE_NAMES: Partial<Record<Reason['code'], string>> = {
 };
 
 function explainRamp({ state, target, prescription }: ExercisePlan): string {
-  const fullTarget = formatTargetSet({ weight: state.workingWeight, reps: state.targetReps }, prescription);
+  const fullTarget = formatTargetSet(
+    { weight: state.workingWeight, reps: state.targetReps },
+    prescription,
+  );
   if (prescription.loadType === 'assisted') {
     return `Two sessions with extra assistance lead back to ${fullTarget}.`;
   }
@@ -51,7 +63,8 @@ function explainSuccess(reason: SuccessReason, { prescription, target }: Exercis
     case 'weightAdded': {
       const effort = reason.highestRpe === null ? '' : ` at RPE ${MAX_RPE_FOR_INCREASE} or less`;
       const change = isAssisted ? 'the assistance goes down' : 'the weight goes up';
-      const restart = target.reps < reason.lowestReps ? ` and reps start again at ${target.reps}` : '';
+      const restart =
+        target.reps < reason.lowestReps ? ` and reps start again at ${target.reps}` : '';
       return `${result}${effort}, so ${change}${restart}.`;
     }
     case 'repAdded':
@@ -123,6 +136,11 @@ function getExplanation(plan: ExercisePlan): string {
 export function explainReason(plan: ExercisePlan): ReasonExplanation {
   const { prescription, target } = plan;
   const regularRuleName =
-    prescription.loadType === 'timed' ? 'Timed progression' : `Double progression · ${formatRepRange(prescription)}`;
-  return { ruleName: RULE_NAMES[target.reason.code] ?? regularRuleName, explanation: getExplanation(plan) };
+    prescription.loadType === 'timed'
+      ? 'Timed progression'
+      : `Double progression · ${formatRepRange(prescription)}`;
+  return {
+    ruleName: RULE_NAMES[target.reason.code] ?? regularRuleName,
+    explanation: getExplanation(plan),
+  };
 }

@@ -77,15 +77,29 @@ export function formatReason(plan: ExercisePlan): FormattedReason {
     case 'startingWeight':
       return { text: 'Your starting weight', tone: 'start' };
     case 'seededFromTopSet':
-      return { text: `From your last top set, ${formatTargetSet(reason, prescription)}`, tone: 'start' };
+      return {
+        text: `From your last top set, ${formatTargetSet(reason, prescription)}`,
+        tone: 'start',
+      };
     case 'seededFromEstimate':
-      return { text: `From your estimated 1RM of ${formatWeight(reason.oneRepMax, unit)}`, tone: 'start' };
+      return {
+        text: `From your estimated 1RM of ${formatWeight(reason.oneRepMax, unit)}`,
+        tone: 'start',
+      };
     case 'override':
       return { text: `Set by you on ${formatDate(reason.date, 'short')}`, tone: 'start' };
     case 'repRangeChanged':
-      return joinReason('start', `Range changed to ${formatRepRange(prescription)}`, `aim for ${formatReps(target.reps, loadType)}`);
+      return joinReason(
+        'start',
+        `Range changed to ${formatRepRange(prescription)}`,
+        `aim for ${formatReps(target.reps, loadType)}`,
+      );
     case 'comeback':
-      return joinReason('comeback', `${formatCount(reason.dayCount, 'day')} away`, `ease in at ${describeRampTarget(plan)}`);
+      return joinReason(
+        'comeback',
+        `${formatCount(reason.dayCount, 'day')} away`,
+        `ease in at ${describeRampTarget(plan)}`,
+      );
     case 'secondSessionBack':
       return joinReason('comeback', 'Second session back', describeRampTarget(plan));
     case 'rampInProgress':
@@ -95,7 +109,11 @@ export function formatReason(plan: ExercisePlan): FormattedReason {
     case 'noWorkingSets':
     case 'justToday':
     case 'lightDay':
-      return joinReason('hold', EXCLUSION_LABELS[reason.code], describeChange(reason.baseline, plan));
+      return joinReason(
+        'hold',
+        EXCLUSION_LABELS[reason.code],
+        describeChange(reason.baseline, plan),
+      );
     case 'failure': {
       const cause = `Short of ${formatReps(reason.requiredReps, loadType)}`;
       const suffix = reason.failStreak > 1 ? ', second miss' : '';
@@ -112,7 +130,9 @@ export function formatReason(plan: ExercisePlan): FormattedReason {
       return joinReason(
         'hold',
         `Hit ${reason.completedSetCount} of ${formatCount(reason.setCount, 'set')}`,
-        reason.isNewWeight ? `aim for ${formatTargetSet(target, prescription)}` : describeChange(reason.baseline, plan),
+        reason.isNewWeight
+          ? `aim for ${formatTargetSet(target, prescription)}`
+          : describeChange(reason.baseline, plan),
       );
     default:
       return formatSuccessReason(reason, plan);

@@ -10,7 +10,11 @@ export function formatSetsAndReps(setCount: number, reps: number, loadType: Load
 }
 
 /** Formats `8–12 reps`, `5 reps` or `30–60 s`. */
-export function formatRepRange({ repMin, repMax, loadType }: Pick<Prescription, 'repMin' | 'repMax' | 'loadType'>): string {
+export function formatRepRange({
+  repMin,
+  repMax,
+  loadType,
+}: Pick<Prescription, 'repMin' | 'repMax' | 'loadType'>): string {
   const upperBound = formatReps(repMax, loadType);
   return repMin === repMax ? upperBound : `${repMin}–${upperBound}`;
 }
@@ -21,7 +25,10 @@ export function describeLoad(weight: Weight | null, { loadType, unit }: Prescrip
 }
 
 /** Formats one set of a target: `62.5 kg × 8`. */
-export function formatTargetSet({ weight, reps }: Pick<Target, 'weight' | 'reps'>, { loadType, unit }: Prescription): string {
+export function formatTargetSet(
+  { weight, reps }: Pick<Target, 'weight' | 'reps'>,
+  { loadType, unit }: Prescription,
+): string {
   return formatSet({ weight, reps, seconds: null }, loadType, unit);
 }
 

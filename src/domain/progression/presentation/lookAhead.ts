@@ -22,9 +22,19 @@ export interface LookAheadRow {
 type SimulatedSet = Pick<SetLog, 'weight' | 'reps'> & { rpe?: number };
 type Scenario = [condition: string, set: SimulatedSet];
 
-function simulateSession(plan: ExercisePlan, { weight, reps, rpe }: SimulatedSet, date: LocalDate): ExercisePlan {
+function simulateSession(
+  plan: ExercisePlan,
+  { weight, reps, rpe }: SimulatedSet,
+  date: LocalDate,
+): ExercisePlan {
   const sets = Array.from({ length: plan.prescription.setCount }, (_, index): SetLog => ({
-    id: String(index), kind: 'working', weight, reps, seconds: null, rpe: rpe ?? null, done: true,
+    id: String(index),
+    kind: 'working',
+    weight,
+    reps,
+    seconds: null,
+    rpe: rpe ?? null,
+    done: true,
   }));
   return buildPlan(plan.prescription, getNextState(plan, { sets, isJustToday: false }, date));
 }
@@ -51,7 +61,12 @@ function listScenarios(plan: ExercisePlan, date: LocalDate): Scenario[] {
   const topSets = formatSetsAndReps(setCount, topSet.reps, loadType);
   return [
     [`${topSets} at RPE ${MAX_RPE_FOR_INCREASE} or less`, topSet],
-    reps < repMax ? success : [`${topSets} above RPE ${MAX_RPE_FOR_INCREASE}`, { ...topSet, rpe: MAX_RPE_FOR_INCREASE + 1 }],
+    reps < repMax
+      ? success
+      : [
+          `${topSets} above RPE ${MAX_RPE_FOR_INCREASE}`,
+          { ...topSet, rpe: MAX_RPE_FOR_INCREASE + 1 },
+        ],
     failure,
   ];
 }
