@@ -37,7 +37,8 @@ class LiftTarget(ApiModel):
 
 
 class LoggedSet(ApiModel):
-    weight: Weight
+    weight: Weight | None
+    """Null when no weight was entered."""
     reps: Reps
     rpe: Annotated[float, Field(ge=6, le=10, multiple_of=0.5)] | None = None
 
@@ -62,7 +63,7 @@ class Lift(ApiModel):
 
 class CurrentPlanDay(ApiModel):
     weekday: Weekday
-    name: Name
+    name: str
     exercises: Annotated[list[PlanExercise], Field(max_length=50)]
 
 
@@ -77,7 +78,7 @@ class Stall(ApiModel):
 class CurrentPlan(ApiModel):
     """The plan to adjust. Its presence asks for changes in place of a new plan."""
 
-    name: Name
+    name: str
     days: Annotated[list[CurrentPlanDay], Field(max_length=7)]
     stalls: Annotated[list[Stall], Field(max_length=150)]
     missed_days: Annotated[list[datetime.date], Field(max_length=100)]

@@ -40,6 +40,7 @@ class Experience(StrEnum):
 
 class Equipment(StrEnum):
     BARBELL = auto()
+    SPECIALTY_BAR = "specialtyBar"
     DUMBBELL = auto()
     MACHINE = auto()
     CABLE = auto()
