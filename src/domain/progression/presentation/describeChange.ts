@@ -17,8 +17,12 @@ export function describeChange(baseline: Baseline, { target, prescription }: Exe
   const { loadType, unit } = prescription;
   const isWeightUnchanged = isSameWeight(target.weight, baseline.weight);
   const addedReps = target.reps - baseline.reps;
-  if (isWeightUnchanged && addedReps >= 0) {
-    return addedReps === 0 ? UNCHANGED_TARGET_TEXT : `+${formatReps(addedReps, loadType)}`;
+  if (isWeightUnchanged && addedReps > 0) {
+    return `+${formatReps(addedReps, loadType)}`;
+  }
+  if (isWeightUnchanged && addedReps === 0) {
+    const isNewWeight = 'isNewWeight' in target.reason && target.reason.isNewWeight;
+    return isNewWeight ? `aim for ${formatTargetSet(target, prescription)}` : UNCHANGED_TARGET_TEXT;
   }
   if (target.reason.code === 'weightAdded' && target.weight && baseline.weight.unit === unit) {
     const difference = Decimal.sub(target.weight.value, baseline.weight.value).abs();

@@ -130,9 +130,7 @@ export function formatReason(plan: ExercisePlan): FormattedReason {
       return joinReason(
         'hold',
         `Hit ${reason.completedSetCount} of ${formatCount(reason.setCount, 'set')}`,
-        reason.isNewWeight
-          ? `aim for ${formatTargetSet(target, prescription)}`
-          : describeChange(reason.baseline, plan),
+        describeChange(reason.baseline, plan),
       );
     default:
       return formatSuccessReason(reason, plan);
