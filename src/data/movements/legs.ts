@@ -115,6 +115,13 @@ export const LEGS_FAMILIES: MovementFamily[] = [
         aliases: ['Air Squat'],
       },
       {
+        id: 'pistol-squat',
+        name: 'Pistol Squat',
+        equipment: 'bodyweight',
+        cue: 'Reach forward for balance and keep your heel down.',
+        aliases: ['Single-Leg Squat'],
+      },
+      {
         id: 'jump-squat',
         name: 'Jump Squat',
         equipment: 'bodyweight',
@@ -207,13 +214,6 @@ export const LEGS_FAMILIES: MovementFamily[] = [
         name: 'Step-Up',
         equipment: 'bodyweight',
         cue: 'Put your whole foot on the step and come down slowly.',
-      },
-      {
-        id: 'pistol-squat',
-        name: 'Pistol Squat',
-        equipment: 'bodyweight',
-        cue: 'Reach forward for balance and keep your heel down.',
-        aliases: ['Single-Leg Squat'],
       },
     ],
   },
