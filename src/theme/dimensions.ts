@@ -43,7 +43,7 @@ export const sizes = {
   sideRail: 88,
   listPane: 392,
   maxContentWidth: 560,
-  maxMessageWidth: 320,
+  maxMessageWidth: 280,
   pageGlow: 390,
   headerButtonWidth: 88,
   /** Clears the tab bar with its resume bar, a pinned footer and the rest bar. */
@@ -73,7 +73,7 @@ export const sizes = {
   ringLarge: 148,
   ringLargeStroke: 12,
   bodyMapSmall: 128,
-  bodyMapLarge: 176,
+  bodyMapLarge: 172,
   sparklineWidth: 64,
   sparklineHeight: 28,
   chartSmall: 56,

@@ -28,18 +28,27 @@ function createTypeStyle(
   return { fontSize, lineHeight, fontWeight: fontWeights[weight], color };
 }
 
-function createFigureStyle(...parameters: Parameters<typeof createTypeStyle>): TypeStyle {
-  return { ...createTypeStyle(...parameters), fontVariant: ['tabular-nums'] };
+// No line height: a smaller unit would inherit it and make the line taller than a bare number's.
+function createFigureStyle(
+  fontSize: number,
+  weight: keyof typeof fontWeights,
+): Omit<TypeStyle, 'lineHeight'> {
+  return {
+    fontSize,
+    fontWeight: fontWeights[weight],
+    color: colors.textPrimary,
+    fontVariant: ['tabular-nums'],
+  };
 }
 
 export const typography = {
-  countdown: createFigureStyle(96, 108, 'heavy'),
-  keypadValue: { ...createFigureStyle(48, 56, 'heavy'), letterSpacing: -1 },
-  clock: { ...createFigureStyle(32, 38, 'heavy'), letterSpacing: -0.5 },
-  trendFigure: { ...createFigureStyle(26, 32, 'bold'), letterSpacing: -0.5 },
-  stepperValue: { ...createFigureStyle(24, 30, 'bold'), letterSpacing: -0.4 },
-  smallFigure: { ...createFigureStyle(20, 26, 'bold'), letterSpacing: -0.3 },
-  setValue: createFigureStyle(17, 22, 'semibold'),
+  countdown: createFigureStyle(96, 'heavy'),
+  keypadValue: { ...createFigureStyle(48, 'heavy'), letterSpacing: -1 },
+  clock: { ...createFigureStyle(32, 'heavy'), letterSpacing: -0.5 },
+  trendFigure: { ...createFigureStyle(26, 'bold'), letterSpacing: -0.5 },
+  stepperValue: { ...createFigureStyle(24, 'bold'), letterSpacing: -0.4 },
+  smallFigure: { ...createFigureStyle(20, 'bold'), letterSpacing: -0.3 },
+  setValue: createFigureStyle(17, 'semibold'),
 
   tabTitle: { ...createTypeStyle(30, 36, 'heavy'), letterSpacing: -0.8 },
   heroTitle: { ...createTypeStyle(24, 30, 'bold'), letterSpacing: -0.5 },

@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   stackedValue: { flex: 1 },
-  underline: { position: 'absolute', left: 0, right: 0, bottom: -spacing.xs },
+  underline: { position: 'absolute', left: 0, right: 0, bottom: -spacing.iconGap },
 });

@@ -2,8 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
-import { colors } from '../../theme';
-import { listHighlightedParts, type MuscleSelection } from './bodyParts';
+import { listBodyParts, type MuscleSelection } from './bodyParts';
 
 interface BodyFigureProps extends MuscleSelection {
   side: 'front' | 'back';
@@ -24,12 +23,11 @@ function UnmemoizedBodyFigure({
   return (
     <View aria-hidden style={styles.figure}>
       <Body
-        data={listHighlightedParts(muscles)}
+        data={listBodyParts(muscles)}
         side={side}
         scale={height / UNSCALED_HEIGHT}
         hiddenParts={hiddenParts}
         border="none"
-        defaultFill={colors.bodySilhouette}
       />
     </View>
   );

@@ -10,6 +10,10 @@ interface BodyMapProps extends MuscleSelection {
   size?: number;
 }
 
+const SIDES = ['front', 'back'] as const;
+// The library's drawing has an empty margin, which is scaled out of the layout box.
+const MARGIN_CROP_SCALE = 1.08;
+
 export function BodyMap({ size = sizes.bodyMapLarge, ...muscles }: BodyMapProps): ReactElement {
   const muscleNames = uniq(muscles.primaryMuscles).map(lowerCase).join(', ');
   return (
@@ -19,12 +23,16 @@ export function BodyMap({ size = sizes.bodyMapLarge, ...muscles }: BodyMapProps)
       aria-label={`Muscles worked: ${muscleNames || 'none'}`}
       style={styles.map}
     >
-      <BodyFigure side="front" height={size} {...muscles} />
-      <BodyFigure side="back" height={size} {...muscles} />
+      {SIDES.map(side => (
+        <View key={side} style={[styles.side, { width: size / 2, height: size }]}>
+          <BodyFigure side={side} height={size * MARGIN_CROP_SCALE} {...muscles} />
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flexDirection: 'row' },
+  side: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import type { ExtendedBodyPart, Slug } from 'react-native-body-highlighter';
-import { MUSCLE_GROUP_BY_MUSCLE, type Muscle } from '../../domain/movement/movement';
-import { applyOpacity, getMuscleGroupColor, opacities } from '../../theme';
+import { MUSCLE_GROUP_BY_MUSCLE, muscleSchema, type Muscle } from '../../domain/movement/movement';
+import { applyOpacity, colors, getMuscleGroupColor, opacities, type Color } from '../../theme';
 
 export interface MuscleSelection {
   primaryMuscles: readonly Muscle[];
@@ -25,16 +25,37 @@ const SLUG_BY_MUSCLE: Record<Muscle, Slug> = {
   obliques: 'obliques',
 };
 
-/** A muscle in both lists is drawn as primary. */
-export function listHighlightedParts({
-  primaryMuscles,
-  secondaryMuscles = [],
-}: MuscleSelection): ExtendedBodyPart[] {
-  return [...new Set([...primaryMuscles, ...secondaryMuscles])].map(muscle => {
-    const color = getMuscleGroupColor(MUSCLE_GROUP_BY_MUSCLE[muscle]);
-    return {
+const OTHER_SLUGS: Slug[] = [
+  'head',
+  'hair',
+  'neck',
+  'hands',
+  'knees',
+  'tibialis',
+  'ankles',
+  'feet',
+];
+
+function getMuscleColor(
+  muscle: Muscle,
+  { primaryMuscles, secondaryMuscles = [] }: MuscleSelection,
+): Color {
+  const color = getMuscleGroupColor(MUSCLE_GROUP_BY_MUSCLE[muscle]);
+  if (primaryMuscles.includes(muscle)) {
+    return color;
+  }
+  return secondaryMuscles.includes(muscle)
+    ? applyOpacity(color, opacities.muted)
+    : colors.bodySilhouette;
+}
+
+/** Colours every part, because the library's built-in part colours override its `defaultFill`. */
+export function listBodyParts(selection: MuscleSelection): ExtendedBodyPart[] {
+  return [
+    ...muscleSchema.options.map(muscle => ({
       slug: SLUG_BY_MUSCLE[muscle],
-      color: primaryMuscles.includes(muscle) ? color : applyOpacity(color, opacities.muted),
-    };
-  });
+      color: getMuscleColor(muscle, selection),
+    })),
+    ...OTHER_SLUGS.map(slug => ({ slug, color: colors.bodySilhouette })),
+  ];
 }

@@ -28,7 +28,7 @@ export function Page({ insets, hasGlow, children }: PageProps): ReactElement {
       {hasGlow && (
         <View style={styles.glow}>
           <GradientFill
-            glow={{ color: colors.action, opacity: opacities.glow, x: 10, y: 5, radius: 70 }}
+            glow={{ color: colors.action, opacity: opacities.glow, x: 10, y: 12, radius: 68 }}
           />
         </View>
       )}

@@ -31,11 +31,16 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const column = !isFullWidth && styles.centered;
+  // Without a footer, the content scrolls under the home indicator and ends above it.
+  const scrollInset = isScrollable && !footer ? insets.bottom : 0;
   return (
-    <Page insets={insets} hasGlow={hasGlow}>
+    <Page insets={{ ...insets, bottom: insets.bottom - scrollInset }} hasGlow={hasGlow}>
       <View style={column}>{header}</View>
       {isScrollable ? (
-        <ScrollBody ref={scrollRef} contentContainerStyle={column}>
+        <ScrollBody
+          ref={scrollRef}
+          contentContainerStyle={[column, { paddingBottom: scrollInset + spacing.lg }]}
+        >
           {children}
         </ScrollBody>
       ) : (

@@ -8,12 +8,15 @@ export interface ListItemProps extends OptionalPressableProps {
   /** A control of its own at the right, outside the area that `onPress` covers. */
   control?: ReactNode;
   isHighlighted?: boolean;
+  /** Removes the side padding, for a row outside a list group. */
+  isFlush?: boolean;
 }
 
 /** The frame of a row (separator, padding, horizontal layout) around custom content. */
 export function ListItem({
   control,
   isHighlighted,
+  isFlush,
   style,
   ...contentProps
 }: ListItemProps): ReactElement {
@@ -22,7 +25,10 @@ export function ListItem({
     <View
       style={[styles.item, hasSeparator && styles.separated, isHighlighted && styles.highlighted]}
     >
-      <OptionalPressable style={[styles.content, style]} {...contentProps} />
+      <OptionalPressable
+        style={[styles.content, isFlush && styles.flush, style]}
+        {...contentProps}
+      />
       {control ? <View style={styles.control}>{control}</View> : null}
     </View>
   );
@@ -41,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.rowPadding,
     paddingVertical: spacing.cardGap,
   },
-  control: { paddingRight: spacing.sm },
+  flush: { paddingHorizontal: spacing.xxs },
+  control: { paddingRight: spacing.cardGap },
 });

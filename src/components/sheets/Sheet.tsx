@@ -1,16 +1,20 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '../../theme';
 import { QueuedModal } from './QueuedModal';
 import type { SheetProps } from './SheetContent';
 import { SheetPanel } from './SheetPanel';
 
+// A closing sheet freezes its children's props, so a nested sheet is closed through context.
+const ParentVisibilityContext = createContext(true);
+
 /**
  * Sibling sheets appear one after another, so one event may close a sheet and open the next.
  * To show a sheet on top of an open one, render it among that sheet's children.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isVisible, title, onClose } = props;
+  const { title, onClose } = props;
+  const isVisible = useContext(ParentVisibilityContext) && props.isVisible;
   const [isOnScreen, setIsOnScreen] = useState(false);
   const exitDuration = useReducedMotion() ? 0 : durations.sheet;
   const isExiting = isOnScreen && !isVisible;
@@ -28,7 +32,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }
   return (
     <QueuedModal label={title} onShow={() => setIsOnScreen(true)} onRequestClose={() => onClose()}>
-      <SheetPanel {...props} />
+      <ParentVisibilityContext value={isVisible}>
+        <SheetPanel {...props} isVisible={isVisible} />
+      </ParentVisibilityContext>
     </QueuedModal>
   );
 }

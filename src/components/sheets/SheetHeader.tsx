@@ -13,6 +13,8 @@ export interface SheetHeaderProps {
   overline?: string;
   title: string;
   caption?: string;
+  /** For sheets that are used between sets. */
+  hasLargeCloseButton?: boolean;
   /** Called by the close button, the scrim, a drag down and Android's back button. */
   onClose: () => void;
   dragOffset: SharedValue<number>;
@@ -27,6 +29,7 @@ export function SheetHeader({
   overline,
   title,
   caption,
+  hasLargeCloseButton,
   onClose,
   dragOffset,
 }: SheetHeaderProps): ReactElement {
@@ -61,7 +64,13 @@ export function SheetHeader({
             </AppText>
             {caption ? <AppText variant="caption">{caption}</AppText> : null}
           </View>
-          <IconButton icon={X} color={colors.textData} label="Close" onPress={onClose} />
+          <IconButton
+            icon={X}
+            color={colors.textData}
+            label="Close"
+            isLarge={hasLargeCloseButton}
+            onPress={onClose}
+          />
         </View>
       </View>
     </GestureDetector>
