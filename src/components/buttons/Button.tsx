@@ -75,7 +75,7 @@ export function Button({
       <View style={[styles.content, isBusy && styles.hidden]}>
         {Icon && (
           <Icon
-            size={isIconFilled ? iconSizes.inline : iconSizes.button}
+            size={isIconFilled ? iconSizes.row : iconSizes.button}
             color={labelColor}
             fill={isIconFilled ? labelColor : 'none'}
           />

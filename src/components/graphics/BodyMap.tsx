@@ -2,6 +2,7 @@ import { lowerCase, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../theme';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { BodyFigure } from './BodyFigure';
 import type { MuscleSelection } from './bodyParts';
 
@@ -14,7 +15,9 @@ const SIDES = ['front', 'back'] as const;
 // The library's drawing has an empty margin, which is scaled out of the layout box.
 const MARGIN_CROP_SCALE = 1.08;
 
-export function BodyMap({ size = sizes.bodyMapLarge, ...muscles }: BodyMapProps): ReactElement {
+export function BodyMap({ size: customSize, ...muscles }: BodyMapProps): ReactElement {
+  const defaultSize = useIsNarrowLayout() ? sizes.bodyMapSmall : sizes.bodyMapLarge;
+  const size = customSize ?? defaultSize;
   const muscleNames = uniq(muscles.primaryMuscles).map(lowerCase).join(', ');
   return (
     <View
