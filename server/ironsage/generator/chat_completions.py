@@ -1,5 +1,6 @@
 import asyncio
 
+import httpx2
 import openai
 from pydantic import BaseModel, Field, HttpUrl, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import SettingsConfigDict
@@ -43,6 +44,9 @@ class ChatCompletionsGenerator:
 
     def __init__(self, config: ProviderConfig) -> None:
         self._config = config
+        # Each call has its own event loop and client. Sharing the context saves loading the
+        # CA certificates every time, which would be most of a call's CPU cost.
+        self._ssl_context = httpx2.create_ssl_context()
 
     def generate_plan(self, request_text: str, context: TrainingContext) -> PlanDraft:
         # The SDK's timeout applies to each read. Only cancellation bounds the whole call.
@@ -65,6 +69,7 @@ class ChatCompletionsGenerator:
             base_url=str(self._config.base_url),
             api_key=self._config.api_key.get_secret_value(),
             max_retries=0,
+            http_client=openai.DefaultAsyncHttpxClient(verify=self._ssl_context),
         ) as client:
             response = await client.chat.completions.with_raw_response.create(
                 model=self._config.model,
