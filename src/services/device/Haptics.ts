@@ -1,0 +1,5 @@
+export type HapticPattern = 'light' | 'medium' | 'success';
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}

@@ -1,0 +1,18 @@
+export interface Emitter<T> {
+  emit(value: T): void;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: (value: T) => void): () => void;
+}
+
+export function createEmitter<T>(): Emitter<T> {
+  const listeners = new Set<(value: T) => void>();
+  return {
+    emit: value => listeners.forEach(listener => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { Mutex } from 'es-toolkit';
+
+export type RunTask = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): RunTask {
+  const mutex = new Mutex();
+  return async task => {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
+  };
+}
