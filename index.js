@@ -1,9 +1,13 @@
-/**
- * @format
- */
+// Hermes has no `crypto.getRandomValues`, which uuid needs, so this import stays first.
+import './src/native/installCrypto';
+import { registerApp } from './App';
+import { apiBaseUrl, contactAddress } from './app.json';
+import { version } from './package.json';
+import { createDeviceServices } from './src/native/createDeviceServices';
+import { createStore } from './src/store/createStore';
+import { launchApp } from './src/store/persistence/storageThunks';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices({ version, apiBaseUrl, contactAddress });
+const store = createStore(services);
+void store.dispatch(launchApp());
+registerApp(store, services);

@@ -1,0 +1,3 @@
+export const foodTabs = {};
+
+export const foodScreens = {};

@@ -1,0 +1,3 @@
+export const photoTabs = {};
+
+export const photoScreens = {};

@@ -1,0 +1,3 @@
+export const planTabs = {};
+
+export const planScreens = {};

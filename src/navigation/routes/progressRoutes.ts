@@ -1,0 +1,3 @@
+export const progressTabs = {};
+
+export const progressScreens = {};
