@@ -22,6 +22,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     actionTimeout: 15_000,
     launchOptions: getChromiumLaunchOptions(),
+    locale: 'en-GB',
     timezoneId: 'UTC',
   },
   projects: [

@@ -1,0 +1,5 @@
+import type { FakeBaseServices } from '../device/createFakeBaseServices';
+
+export function createFakePlannerServices(_base: FakeBaseServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeBaseServices } from '../device/createFakeBaseServices';
+
+export function createFakeSyncServices(_base: FakeBaseServices) {
+  return {};
+}
