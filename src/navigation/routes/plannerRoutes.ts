@@ -1,1 +1,9 @@
-export const plannerScreens = {};
+import { AiProviderScreen } from '../../screens/planner/AiProviderScreen';
+import { PlannerScreen } from '../../screens/planner/PlannerScreen';
+import { ProScreen } from '../../screens/pro/ProScreen';
+
+export const plannerScreens = {
+  Planner: PlannerScreen,
+  AiProvider: AiProviderScreen,
+  Pro: ProScreen,
+};

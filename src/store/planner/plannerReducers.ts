@@ -1,10 +1,22 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import {
+  entitlementSlice,
+  entitlementStateSchema,
+  type EntitlementState,
+} from './entitlementSlice';
+import { plannerSlice, plannerStateSchema, type PlannerState } from './plannerSlice';
 
-export interface PlannerSlices {}
+export interface PlannerSlices {
+  entitlement: EntitlementState;
+  planner: PlannerState;
+}
 
 export function createPlannerReducers(
-  _persistSlice: PersistSlice,
+  persistSlice: PersistSlice,
 ): ReducersMapObject<PlannerSlices> {
-  return {};
+  return {
+    entitlement: persistSlice(entitlementSlice, entitlementStateSchema),
+    planner: persistSlice(plannerSlice, plannerStateSchema),
+  };
 }

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+const MAX_FIELD_LENGTH = 500;
+
+/** No credentials, query or fragment, so that URL parsers cannot disagree about the host. */
+const HTTPS_BASE_URL_PATTERN = /^https:\/\/[a-z\d]([a-z\d.-]*[a-z\d])?(:\d{1,5})?(\/[\w.~%/-]*)?$/i;
+
+export const PROVIDER_PRESETS = {
+  openai: { label: 'OpenAI', baseUrl: 'https://api.openai.com/v1', model: 'gpt-5-mini' },
+  anthropic: {
+    label: 'Anthropic',
+    baseUrl: 'https://api.anthropic.com/v1',
+    model: 'claude-sonnet-4-5',
+  },
+  openRouter: {
+    label: 'OpenRouter',
+    baseUrl: 'https://openrouter.ai/api/v1',
+    model: 'openai/gpt-5-mini',
+  },
+  custom: { label: 'Custom', baseUrl: '', model: '' },
+};
+
+export const presetIdSchema = z.enum(['openai', 'anthropic', 'openRouter', 'custom']);
+export type PresetId = z.infer<typeof presetIdSchema>;
+
+function createFieldSchema(emptyMessage: string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(MAX_FIELD_LENGTH, { error: `Use at most ${MAX_FIELD_LENGTH} characters.`, abort: true });
+}
+
+const ADDRESS_MESSAGE = 'Enter an address like https://example.com/v1.';
+
+export const ownProviderSchema = z.object({
+  presetId: presetIdSchema,
+  baseUrl: createFieldSchema('Enter your provider’s address.')
+    .regex(/^https:/i, 'Use an https:// address. Plain HTTP would expose your key.')
+    .regex(HTTPS_BASE_URL_PATTERN, ADDRESS_MESSAGE)
+    .check(z.url(ADDRESS_MESSAGE))
+    .overwrite(url => url.replace(/(\/chat\/completions)?\/*$/, '').replace(/^https/i, 'https')),
+  model: createFieldSchema('Enter a model name.'),
+});
+
+/** The lifter's model provider. Its key is in the keychain. */
+export type OwnProvider = z.infer<typeof ownProviderSchema>;
+
+/** Printable ASCII, because the key is sent in an HTTP header. */
+export const apiKeySchema = createFieldSchema('Enter your API key.').regex(
+  /^[!-~]*$/,
+  'A key has no spaces or special letters. Copy it again.',
+);
+
+export function getProviderName({ presetId, baseUrl }: OwnProvider): string {
+  return presetId === 'custom' ? new URL(baseUrl).host : PROVIDER_PRESETS[presetId].label;
+}
