@@ -1,3 +1,10 @@
-export const progressTabs = {};
+import { SessionDetailScreen } from '../../screens/history/SessionDetailScreen';
+import { ExerciseProgressScreen } from '../../screens/progress/ExerciseProgressScreen';
+import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 
-export const progressScreens = {};
+export const progressTabs = { Progress: ProgressScreen };
+
+export const progressScreens = {
+  ExerciseProgress: ExerciseProgressScreen,
+  SessionDetail: SessionDetailScreen,
+};

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, maxFontScales, typography, type Color } from '../../theme';
+import { chartSizes } from '../../theme/chartSizes';
+import { AppText } from '../text/AppText';
+import type { AxisLabel } from './geometry/axes';
+
+interface AxisLabelsProps {
+  side: 'left' | 'right' | 'bottom';
+  labels: readonly AxisLabel[];
+  color?: Color;
+}
+
+export function AxisLabels({ side, labels, color }: AxisLabelsProps): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+      {labels.map(({ text, position, isSelected }) => (
+        <AppText
+          key={position}
+          variant="micro"
+          color={isSelected ? colors.textPrimary : color}
+          maxFontSizeMultiplier={maxFontScales.fixed}
+          style={[
+            styles[side],
+            side === 'bottom'
+              ? { left: position - chartSizes.dateLabelWidth / 2 }
+              : { top: position - typography.micro.lineHeight / 2 },
+          ]}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'none' },
+  left: { position: 'absolute', left: 0 },
+  right: { position: 'absolute', right: 0 },
+  bottom: {
+    position: 'absolute',
+    bottom: 0,
+    width: chartSizes.dateLabelWidth,
+    textAlign: 'center',
+  },
+});
