@@ -5,13 +5,19 @@ import { idSchema, storedRecordSchema, timestampSchema } from '../record/storedR
 /** Grams per serving. Null means unknown, which is not 0. */
 const macroSchema = z.number().nonnegative().nullable();
 
+export const quantityUnitSchema = z.enum(['g', 'ml']);
+const quantitySchema = z.object({ amount: z.number().positive(), unit: quantityUnitSchema });
+
+/** A mass or a volume. */
+export type Quantity = z.infer<typeof quantitySchema>;
+
 export const foodSchema = z.object({
   foodId: idSchema,
   name: z.string(),
   brand: z.string().nullable(),
-  /** What one serving is, such as "1 bowl". */
+  /** What one serving is, such as "1 bowl" or "100 g". */
   servingLabel: z.string(),
-  servingGrams: z.number().positive().nullable(),
+  servingQuantity: quantitySchema.nullable(),
   kcal: z.number().nonnegative(),
   protein: macroSchema,
   carbs: macroSchema,
@@ -21,7 +27,11 @@ export const foodSchema = z.object({
 /** A food with its values for one serving. */
 export type Food = z.infer<typeof foodSchema>;
 
-export const portionSchema = foodSchema.extend({ servings: z.number().positive() });
+export const portionSchema = foodSchema.extend({
+  servings: z.number().positive(),
+  /** How the amount was typed, and so how it is shown. `servings` holds it either way. */
+  amountMode: z.enum(['servings', 'quantity']),
+});
 export type Portion = z.infer<typeof portionSchema>;
 
 export const mealSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snacks']);
