@@ -1,1 +1,3 @@
-export const settingsScreens = {};
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+
+export const settingsScreens = { Settings: SettingsScreen };

@@ -1,0 +1,47 @@
+import type { LocalDate } from '../calendar/localDate';
+import { estimateDayMinutes } from '../program/estimateDayMinutes';
+import type { TrainingContext } from '../session/plannedExercise';
+import type { Session } from '../session/session';
+import type { PlannedWorkout, Schedule } from './plannedWorkouts';
+import { getTodayState, type TodayState } from './todayState';
+import { listDayTargets, listSessionTargets, type WorkoutTarget } from './workoutTargets';
+
+interface TargetList {
+  targets: WorkoutTarget[];
+  /** The date on which `targets` hold. */
+  targetDate: LocalDate;
+}
+
+/** `workout` is the one whose targets are listed: the missed one, or else the next. */
+export type PlannedOverview = Exclude<TodayState, { kind: 'noPlan' }> &
+  TargetList & { workout: PlannedWorkout; estimatedMinutes: number };
+
+export type ActiveOverview = { kind: 'inProgress'; session: Session } & TargetList;
+
+export type TodayOverview = { kind: 'noPlan' } | PlannedOverview | ActiveOverview;
+
+export function buildTodayOverview(
+  schedule: Schedule,
+  context: TrainingContext,
+  activeSession: Session | null,
+  today: LocalDate,
+): TodayOverview {
+  if (activeSession) {
+    const targets = listSessionTargets(context, activeSession);
+    return { kind: 'inProgress', session: activeSession, targets, targetDate: today };
+  }
+  const state = getTodayState(schedule, today);
+  if (state.kind === 'noPlan') {
+    return state;
+  }
+  const workout = state.kind === 'missed' ? state.missedWorkout : state.nextWorkout;
+  const targetDate = workout.date < today ? today : workout.date;
+  const exercises = [...context.exercises.values()];
+  return {
+    ...state,
+    workout,
+    targetDate,
+    targets: listDayTargets(context, workout.day, targetDate),
+    estimatedMinutes: estimateDayMinutes(workout.day, exercises, context.movements),
+  };
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PushedScreen } from '../../components/layout/PushedScreen';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { AppText } from '../../components/text/AppText';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
+import { ProfileRow } from './components/ProfileRow';
+import { UnitsRow } from './components/UnitsRow';
+import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { config } = useServices();
+  return (
+    <PushedScreen title="Settings" onBack={() => navigation.goBack()}>
+      <ListGroup variant="hero">
+        <ProfileRow />
+      </ListGroup>
+      <ListGroup title="Training">
+        <UnitsRow />
+      </ListGroup>
+      <ListGroup title="During a workout">
+        <WorkoutSwitchRows />
+      </ListGroup>
+      <AppText variant="footnote" align="center" style={styles.version}>
+        {`Ironsage ${config.version}`}
+      </AppText>
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { paddingTop: spacing.md },
+});
