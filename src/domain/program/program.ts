@@ -1,5 +1,6 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { localDateSchema, weekdaySchema } from '../calendar/localDate';
+import { localDateSchema, WEEKDAYS, weekdaySchema } from '../calendar/localDate';
 import { idSchema, storedRecordSchema } from '../record/storedRecord';
 
 export const programDaySchema = z.object({
@@ -32,4 +33,9 @@ export function findActiveProgram(programs: readonly Program[]): Program | undef
 /** Lists each exercise id of `program` once, in day order. */
 export function listExerciseIds(program: Pick<Program, 'days'>): string[] {
   return [...new Set(program.days.flatMap(day => day.exerciseIds))];
+}
+
+/** Orders `days` from Monday to Sunday. */
+export function sortByWeekday<T extends Pick<ProgramDay, 'weekday'>>(days: readonly T[]): T[] {
+  return sortBy(days, [day => WEEKDAYS.indexOf(day.weekday)]);
 }

@@ -28,7 +28,7 @@ export interface ProgramRecords {
   exercises: Unsaved<Exercise>[];
 }
 
-interface ProgramRecordOptions extends Pick<Program, 'source' | 'active' | 'startsOn'> {
+export interface ProgramRecordOptions extends Pick<Program, 'source' | 'active' | 'startsOn'> {
   createId: () => string;
 }
 

@@ -1,0 +1,92 @@
+import { isEqual } from 'es-toolkit';
+import type { ProgramEdit } from '../../domain/program/editing/programEdits';
+import { findActiveProgram, listExerciseIds } from '../../domain/program/program';
+import {
+  buildProgramRecords,
+  type ProgramOutline,
+  type ProgramRecordOptions,
+  type ProgramRecords,
+} from '../../domain/program/programOutline';
+import type { DocumentReader } from '../database/document';
+import type { Transaction } from '../database/transaction';
+import { collections } from '../records/collections';
+import { readRecords } from '../records/readRecords';
+import { deleteRecords, saveRecords } from '../records/writeRecords';
+
+export async function readProgramRecords(
+  reader: DocumentReader,
+  programId: string,
+): Promise<ProgramRecords> {
+  const programs = await readRecords(reader, collections.programs);
+  const program = programs.find(({ id }) => id === programId);
+  if (!program) {
+    throw new Error(`programId must be a stored program; received ${programId}`);
+  }
+  const exerciseIds = listExerciseIds(program);
+  const exercises = await readRecords(reader, collections.exercises);
+  return {
+    // Sync can leave several programs flagged active, and saving one would make it the winner.
+    program: { ...program, active: program === findActiveProgram(programs) },
+    exercises: exercises.filter(({ id }) => exerciseIds.includes(id)),
+  };
+}
+
+/** Saves a program with `exercises`. An active program deactivates every other. */
+export async function saveProgramRecords(
+  transaction: Transaction,
+  { program, exercises }: ProgramRecords,
+): Promise<void> {
+  const deactivatedPrograms = (await readRecords(transaction, collections.programs))
+    .filter(other => program.active && other.active && other.id !== program.id)
+    .map(other => ({ ...other, active: false }));
+  await saveRecords(transaction, collections.exercises, exercises);
+  await saveRecords(transaction, collections.programs, [...deactivatedPrograms, program]);
+}
+
+/** Saves `outline` as a new program and returns its id. */
+export async function saveProgramOutline(
+  transaction: Transaction,
+  outline: ProgramOutline,
+  options: ProgramRecordOptions,
+): Promise<string> {
+  const records = buildProgramRecords(outline, options);
+  await saveProgramRecords(transaction, records);
+  return records.program.id;
+}
+
+async function deleteUnlistedExercises(
+  transaction: Transaction,
+  candidates: ProgramRecords['exercises'],
+): Promise<void> {
+  const programs = await readRecords(transaction, collections.programs);
+  const listedIds = new Set(programs.flatMap(listExerciseIds));
+  const unlistedExercises = candidates.filter(({ id }) => !listedIds.has(id));
+  await deleteRecords(transaction, collections.exercises, unlistedExercises);
+}
+
+/** Applies `edit` to the stored program and deletes the exercises that no day lists any more. */
+export async function saveProgramEdit(
+  transaction: Transaction,
+  programId: string,
+  edit: ProgramEdit,
+): Promise<void> {
+  const stored = await readProgramRecords(transaction, programId);
+  const { program, exercises } = edit(stored);
+  const listedIds = listExerciseIds(program);
+  // Rewriting an unchanged exercise would outrank another device's edit of it.
+  const changedExercises = exercises.filter(
+    exercise =>
+      listedIds.includes(exercise.id) && !stored.exercises.some(other => isEqual(other, exercise)),
+  );
+  await saveProgramRecords(transaction, { program, exercises: changedExercises });
+  await deleteUnlistedExercises(transaction, stored.exercises);
+}
+
+export async function deleteProgramRecords(
+  transaction: Transaction,
+  programId: string,
+): Promise<void> {
+  const { program, exercises } = await readProgramRecords(transaction, programId);
+  await deleteRecords(transaction, collections.programs, [program]);
+  await deleteUnlistedExercises(transaction, exercises);
+}

@@ -1,0 +1,27 @@
+import type { Movement, MovementDefinition } from '../../domain/movement/movement';
+import { saveMovementChanges } from '../../storage/plan/movementRepository';
+import { runTransaction } from '../log/logThunks';
+import type { AppThunk } from '../types';
+
+export function saveMovementNote(movementId: string, note: string): AppThunk {
+  return runTransaction(transaction =>
+    saveMovementChanges(transaction, movementId, { note: note.trim() }),
+  );
+}
+
+export function saveMovementDefinition(
+  movementId: string,
+  definition: MovementDefinition,
+): AppThunk {
+  return runTransaction(transaction =>
+    saveMovementChanges(transaction, movementId, { definition }),
+  );
+}
+
+export function createCustomMovement(definition: MovementDefinition): AppThunk<Promise<Movement>> {
+  return async (dispatch, _getState, { services }) => {
+    const id = services.createId();
+    await dispatch(saveMovementDefinition(id, definition));
+    return { ...definition, id, note: '', isCustom: true, isArchived: false };
+  };
+}
