@@ -1,6 +1,11 @@
-import type { TransferServices } from '../../services/transfer/TransferServices';
+import Clipboard from '@react-native-clipboard/clipboard';
 import type { BaseServices } from '../../services/Services';
+import type { TransferServices } from '../../services/transfer/TransferServices';
+import { deviceDocumentPicker } from './documentPicker';
 
 export function createTransferServices(_base: BaseServices): TransferServices {
-  return {};
+  return {
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    documentPicker: deviceDocumentPicker,
+  };
 }

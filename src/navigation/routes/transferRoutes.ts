@@ -1,1 +1,4 @@
-export const transferScreens = {};
+import { CliSetupScreen } from '../../screens/transfer/CliSetupScreen';
+import { ImportScreen } from '../../screens/transfer/ImportScreen';
+
+export const transferScreens = { Import: ImportScreen, CliSetup: CliSetupScreen };

@@ -1,1 +1,6 @@
-export interface TransferServices {}
+import type { DocumentPicker } from './DocumentPicker';
+
+export interface TransferServices {
+  clipboard: { copyText(text: string): void };
+  documentPicker: DocumentPicker;
+}
