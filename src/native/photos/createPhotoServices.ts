@@ -1,6 +1,26 @@
+import { getRandomValues, subtle } from 'react-native-quick-crypto';
+import { createCipher } from '../../services/photos/cipher';
 import type { PhotoServices } from '../../services/photos/PhotoServices';
 import type { BaseServices } from '../../services/Services';
+import NativePrivacyCover from '../specs/NativePrivacyCover';
+import { deviceBiometrics } from './biometrics';
+import { deviceCameraPermission } from './cameraPermission';
+import { decodeDeviceImage } from './decodeDeviceImage';
+import { DeviceCameraView } from './DeviceCameraView';
+import { deviceMotionSensor } from './motionSensor';
+import { devicePhotoFileStore } from './photoFileStore';
+import { deviceSounds } from './sounds';
 
 export function createPhotoServices(_base: BaseServices): PhotoServices {
-  return {};
+  return {
+    biometrics: deviceBiometrics,
+    cameraPermission: deviceCameraPermission,
+    CameraView: DeviceCameraView,
+    cipher: createCipher({ getRandomValues, subtle }),
+    decodeImage: decodeDeviceImage,
+    motionSensor: deviceMotionSensor,
+    photoFileStore: devicePhotoFileStore,
+    privacyCover: NativePrivacyCover,
+    sounds: deviceSounds,
+  };
 }

@@ -1,0 +1,11 @@
+export const SOUND_CUES = ['tick', 'cancel', 'turn', 'done'] as const;
+export type SoundCue = (typeof SOUND_CUES)[number];
+
+export interface Sounds {
+  /** Plays at the media volume, also in silent mode. */
+  play(cue: SoundCue): void;
+}
+
+export function getCueFileName(cue: SoundCue): string {
+  return `cue_${cue}.wav`;
+}
