@@ -1,6 +1,14 @@
 import type { FoodServices } from '../../services/food/FoodServices';
+import { createOpenFoodFactsSearch } from '../../services/food/openFoodFacts';
 import type { BaseServices } from '../../services/Services';
 
-export function createFoodServices(_base: BaseServices): FoodServices {
-  return {};
+export function createFoodServices({ config }: BaseServices): FoodServices {
+  return {
+    foodSearch: createOpenFoodFactsSearch({
+      searchBaseUrl: 'https://search.openfoodfacts.org',
+      productBaseUrl: 'https://world.openfoodfacts.org',
+      version: config.version,
+      contactAddress: config.contactAddress,
+    }),
+  };
 }

@@ -1,1 +1,5 @@
-export interface FoodServices {}
+import type { FoodSearch } from './FoodSearch';
+
+export interface FoodServices {
+  foodSearch: FoodSearch;
+}

@@ -1,0 +1,28 @@
+import type { FoodRow } from './foodRow';
+
+export const GRAIN_FOODS: FoodRow[] = [
+  ['Oats, dry', '1 portion', 40, 379, 13.2, 67.7, 6.5],
+  ['Porridge (oatmeal), made with water', '1 bowl', 234, 71, 2.5, 12, 1.5],
+  ['Rice, white, cooked', '1 cup', 158, 130, 2.7, 28.2, 0.3],
+  ['Rice, white, dry', '1 portion', 75, 365, 7.1, 80, 0.7],
+  ['Rice, brown, cooked', '1 cup', 195, 123, 2.7, 25.6, 1],
+  ['Pasta, cooked', '1 cup', 140, 158, 5.8, 30.9, 0.9],
+  ['Pasta, dry', '1 portion', 75, 371, 13, 74.7, 1.5],
+  ['Pasta, whole wheat, cooked', '1 cup', 140, 149, 6, 30, 1.7],
+  ['Noodles, cooked', '1 cup', 160, 138, 4.5, 25.2, 2.1],
+  ['Quinoa, cooked', '1 cup', 185, 120, 4.4, 21.3, 1.9],
+  ['Couscous, cooked', '1 cup', 157, 112, 3.8, 23.2, 0.2],
+  ['Bread, white', '1 slice', 36, 266, 8.9, 49.4, 3.3],
+  ['Bread, whole wheat', '1 slice', 36, 252, 12.4, 42.7, 3.5],
+  ['Bread, sourdough', '1 slice', 50, 272, 10.8, 51.9, 2.4],
+  ['Bread, rye', '1 slice', 32, 259, 8.5, 48.3, 3.3],
+  ['Bagel', '1 bagel', 100, 264, 10.6, 52.4, 1.3],
+  ['Tortilla wrap', '1 wrap', 62, 306, 8.2, 49.4, 8],
+  ['Pitta bread', '1 pitta', 60, 275, 9.1, 55.7, 1.2],
+  ['Rice cake', '1 cake', 9, 387, 8.2, 81.5, 2.8],
+  ['Granola', '1 portion', 45, 450, 10, 63, 17],
+  ['Muesli', '1 portion', 45, 365, 10, 66, 6],
+  ['Corn flakes', '1 bowl', 30, 370, 7, 84, 0.9],
+  ['Pancake', '1 pancake', 40, 227, 6.4, 28.3, 9.7],
+  ['Croissant', '1 croissant', 57, 406, 8.2, 45.8, 21],
+];

@@ -1,0 +1,65 @@
+import { countBy, orderBy, sortBy, uniqBy } from 'es-toolkit';
+import type { CustomFood, Food, FoodEntry, Meal, Portion, SavedMeal } from './food';
+import { getFoodKey } from './foodId';
+import { convertCustomFood, createPortion, extractPortion, repeatAmount } from './portion';
+
+/** The last portion of each food that was eaten lately. */
+export interface FoodHistory {
+  /** Newest first. */
+  recents: Portion[];
+  /** The foods eaten more than once at one meal, most often first. */
+  frequents: Portion[];
+}
+
+export interface SavedFoods {
+  customFoods: CustomFood[];
+  savedMeals: SavedMeal[];
+}
+
+/** Everything of the lifter's own that can be logged offline. */
+export interface FoodLibrary extends FoodHistory {
+  customFoods: Portion[];
+  savedMeals: SavedMeal[];
+}
+
+/** Quick adds are one-offs, so they are left out. */
+export function buildFoodHistory(entries: readonly FoodEntry[], meal: Meal): FoodHistory {
+  const foodEntries = entries.filter(entry => getFoodKey('quick', entry.foodId) === null);
+  const newestEntries = orderBy(foodEntries, ['loggedAt', 'id'], ['desc']);
+  const mealEntries = newestEntries.filter(entry => entry.meal === meal);
+  const useCounts = countBy(mealEntries, entry => entry.foodId);
+  const getUseCount = (portion: Portion): number => useCounts[portion.foodId] ?? 0;
+  const recents = uniqBy(newestEntries, entry => entry.foodId).map(extractPortion);
+  const repeatedPortions = recents.filter(portion => getUseCount(portion) > 1);
+  return { recents, frequents: orderBy(repeatedPortions, [getUseCount], ['desc']) };
+}
+
+/** Returns the portion of `food` that was logged last, or else one serving. */
+export function getLastPortion(food: Food, recents: readonly Portion[]): Portion {
+  return recents.find(portion => portion.foodId === food.foodId) ?? createPortion(food);
+}
+
+function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
+  return sortBy(items, [item => item.name.toLowerCase()]);
+}
+
+/** In `history`, an edited custom food takes its current values and a deleted one is dropped. */
+export function buildFoodLibrary(history: FoodHistory, saved: SavedFoods): FoodLibrary {
+  const customFoods = sortByName(saved.customFoods).map(convertCustomFood);
+
+  function refreshPortion(portion: Portion): Portion[] {
+    if (getFoodKey('custom', portion.foodId) === null) {
+      return [portion];
+    }
+    const food = customFoods.find(({ foodId }) => foodId === portion.foodId);
+    return food ? [repeatAmount(food, portion)] : [];
+  }
+
+  const recents = history.recents.flatMap(refreshPortion);
+  return {
+    recents,
+    frequents: history.frequents.flatMap(refreshPortion),
+    customFoods: customFoods.map(food => getLastPortion(food, recents)),
+    savedMeals: sortByName(saved.savedMeals),
+  };
+}

@@ -1,0 +1,26 @@
+import { sortBy } from 'es-toolkit';
+import { normalizeWords, singularizeWord } from '../../utils/words';
+
+interface SearchableFood {
+  name: string;
+  brand?: string | null;
+}
+
+/**
+ * Returns the `foods` in whose name or brand every word of `query` starts a word. Whole words rank
+ * first, then names that start with the query, then input order. A blank `query` matches all.
+ */
+export function searchFoods<T extends SearchableFood>(foods: readonly T[], query: string): T[] {
+  const queryWords = normalizeWords(query);
+  const matches = foods.flatMap(food => {
+    const words = normalizeWords(`${food.name} ${food.brand ?? ''}`);
+    const singularWords = words.map(singularizeWord);
+    const prefixes = queryWords.filter(word => !singularWords.includes(singularizeWord(word)));
+    if (!prefixes.every(prefix => words.some(word => word.startsWith(prefix)))) {
+      return [];
+    }
+    const isLeadingMatch = singularWords[0]?.startsWith(singularizeWord(queryWords[0] ?? ''));
+    return { food, prefixCount: prefixes.length, positionRank: isLeadingMatch ? 0 : 1 };
+  });
+  return sortBy(matches, ['prefixCount', 'positionRank']).map(match => match.food);
+}
