@@ -3,13 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { borderWidths, colors, getTint, radii, sizes, spacing } from '../../theme';
+import { borderWidths, colors, getTint, radii, sizes, spacing, typography } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { OptionalPressable } from '../buttons/OptionalPressable';
 import { useControlSurface } from '../cards/SurfaceContext';
 import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { AppText } from '../text/AppText';
 import { Figure } from '../text/Figure';
+import { BaseTextInput } from './BaseTextInput';
 import { FieldError } from './FieldError';
 import { StepHapticContext } from './StepHapticContext';
 
@@ -26,6 +27,8 @@ interface StepperProps {
   onIncrement: () => void;
   /** Requests the keypad. */
   onPressValue?: () => void;
+  /** Makes the value a text input named `label`, instead of `onPressValue`. */
+  onChangeText?: (text: string) => void;
 }
 
 export function Stepper({
@@ -39,6 +42,7 @@ export function Stepper({
   onDecrement,
   onIncrement,
   onPressValue,
+  onChangeText,
 }: StepperProps): ReactElement {
   const playHaptic = useContext(StepHapticContext);
   const surface = useControlSurface();
@@ -71,9 +75,20 @@ export function Stepper({
             style={[styles.value, isStacked && styles.stackedValue]}
           >
             <View>
-              <Figure variant="stepperValue" aria-live="polite" value={value} unit={unit} />
-              {onPressValue && (
-                <View style={styles.underline}>
+              {onChangeText ? (
+                <BaseTextInput
+                  selectTextOnFocus
+                  aria-label={label}
+                  inputMode="decimal"
+                  value={String(value)}
+                  onChangeText={onChangeText}
+                  style={styles.input}
+                />
+              ) : (
+                <Figure variant="stepperValue" aria-live="polite" value={value} unit={unit} />
+              )}
+              {(onPressValue || onChangeText) && (
+                <View style={[styles.underline, onChangeText && styles.inputUnderline]}>
                   <Svg width="100%" height={borderWidths.thick}>
                     <Line
                       x2="100%"
@@ -123,5 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   stackedValue: { flex: 1 },
+  input: { ...typography.stepperValue, width: sizes.stepperValue, textAlign: 'center' },
+  inputUnderline: { left: spacing.xxl, right: spacing.xxl, bottom: spacing.none },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -spacing.iconGap },
 });
