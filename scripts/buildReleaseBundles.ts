@@ -8,13 +8,18 @@ const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-b
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 const DEVELOPMENT_SOURCE = /^(bench|cli|dev|e2e|test)\/|^src\/.*__tests__/;
 
+interface IndexSourceMap {
+  sections: Array<{ map: { sources: string[] } }>;
+}
+
 function runCommand(command: string, args: string[]): void {
   execFileSync(command, args, { stdio: 'inherit' });
 }
 
 function assertNoDevelopmentSource(sourceMapPath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const developmentSources = sources
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const developmentSources = sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) {
