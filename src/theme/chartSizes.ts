@@ -1,5 +1,6 @@
 export const chartSizes = {
-  valueAxisWidth: 36,
+  valueAxisWidth: 32,
+  barAxisWidth: 28,
   dateAxisHeight: 22,
   dateLabelWidth: 60,
   /** Keeps the top tick label and the selection halo inside the chart. */

@@ -4,11 +4,11 @@ import Svg, { Rect } from 'react-native-svg';
 import { borderWidths, colors, getTint, radii, sizes, spacing, typography } from '../../theme';
 import { chartSizes } from '../../theme/chartSizes';
 import { formatCompactNumber } from '../../utils/formatNumber';
-import { AxisLabels } from './AxisLabels';
-import { ChartScrubber } from './ChartScrubber';
+import { AxisLabels } from './parts/AxisLabels';
+import { ChartScrubber } from './parts/ChartScrubber';
 import { ChartSurface } from './ChartSurface';
 import { createBarScale, listTickLabels, removeOverlappingLabels } from './geometry/axes';
-import { GridLines } from './GridLines';
+import { GridLines } from './parts/GridLines';
 
 interface BarChartProps {
   /** Read by screen readers. */

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar/localDate';
 import type { Milligrams } from '../weight/milligrams';
 import type { MovementHistoryEntry } from './movementHistory';
 
-const RECENT_ENTRY_COUNT = 8;
+export const RECENT_ENTRY_COUNT = 8;
 
 /** The best value of each measure over a movement's sessions. */
 export interface MovementBests {
@@ -23,6 +23,12 @@ export interface MovementSummary {
   recentEntries: MovementHistoryEntry[];
 }
 
+/** A session result that improved on at least one of the movement's earlier bests. */
+export interface Improvement {
+  entry: MovementHistoryEntry;
+  earlierBests: MovementBests;
+}
+
 /** Returns `bests` after `entry`. Null `bests` means that `entry` is the movement's first. */
 export function updateBests(
   bests: MovementBests | null,
@@ -35,6 +41,31 @@ export function updateBests(
     setVolume: Math.max(bests?.setVolume ?? 0, entry.bestSetVolume),
     mostReps: Math.max(bests?.mostReps ?? 0, entry.mostReps),
   };
+}
+
+function isImprovement(entry: MovementHistoryEntry, bests: MovementBests): boolean {
+  return (
+    entry.topWeight > bests.heaviestWeight ||
+    entry.topWeight < bests.lightestWeight ||
+    (entry.oneRepMax ?? 0) > bests.oneRepMax ||
+    entry.bestSetVolume > bests.setVolume ||
+    entry.mostReps > bests.mostReps
+  );
+}
+
+/** Lists the only entries of `history` that can hold a record, whatever the load type. */
+export function listImprovements(history: readonly MovementHistoryEntry[]): Improvement[] {
+  const improvements: Improvement[] = [];
+  let bests: MovementBests | null = null;
+  for (const entry of history) {
+    if (entry.setCount > 0 && (!bests || isImprovement(entry, bests))) {
+      if (bests) {
+        improvements.push({ entry, earlierBests: bests });
+      }
+      bests = updateBests(bests, entry);
+    }
+  }
+  return improvements;
 }
 
 /** Summarizes a history that is ordered oldest first. Returns null when no set counts. */

@@ -5,7 +5,7 @@ import { formatMilligrams, formatVolume } from '../weight/formatWeight';
 import type { Milligrams } from '../weight/milligrams';
 import type { WeightUnit } from '../weight/weight';
 import type { MovementHistoryEntry } from './movementHistory';
-import { updateBests, type MovementBests } from './movementSummary';
+import { listImprovements, updateBests, type MovementBests } from './movementSummary';
 
 export type RecordKind =
   'heaviestWeight' | 'oneRepMax' | 'setVolume' | 'mostReps' | 'leastAssistance' | 'longestTime';
@@ -74,15 +74,28 @@ export function findRecords(
 
 /** Lists every record set over a movement's `history`. Both are ordered oldest first. */
 export function listRecords(history: MovementHistoryEntry[], loadType: LoadType): PersonalRecord[] {
-  const records: PersonalRecord[] = [];
-  let bests: MovementBests | null = null;
-  for (const entry of history) {
-    if (entry.setCount > 0) {
-      records.push(...findRecords(entry, bests, loadType));
-      bests = updateBests(bests, entry);
-    }
-  }
-  return records;
+  return listImprovements(history).flatMap(({ entry, earlierBests }) =>
+    findRecords(entry, earlierBests, loadType),
+  );
+}
+
+/** Lists the latest of `records` for each kind. `firstEntry` holds a kind that was never beaten. */
+export function listCurrentRecords(
+  firstEntry: MovementHistoryEntry,
+  records: readonly PersonalRecord[],
+  loadType: LoadType,
+): PersonalRecord[] {
+  const baseline = updateBests(null, firstEntry);
+  return RECORD_KINDS[loadType]
+    .map(
+      kind =>
+        records.filter(record => record.kind === kind).at(-1) ?? {
+          kind,
+          value: baseline[BEST_KEYS[kind]],
+          entry: firstEntry,
+        },
+    )
+    .filter(({ kind, value }) => value > 0 || kind === 'leastAssistance');
 }
 
 /** Formats a record's measure: `62.5 kg`, `1,250 kg`, `15 reps` or `75 s`. */

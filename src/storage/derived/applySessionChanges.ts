@@ -10,6 +10,7 @@ import { RECENT_MONTH_COUNT, type TrainingSummary } from '../../domain/statistic
 import type { Transaction } from '../database/transaction';
 import { collections } from '../records/collections';
 import { readRecords } from '../records/readRecords';
+import { updateImprovements } from './improvements';
 import { getMovementHistoryDocument } from './movementHistoryDocument';
 import type { SessionChanges } from './sessionChanges';
 
@@ -47,6 +48,7 @@ async function updateMovements(
 ): Promise<TrainingSummary['movements']> {
   const removedIds = new Set(changes.removed.map(session => session.id));
   const movements = { ...summary.movements };
+  const histories = new Map<string, MovementHistoryEntry[]>();
   for (const [movementId, newEntries] of groupNewEntries(changes)) {
     const document = getMovementHistoryDocument(movementId);
     const history = (await transaction.read(document))
@@ -54,6 +56,7 @@ async function updateMovements(
       .concat(newEntries)
       .sort(compareSessions);
     transaction.write(document, history);
+    histories.set(movementId, history);
     const movementSummary = summarizeMovement(history);
     if (movementSummary) {
       movements[movementId] = movementSummary;
@@ -61,6 +64,7 @@ async function updateMovements(
       delete movements[movementId];
     }
   }
+  await updateImprovements(transaction, histories, changes.months);
   return movements;
 }
 

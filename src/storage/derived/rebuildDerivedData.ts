@@ -8,6 +8,7 @@ import { listMonths } from '../records/readRecords';
 import { applySessionChanges } from './applySessionChanges';
 import { sessionMonthsDocument, trainingSummaryDocument } from './derivedDocuments';
 import { readActiveExerciseResults } from './exerciseResults';
+import { getImprovementsDocument, IMPROVEMENTS_GROUP } from './improvements';
 import { getMovementHistoryDocument, MOVEMENT_HISTORY_GROUP } from './movementHistoryDocument';
 import type { SessionChanges } from './sessionChanges';
 
@@ -28,6 +29,9 @@ export async function rebuildDerivedData(transaction: Transaction): Promise<void
   const keys = await transaction.listKeys();
   for (const movementId of filterKeySuffixes(keys, MOVEMENT_HISTORY_GROUP)) {
     transaction.write(getMovementHistoryDocument(movementId), []);
+  }
+  for (const month of filterKeySuffixes(keys, IMPROVEMENTS_GROUP)) {
+    transaction.write(getImprovementsDocument(month), []);
   }
 
   const changes: SessionChanges = { months: [], removed: [], added: [] };

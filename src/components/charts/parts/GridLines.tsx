@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { colors, type Color } from '../../theme';
-import { chartSizes } from '../../theme/chartSizes';
+import { colors, type Color } from '../../../theme';
+import { chartSizes } from '../../../theme/chartSizes';
 
 interface GridLinesProps {
   ticks: readonly { position: number }[];

@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { findNearestIndex } from './geometry/axes';
+import { findNearestIndex } from '../geometry/axes';
 
 interface ChartScrubberProps {
   label: string;

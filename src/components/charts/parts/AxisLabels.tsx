@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, maxFontScales, typography, type Color } from '../../theme';
-import { chartSizes } from '../../theme/chartSizes';
-import { AppText } from '../text/AppText';
-import type { AxisLabel } from './geometry/axes';
+import { colors, maxFontScales, typography, type Color } from '../../../theme';
+import { chartSizes } from '../../../theme/chartSizes';
+import { AppText } from '../../text/AppText';
+import type { AxisLabel } from '../geometry/axes';
 
 interface AxisLabelsProps {
   side: 'left' | 'right' | 'bottom';
@@ -12,6 +12,7 @@ interface AxisLabelsProps {
 }
 
 export function AxisLabels({ side, labels, color }: AxisLabelsProps): ReactElement {
+  const sideStyle = { left: styles.left, right: styles.right, bottom: styles.bottom }[side];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       {labels.map(({ text, position, isSelected }) => (
@@ -21,7 +22,7 @@ export function AxisLabels({ side, labels, color }: AxisLabelsProps): ReactEleme
           color={isSelected ? colors.textPrimary : color}
           maxFontSizeMultiplier={maxFontScales.fixed}
           style={[
-            styles[side],
+            sideStyle,
             side === 'bottom'
               ? { left: position - chartSizes.dateLabelWidth / 2 }
               : { top: position - typography.micro.lineHeight / 2 },

@@ -1,0 +1,44 @@
+import type { LocalDate } from '../calendar/localDate';
+import type { LoadType } from '../movement/movement';
+import type { WeightUnit } from '../weight/weight';
+import { getPercentChange, toAxisValue, WORKLOAD_METRICS, type Metric } from './metrics';
+import type { MovementHistoryEntry } from './movementHistory';
+
+/** `value` and `barValue` are in the units of the chart's axes. */
+export interface MovementSeriesPoint {
+  date: LocalDate;
+  value: number;
+  barValue?: number;
+  entry: MovementHistoryEntry;
+}
+
+export interface MovementSeries {
+  metric: Metric;
+  /** Null when `metric` is itself the workload. */
+  barMetric: Metric | null;
+  points: MovementSeriesPoint[];
+  /** From the first point to the last; null with fewer than two. */
+  percentChange: number | null;
+}
+
+/** Builds a point for each of `entries` that has a value for `metric`. */
+export function buildMovementSeries(
+  entries: readonly MovementHistoryEntry[],
+  metric: Metric,
+  loadType: LoadType,
+  unit: WeightUnit,
+): MovementSeries {
+  const barMetric = metric === WORKLOAD_METRICS[loadType] ? null : WORKLOAD_METRICS[loadType];
+  const points = entries
+    .filter(entry => entry[metric.field] !== null)
+    .map(entry => ({
+      date: entry.date,
+      value: toAxisValue(entry[metric.field] ?? 0, metric, unit),
+      barValue: barMetric ? toAxisValue(entry[barMetric.field] ?? 0, barMetric, unit) : undefined,
+      entry,
+    }));
+  const [first, last] = [points[0], points.at(-1)];
+  const percentChange =
+    first && last && first !== last ? getPercentChange(first.value, last.value) : null;
+  return { metric, barMetric, points, percentChange };
+}
