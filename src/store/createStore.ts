@@ -5,6 +5,7 @@ import type { Services } from '../services/Services';
 import { createDatabase } from '../storage/database/database';
 import { getKeyGroup } from '../storage/database/document';
 import type { WrittenValues } from '../storage/database/transaction';
+import { createPhotoVault } from '../storage/photos/photoVault';
 import { connectivityChanged, lifecycleChanged } from './device/deviceStatusSlice';
 import { logUpdated, pickLogValues } from './log/logSlice';
 import { createSlicePersistence } from './persistence/slicePersistence';
@@ -38,7 +39,8 @@ export function createStore(services: Services): AppStore {
     getStore: () => store,
     onSaveSettled: hasUnsavedChanges => store.dispatch(settingsSaveSettled({ hasUnsavedChanges })),
   });
-  const context: StoreContext = { services, database, persistence };
+  const photoVault = createPhotoVault({ services, database });
+  const context: StoreContext = { services, database, persistence, photoVault };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreContext>({
     extra: context,
   });

@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import type { Database } from '../storage/database/database';
+import type { PhotoVault } from '../storage/photos/photoVault';
 import type { SlicePersistence } from './persistence/slicePersistence';
 import type { RootState } from './rootReducer';
 
@@ -14,6 +15,7 @@ export interface StoreContext {
   services: Services;
   database: Database;
   persistence: SlicePersistence;
+  photoVault: PhotoVault;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
