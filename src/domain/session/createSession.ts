@@ -1,8 +1,10 @@
 import { toLocalDate, type LocalDate } from '../calendar/localDate';
+import { groupDayExercises } from '../program/dayGroups';
 import type { ProgramDay } from '../program/program';
 import type { ExercisePlan } from '../progression/progression';
 import { planDay, type PlannedExercise, type TrainingContext } from './plannedExercise';
 import type { Session, SessionExercise, SetLog } from './session';
+import { toSetAmount } from './setInput';
 
 interface SessionOptions {
   now: number;
@@ -11,13 +13,11 @@ interface SessionOptions {
 }
 
 function createWorkingSet({ prescription, target }: ExercisePlan, id: string): SetLog {
-  const isTimed = prescription.loadType === 'timed';
   return {
     id,
     kind: 'working',
     weight: target.weight,
-    reps: isTimed ? 0 : target.reps,
-    seconds: isTimed ? target.reps : null,
+    ...toSetAmount(target.reps, prescription.loadType),
     rpe: null,
     done: false,
   };
@@ -68,7 +68,8 @@ export function createPlannedSession(
   { now, scheduledFor, createId }: SessionOptions,
 ): Session {
   const session = createEmptySession(createId(), day.name, now);
-  const exercises = planDay(context, day, session.date).map(planned =>
+  const exerciseIds = groupDayExercises(day).flat();
+  const exercises = planDay(context, { exerciseIds }, session.date).map(planned =>
     createSessionExercise(planned, createId),
   );
   for (const pair of day.pairs) {

@@ -1,10 +1,13 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import { workoutSlice, type WorkoutState } from './workoutSlice';
 
-export interface WorkoutSlices {}
+export interface WorkoutSlices {
+  workout: WorkoutState;
+}
 
 export function createWorkoutReducers(
   _persistSlice: PersistSlice,
 ): ReducersMapObject<WorkoutSlices> {
-  return {};
+  return { workout: workoutSlice.reducer };
 }

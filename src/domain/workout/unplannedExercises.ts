@@ -1,0 +1,71 @@
+import type { Movement } from '../movement/movement';
+import type { Preferences } from '../preferences/preferences';
+import { getDefaultExerciseSettings } from '../program/exerciseDefaults';
+import { createSessionExercise } from '../session/createSession';
+import { planExercise, type TrainingContext } from '../session/plannedExercise';
+import type { Session, SessionExercise, SetLog } from '../session/session';
+import { isMainSet, toSetAmount } from '../session/setInput';
+
+interface UnplannedExerciseOptions {
+  preferences: Pick<Preferences, 'goal' | 'units'>;
+  /** The movement as it was last performed. */
+  lastExercise: SessionExercise | undefined;
+  /** The exercise whose remaining sets and rest this one takes over. */
+  replacedExercise?: SessionExercise;
+  createId(): string;
+}
+
+/** Creates an exercise that progresses no plan entry, prefilled with last time's sets. */
+export function createUnplannedExercise(
+  movement: Movement,
+  { preferences, lastExercise, replacedExercise, createId }: UnplannedExerciseOptions,
+): SessionExercise {
+  const { id: movementId, name, loadType } = movement;
+  const defaults = getDefaultExerciseSettings(movement, preferences.goal, preferences.units);
+  const defaultValues = { weight: null, ...toSetAmount(defaults.repMin, loadType) };
+  const lastSets = lastExercise?.loadType === loadType ? lastExercise.sets.filter(isMainSet) : [];
+  const remainingSetCount = replacedExercise?.sets.filter(
+    set => isMainSet(set) && !set.done,
+  ).length;
+  const length = remainingSetCount || lastSets.length || defaults.setCount;
+  const sets = Array.from({ length }, (_, index): SetLog => {
+    const values = lastSets[index] ?? lastSets.at(-1) ?? defaultValues;
+    return { ...values, id: createId(), kind: 'working', rpe: null, done: false };
+  });
+  return {
+    id: createId(),
+    exerciseId: null,
+    movementId,
+    name,
+    loadType,
+    plan: null,
+    restSec: replacedExercise?.restSec ?? defaults.restSec,
+    pairId: null,
+    isJustToday: false,
+    note: '',
+    sets,
+  };
+}
+
+/**
+ * Lists the exercises of `session` for another workout. One that is in the active program gets its
+ * target for `date`; any other repeats its sets.
+ */
+export function repeatExercises(
+  context: TrainingContext,
+  session: Session,
+  date: Session['date'],
+  createId: () => string,
+): SessionExercise[] {
+  return session.exercises.map(performed => {
+    const { id, pairId, exerciseId } = performed;
+    const isPlanned = exerciseId !== null && exerciseId in context.summary.exerciseResults;
+    const exercise = isPlanned ? context.exercises.get(exerciseId) : undefined;
+    const planned = exercise && planExercise(context, exercise, date);
+    if (planned) {
+      return { ...createSessionExercise(planned, createId), id, pairId };
+    }
+    const sets = performed.sets.map(set => ({ ...set, id: createId(), rpe: null, done: false }));
+    return { ...performed, exerciseId: null, plan: null, isJustToday: false, note: '', sets };
+  });
+}
