@@ -1,0 +1,58 @@
+import type { ImportSource } from '../importedHistory';
+
+/** The normalized English headers of each field. */
+const FIELD_PATTERNS = {
+  workoutNumber: /^workout$/,
+  date: /^(date|starttime)$/,
+  endDate: /^endtime$/,
+  workoutName: /^(workoutname|title)$/,
+  duration: /^(workout)?duration(sec)?$/,
+  exercise: /^exercise(name|title)?$/,
+  category: /^category$/,
+  supersetId: /^superset(id)?$/,
+  setOrder: /^setorder$/,
+  setType: /^settype$/,
+  weight: /^(weight|(weight)?(kg|lb)s?)$/,
+  weightUnit: /^weightunit$/,
+  reps: /^reps$/,
+  seconds: /^(seconds|durationseconds|time)$/,
+  distance: /^(distance(km|m|meters|mi|miles)?|km|mi)$/,
+  distanceUnit: /^distanceunit$/,
+  rpe: /^rpe$/,
+  note: /^(notes?|exercisenotes|comment)$/,
+  workoutNote: /^(workoutnotes?|description)$/,
+};
+
+export type Field = keyof typeof FIELD_PATTERNS;
+
+const FIELDS = Object.keys(FIELD_PATTERNS) as Field[];
+
+const STRONG_HEADERS = { date: 'Date', exercise: 'Exercise Name', weight: 'Weight', reps: 'Reps' };
+
+/** The columns that each source needs, under the headers that it writes. */
+export const REQUIRED_HEADERS: Record<ImportSource, Partial<Record<Field, string>>> = {
+  Strong: { ...STRONG_HEADERS, setOrder: 'Set Order' },
+  Hevy: { date: 'start_time', exercise: 'exercise_title', weight: 'weight_kg', reps: 'reps' },
+  FitNotes: { ...STRONG_HEADERS, exercise: 'Exercise', category: 'Category' },
+  Ironsage: { ...STRONG_HEADERS, setOrder: 'Set Order', setType: 'Set Type' },
+};
+
+/** The column orders of Strong's versions, which its translated headers keep. */
+export const STRONG_FIELD_ORDERS = [
+  'date workoutName duration exercise setOrder weight reps distance seconds note workoutNote rpe',
+  'date workoutName duration exercise setOrder weight reps distance seconds rpe',
+  'date workoutName exercise setOrder weight reps distance seconds note workoutNote rpe',
+  'date workoutName exercise setOrder weight reps distance seconds note workoutNote',
+  'date workoutName exercise setOrder weight reps distance seconds note',
+  'date workoutName exercise setOrder weight weightUnit reps rpe distance distanceUnit seconds note workoutNote duration',
+  'workoutNumber date workoutName duration exercise setOrder weight reps rpe distance seconds note workoutNote',
+].map(order => order.split(' ') as Field[]);
+
+export function normalizeHeader(header: string): string {
+  return header.toLowerCase().replace(/[\s_\-.:#*"()[\]]/g, '');
+}
+
+export function findField(header: string): Field | undefined {
+  const normalizedHeader = normalizeHeader(header);
+  return FIELDS.find(field => FIELD_PATTERNS[field].test(normalizedHeader));
+}

@@ -1,0 +1,112 @@
+import { memoize, uniq } from 'es-toolkit';
+import {
+  refuseFile,
+  type DateOrder,
+  type ImportedHistory,
+  type ImportOptions,
+  type ImportQuestion,
+  type ImportRefusal,
+  type ProgressListener,
+  type SkippedRow,
+} from '../importedHistory';
+import { hasDecimalComma, parseDuration } from './cellValues';
+import { detectLayout, type Layout } from './detectLayout';
+import { detectDateOrder, parseDateTime } from './parseDateTime';
+import { createSetRowParser, quoteCell } from './parseSetRow';
+import { createRowReader, type NamedRow } from './rowReader';
+import { splitRows } from './splitRows';
+import { createWorkoutCollector } from './workoutCollector';
+
+const ROWS_PER_PROGRESS_REPORT = 2000;
+
+export type CsvResult =
+  { status: 'history'; history: ImportedHistory } | ImportQuestion | ImportRefusal;
+
+async function readRows(
+  text: string,
+  layout: Layout,
+  onProgress?: ProgressListener,
+): Promise<NamedRow[]> {
+  const lines = text.split('\n');
+  const readRow = createRowReader(layout);
+  const rows: NamedRow[] = [];
+  for (const row of splitRows(lines, layout)) {
+    rows.push(readRow(row));
+    if (rows.length % ROWS_PER_PROGRESS_REPORT === 0) {
+      await onProgress?.(row.lineNumber / lines.length);
+    }
+  }
+  return rows;
+}
+
+function describeUnreadableRow(row: NamedRow): string {
+  if (!row.isAligned) {
+    return 'The row’s cells don’t line up with the columns';
+  }
+  if (!row.exercise) {
+    return 'No exercise name';
+  }
+  return row.date ? `${quoteCell(row.date)} isn’t a date` : 'No date';
+}
+
+function parseRows(rows: NamedRow[], { source, unit }: Layout, dateOrder: DateOrder): CsvResult {
+  const usesDecimalComma = uniq(rows.map(row => row.weight ?? '')).some(hasDecimalComma);
+  const parseSetRow = createSetRowParser(unit, usesDecimalComma);
+  const readDateTime = memoize((cell?: string) => parseDateTime(cell ?? '', dateOrder));
+  const collector = createWorkoutCollector((row, start) => {
+    const end = readDateTime(row.endDate);
+    return end
+      ? (end.timestamp - start.timestamp) / 1000
+      : parseDuration(row.duration ?? '', usesDecimalComma);
+  });
+
+  const skippedRows: SkippedRow[] = [];
+  for (const row of rows) {
+    const { lineNumber } = row;
+    const start = row.isAligned && row.exercise ? readDateTime(row.date) : null;
+    if (!start) {
+      skippedRows.push({ lineNumber, cause: describeUnreadableRow(row) });
+      continue;
+    }
+    const setRow = parseSetRow(row);
+    if (setRow.type === 'missingUnit') {
+      const example = `${quoteCell(row.weight)} for ${quoteCell(row.exercise)}`;
+      return { status: 'ambiguous', option: 'unit', lineNumber, example };
+    }
+    if (setRow.type === 'skipped') {
+      skippedRows.push({ lineNumber, cause: setRow.cause });
+    } else {
+      collector.addRow(row, start, setRow);
+    }
+  }
+
+  const workouts = collector.listWorkouts();
+  if (workouts.length === 0) {
+    const [firstRow] = skippedRows;
+    const detail = firstRow ? ` Line ${firstRow.lineNumber}: ${firstRow.cause}.` : '';
+    return refuseFile(`This ${source} file has no sets to import.${detail}`);
+  }
+  return { status: 'history', history: { source, workouts, skippedRows } };
+}
+
+/** Parses a CSV export of Strong, Hevy, FitNotes or Ironsage. */
+export async function parseHistoryCsv(
+  fileText: string,
+  options: ImportOptions,
+  onProgress?: ProgressListener,
+): Promise<CsvResult> {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const layout = detectLayout(text);
+  if (layout.status === 'refused') {
+    return layout;
+  }
+  const rows = await readRows(text, layout, onProgress);
+  const { order, ambiguousCell } = detectDateOrder(uniq(rows.map(row => row.date ?? '')));
+  const dateOrder = ambiguousCell ? options.dateOrder : order;
+  if (!dateOrder) {
+    const lineNumber = rows.find(row => row.date === ambiguousCell)?.lineNumber ?? 0;
+    const example = quoteCell(ambiguousCell);
+    return { status: 'ambiguous', option: 'dateOrder', lineNumber, example };
+  }
+  return parseRows(rows, { ...layout, unit: layout.unit ?? options.unit }, dateOrder);
+}

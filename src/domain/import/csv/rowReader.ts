@@ -1,0 +1,45 @@
+import type { Field } from './columns';
+import type { Layout } from './detectLayout';
+import type { CsvRow } from './splitRows';
+
+/** A row's trimmed cells by field. An empty cell is omitted. */
+export interface NamedRow extends Partial<Record<Field, string>> {
+  lineNumber: number;
+  /** False when the row has too few or too many cells for the header. */
+  isAligned: boolean;
+}
+
+/** Creates the function that names a row's cells after the columns of `layout`. */
+export function createRowReader({ source, fields }: Layout): (row: CsvRow) => NamedRow {
+  // A repeated field, such as a weight in two units, is read from its first column.
+  const columns = fields.flatMap((field, index) =>
+    field && fields.indexOf(field) === index ? { field, index } : [],
+  );
+  const exerciseIndex = fields.indexOf('exercise');
+  const weightIndex = fields.indexOf('weight');
+  const minCellCount = Math.max(exerciseIndex, weightIndex, fields.indexOf('reps')) + 1;
+  const canSplitNames = source === 'FitNotes' && weightIndex === exerciseIndex + 2;
+
+  /** FitNotes leaves a comma in a name unquoted, which moves the category to the weight's column. */
+  function joinSplitName(cells: string[]): string[] {
+    const extraCount = cells.slice(weightIndex).findIndex(cell => /^[\d\s.,-]*$/.test(cell));
+    if (extraCount <= 0 || /^\s*\d[\d.,]*\s*(kg|lb)s?\s*$/i.test(cells[weightIndex] ?? '')) {
+      return cells;
+    }
+    const endIndex = exerciseIndex + extraCount + 1;
+    const name = cells.slice(exerciseIndex, endIndex).join(',');
+    return [...cells.slice(0, exerciseIndex), name, ...cells.slice(endIndex)];
+  }
+
+  return row => {
+    const cells = canSplitNames ? joinSplitName(row.cells) : row.cells;
+    const namedRow: NamedRow = {
+      lineNumber: row.lineNumber,
+      isAligned: cells.length >= minCellCount && cells.length <= fields.length,
+    };
+    for (const { field, index } of columns) {
+      namedRow[field] = cells[index]?.trim() || undefined;
+    }
+    return namedRow;
+  };
+}
