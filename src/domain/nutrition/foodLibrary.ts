@@ -1,7 +1,9 @@
 import { countBy, orderBy, sortBy, uniqBy } from 'es-toolkit';
+import { COMMON_FOODS } from '../../data/foods/commonFoods';
 import type { CustomFood, Food, FoodEntry, Meal, Portion, SavedMeal } from './food';
 import { getFoodKey } from './foodId';
 import { convertCustomFood, createPortion, extractPortion, repeatAmount } from './portion';
+import { searchFoods } from './searchFoods';
 
 /** The last portion of each food that was eaten lately. */
 export interface FoodHistory {
@@ -16,9 +18,10 @@ export interface SavedFoods {
   savedMeals: SavedMeal[];
 }
 
-/** Everything of the lifter's own that can be logged offline. */
+/** Everything that can be logged offline. */
 export interface FoodLibrary extends FoodHistory {
   customFoods: Portion[];
+  commonFoods: Portion[];
   savedMeals: SavedMeal[];
 }
 
@@ -34,9 +37,10 @@ export function buildFoodHistory(entries: readonly FoodEntry[], meal: Meal): Foo
   return { recents, frequents: orderBy(repeatedPortions, [getUseCount], ['desc']) };
 }
 
-/** Returns the portion of `food` that was logged last, or else one serving. */
+/** Returns the amount of `food` that was logged last, or else one serving. */
 export function getLastPortion(food: Food, recents: readonly Portion[]): Portion {
-  return recents.find(portion => portion.foodId === food.foodId) ?? createPortion(food);
+  const previous = recents.find(portion => portion.foodId === food.foodId);
+  return previous ? repeatAmount(food, previous) : createPortion(food);
 }
 
 function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
@@ -60,6 +64,16 @@ export function buildFoodLibrary(history: FoodHistory, saved: SavedFoods): FoodL
     recents,
     frequents: history.frequents.flatMap(refreshPortion),
     customFoods: customFoods.map(food => getLastPortion(food, recents)),
+    commonFoods: COMMON_FOODS.map(food => getLastPortion(food, recents)),
     savedMeals: sortByName(saved.savedMeals),
   };
+}
+
+export type LibraryItem = Portion | SavedMeal;
+
+/** Among equal matches, what the lifter saved or ate ranks above the common foods. */
+export function searchFoodLibrary(library: FoodLibrary, query: string): LibraryItem[] {
+  const { savedMeals, recents, customFoods, commonFoods } = library;
+  const portions = uniqBy([...recents, ...customFoods, ...commonFoods], portion => portion.foodId);
+  return searchFoods<LibraryItem>([...savedMeals, ...portions], query);
 }

@@ -1,11 +1,7 @@
-import type { LocalDate } from '../calendar/localDate';
-import { mealSchema, type Meal } from './food';
+import { mealSchema, type FoodEntry, type Meal } from './food';
 
 /** One meal of one day. */
-export interface MealSlot {
-  date: LocalDate;
-  meal: Meal;
-}
+export type MealSlot = Pick<FoodEntry, 'date' | 'meal'>;
 
 export const MEALS = mealSchema.options;
 

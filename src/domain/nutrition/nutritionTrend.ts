@@ -1,12 +1,5 @@
 import { groupBy, meanBy } from 'es-toolkit';
-import {
-  addMonths,
-  countDaysBetween,
-  getMonth,
-  getWeekStart,
-  listDates,
-  type LocalDate,
-} from '../calendar/localDate';
+import { addDays, listDates, type LocalDate } from '../calendar/localDate';
 import type { FoodEntry } from './food';
 import { sumNutrients, type Nutrient, type NutrientTotals } from './nutrients';
 
@@ -22,13 +15,12 @@ export interface DailyTotals extends NutrientTotals {
   isLogged: boolean;
 }
 
-/** Returns the calendar week or month that contains `date`. */
-export function getTrendPeriod(range: TrendRange, date: LocalDate): TrendPeriod {
-  if (range === 'week') {
-    return { start: getWeekStart(date), dayCount: 7 };
-  }
-  const start = `${getMonth(date)}-01`;
-  return { start, dayCount: countDaysBetween(start, `${addMonths(getMonth(date), 1)}-01`) };
+const RANGE_DAY_COUNTS: Record<TrendRange, number> = { week: 7, month: 30 };
+
+/** Periods roll instead of following the calendar, so that a Monday's chart is not empty. */
+export function getTrendPeriod(range: TrendRange, endDate: LocalDate): TrendPeriod {
+  const dayCount = RANGE_DAY_COUNTS[range];
+  return { start: addDays(endDate, 1 - dayCount), dayCount };
 }
 
 export function listDailyTotals(entries: readonly FoodEntry[], period: TrendPeriod): DailyTotals[] {

@@ -12,7 +12,7 @@ import { createFoodId } from './foodId';
 export const DEFAULT_SERVING_LABEL = '1 serving';
 
 /** Whether the serving is only a quantity, such as 100 g, instead of a bowl or a slice. */
-function isServedByQuantity({ servingLabel, servingQuantity }: Food): boolean {
+export function isServedByQuantity({ servingLabel, servingQuantity }: Food): boolean {
   return servingQuantity !== null && servingLabel === formatQuantity(servingQuantity);
 }
 
@@ -30,14 +30,15 @@ export function convertCustomFood(customFood: Omit<CustomFood, 'updatedAt'>): Fo
   return foodSchema.parse({ ...customFood, foodId: createFoodId('custom', customFood.id) });
 }
 
-/** Returns as much of `food` as `previous` held, in servings or by quantity as it was typed. */
+/** Returns as much of `food` as `previous` held, even when its serving has changed since. */
 export function repeatAmount(food: Food, previous: Portion): Portion {
-  const { servings, amountMode, servingQuantity } = previous;
-  if (amountMode === 'quantity' && servingQuantity && food.servingQuantity) {
-    const servingRatio = servingQuantity.amount / food.servingQuantity.amount;
-    return { ...food, servings: servings * servingRatio, amountMode };
+  const { servings, amountMode, servingLabel, servingQuantity } = previous;
+  const isCounted = amountMode === 'servings' && servingLabel === food.servingLabel;
+  if (isCounted || !servingQuantity || !food.servingQuantity) {
+    return { ...food, servings, amountMode: 'servings' };
   }
-  return { ...food, servings, amountMode: 'servings' };
+  const servingRatio = servingQuantity.amount / food.servingQuantity.amount;
+  return { ...food, servings: servings * servingRatio, amountMode: 'quantity' };
 }
 
 export function formatQuantity({ amount, unit }: Quantity, servings = 1): string {

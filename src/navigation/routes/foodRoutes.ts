@@ -1,3 +1,7 @@
-export const foodTabs = {};
+import { AddFoodScreen } from '../../screens/food/add/AddFoodScreen';
+import { FoodScreen } from '../../screens/food/day/FoodScreen';
+import { FoodTrendsScreen } from '../../screens/food/trends/FoodTrendsScreen';
 
-export const foodScreens = {};
+export const foodTabs = { Food: FoodScreen };
+
+export const foodScreens = { AddFood: AddFoodScreen, FoodTrends: FoodTrendsScreen };

@@ -21,9 +21,10 @@ export const foodApi = storageApi.injectEndpoints({
       providesTags: (_day, _error, date) =>
         getKeyTags(food.getDocument(getMonth(date)).key, water.getDocument(getMonth(date)).key),
     }),
-    // Untagged and read once per visit, so that logging a food does not reorder the visible list.
+    // Read once per visit, not after writes, so that logging a food does not reorder the list.
     getFoodHistory: build.query<FoodHistory, Meal>({
       query: meal => reader => readFoodHistory(reader, meal),
+      providesTags: ['Key'],
       keepUnusedDataFor: 0,
     }),
     getSavedFoods: build.query<SavedFoods, void>({

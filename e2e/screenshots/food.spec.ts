@@ -1,0 +1,80 @@
+import { captureScreen } from '../support/captureScreen';
+import { FoodPage } from '../support/FoodPage';
+import { test } from '../support/test';
+
+test('food day and its sheets', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'trained' });
+  await captureScreen(page, 'food-day');
+  await food.captureSheet(/^Water/, 'food-water');
+  await food.captureSheet(/kcal left/, 'food-goals');
+  await food.captureSheet(/^Today ·/, 'food-choose-day');
+  await food.captureSheet(/g protein/, 'food-edit-entry');
+  await food.press('Breakfast options');
+  await captureScreen(page, 'food-meal-menu');
+  await food.captureSheet(/^Copy a meal/, 'food-copy-meal');
+  await food.press('Breakfast options');
+  await food.captureSheet('Save as a meal', 'food-save-meal');
+  await food.getButton('Daily goals').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food-day-scrolled');
+});
+
+test('food trends', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'trained' });
+  await food.press(/^Trends/);
+  await captureScreen(page, 'food-trends-week');
+  await food.choose('Month');
+  await captureScreen(page, 'food-trends-month');
+});
+
+test('adding food', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'trained' });
+  await food.press('Add food');
+  await captureScreen(page, 'food-add');
+  await food.press(/^Chilli con carne/);
+  await captureScreen(page, 'food-portion');
+  await food.fill('Servings', '-2');
+  await captureScreen(page, 'food-portion-invalid');
+  await food.closeSheet();
+  await food.captureSheet('Quick add', 'food-quick-add');
+  await food.choose('Meals');
+  await food.captureSheet(/^Post-workout shake/, 'food-saved-meal');
+  await food.choose('My foods');
+  await food.captureSheet('Create a food', 'food-custom');
+  await food.search('chicken');
+  await page.getByText(/ODbL/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food-search');
+  await food.search('durian');
+  await page.getByText('No match').waitFor();
+  await captureScreen(page, 'food-search-no-match');
+});
+
+test('an empty food log, offline', async ({ page, context }) => {
+  const food = await FoodPage.open(page, { scenario: 'no-plan' });
+  await captureScreen(page, 'food-day-empty');
+  await food.press(/^Trends/);
+  await captureScreen(page, 'food-trends-empty');
+  await food.press('Back');
+  await food.press('Add food');
+  await food.choose('Recent');
+  await captureScreen(page, 'food-add-empty');
+  await context.setOffline(true);
+  await food.search('eggs');
+  await captureScreen(page, 'food-search-offline');
+});
+
+for (const outcome of ['slow', 'timeout', 'busy']) {
+  test(`food search with food=${outcome}`, async ({ page }) => {
+    const food = await FoodPage.open(page, { scenario: 'no-plan', food: outcome });
+    await food.press('Add food');
+    await food.search('skyr');
+    await page.getByRole(outcome === 'slow' ? 'progressbar' : 'alert').waitFor();
+    await captureScreen(page, `food-search-${outcome}`);
+  });
+}
+
+test('a damaged month of food', async ({ page }) => {
+  const now = '2027-01-01T12:00:00Z';
+  const food = await FoodPage.open(page, { scenario: 'no-plan', storage: 'damaged-month', now });
+  await food.press('Previous day');
+  await captureScreen(page, 'food-day-unreadable');
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { formatDate } from '../../../domain/calendar/formatDate';
+import type { CustomFood, SavedMeal } from '../../../domain/nutrition/food';
+import type { LibraryItem } from '../../../domain/nutrition/foodLibrary';
+import type { MealSlot } from '../../../domain/nutrition/meals';
+import { useAppSelector } from '../../../hooks/storeHooks';
+import { useCurrentDate } from '../../../hooks/useClockValue';
+import { useSheet, type SheetController } from '../../../hooks/useSheet';
+import { selectIsOnline } from '../../../store/device/deviceStatusSlice';
+import { useLogItem } from '../hooks/useLogItem';
+import type { PortionSelection } from '../portion/AddPortionSheet';
+import type { LibraryCategory } from './libraryCategories';
+import { useDatabaseSearch, type DatabaseSearch } from './useDatabaseSearch';
+import { useFoodLibrary, type FoodLibraryState } from './useFoodLibrary';
+
+export interface AddFoodState extends FoodLibraryState {
+  slot: MealSlot;
+  title: string;
+  isOnline: boolean;
+  search: DatabaseSearch;
+  category: LibraryCategory;
+  sheets: {
+    portion: SheetController<PortionSelection>;
+    savedMeal: SheetController<SavedMeal>;
+    customFood: SheetController<CustomFood | { name: string }>;
+    quickAdd: SheetController<void>;
+  };
+  selectCategory(category: LibraryCategory): void;
+  openItem(item: LibraryItem, isSearchResult: boolean): void;
+  /** Logs `item` as it is and stays on the screen, so that more can follow. */
+  addItem(item: LibraryItem): void;
+  goBack(): void;
+}
+
+export function useAddFoodScreen(slot: MealSlot): AddFoodState {
+  const navigation = useNavigation();
+  const dateText = slot.date === useCurrentDate() ? '' : ` · ${formatDate(slot.date, 'short')}`;
+  const isOnline = useAppSelector(selectIsOnline);
+  const libraryState = useFoodLibrary(slot.meal);
+  const { logItem } = useLogItem('toast');
+  const [selectedCategory, selectCategory] = useState<LibraryCategory>();
+  const defaultCategory = libraryState.library?.recents.length === 0 ? 'commonFoods' : 'recents';
+  const sheets = {
+    portion: useSheet<PortionSelection>(),
+    savedMeal: useSheet<SavedMeal>(),
+    customFood: useSheet<CustomFood | { name: string }>(),
+    quickAdd: useSheet(),
+  };
+
+  return {
+    ...libraryState,
+    slot,
+    title: `Add to ${slot.meal}${dateText}`,
+    isOnline,
+    search: useDatabaseSearch(isOnline),
+    category: selectedCategory ?? defaultCategory,
+    sheets,
+    selectCategory,
+    openItem(item, isSearchResult) {
+      Keyboard.dismiss();
+      if ('portions' in item) {
+        sheets.savedMeal.open(item);
+      } else {
+        sheets.portion.open({ portion: item, isSearchResult });
+      }
+    },
+    addItem: item => logItem(item, slot),
+    goBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useServices } from '../../../hooks/useServices';
+import type { FoodSearchResult } from '../../../services/food/FoodSearch';
+
+export type DatabaseSearchState = FoodSearchResult | { status: 'idle' } | { status: 'searching' };
+
+export interface DatabaseSearch {
+  query: string;
+  state: DatabaseSearchState;
+  /** Discards the last result and any reply that is still on its way. */
+  changeQuery(query: string): void;
+  submitQuery(): Promise<void>;
+}
+
+/** Searches on submit only, because the database forbids search-as-you-type. */
+export function useDatabaseSearch(isOnline: boolean): DatabaseSearch {
+  const { foodSearch } = useServices();
+  const [query, setQuery] = useState('');
+  const [state, setState] = useState<DatabaseSearchState>({ status: 'idle' });
+
+  return {
+    query,
+    state,
+    changeQuery(nextQuery) {
+      setQuery(nextQuery);
+      setState({ status: 'idle' });
+    },
+    async submitQuery() {
+      if (!isOnline || query.trim() === '' || state.status === 'searching') {
+        return;
+      }
+      const pendingState: DatabaseSearchState = { status: 'searching' };
+      setState(pendingState);
+      const result = await foodSearch.search(query.trim());
+      // Each search has its own state object, so a late reply finds that it was replaced.
+      setState(currentState => (currentState === pendingState ? result : currentState));
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/cards/Card';
+import { FieldError } from '../../../components/forms/FieldError';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { AppText } from '../../../components/text/AppText';
+import { SectionHeader } from '../../../components/text/SectionHeader';
+import { formatDate } from '../../../domain/calendar/formatDate';
+import { addDays, type LocalDate } from '../../../domain/calendar/localDate';
+import type { Meal } from '../../../domain/nutrition/food';
+import { sumNutrients } from '../../../domain/nutrition/nutrients';
+import { formatKcal } from '../../../domain/nutrition/portion';
+import { useCurrentDate } from '../../../hooks/useClockValue';
+import { addFoodEntries } from '../../../store/food/foodThunks';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatNumber';
+import { DateSwitcher } from '../components/DateSwitcher';
+import { MealPicker } from '../components/MealPicker';
+import type { SheetVisibility } from '../components/SheetVisibility';
+import { UnreadableBanner } from '../components/UnreadableBanner';
+import { useFoodDay } from '../hooks/useFoodDay';
+import { useUndoableAction } from '../hooks/useUndoableAction';
+
+export interface CopyRequest {
+  /** The day that is open. */
+  date: LocalDate;
+  /** Undefined copies the whole day. */
+  meal?: Meal;
+  /** Whether the open meal or day has entries. */
+  hasEntries: boolean;
+}
+
+type CopySheetProps = SheetVisibility & CopyRequest;
+
+/** Starts by copying a logged past day to today, and otherwise the day before into the open one. */
+export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetProps): ReactElement {
+  const today = useCurrentDate();
+  const isOpenDaySource = hasEntries && date !== today;
+  const [sourceDate, setSourceDate] = useState(isOpenDaySource ? date : addDays(date, -1));
+  const [targetDate, setTargetDate] = useState(isOpenDaySource ? today : date);
+  const [sourceMeal, setSourceMeal] = useState(meal);
+  const [targetMeal, setTargetMeal] = useState(meal);
+  const { day, failure } = useFoodDay(sourceDate);
+  const { run, isSaving, errorMessage } = useUndoableAction('inline');
+  const entries = day?.entries.filter(entry => !sourceMeal || entry.meal === sourceMeal) ?? [];
+  const countText = formatCount(entries.length, 'food');
+
+  function copyEntries(): void {
+    const copies = entries.map(entry => ({
+      ...entry,
+      date: targetDate,
+      meal: targetMeal ?? entry.meal,
+    }));
+    const message = `Copied ${countText} to ${formatDate(targetDate, 'medium')}`;
+    void run(addFoodEntries(copies), message, sheetProps.onClose);
+  }
+
+  const footer = (
+    <>
+      <FieldError message={errorMessage} />
+      <Button
+        label={entries.length > 0 ? `Copy ${countText}` : 'Copy'}
+        isDisabled={entries.length === 0}
+        isBusy={isSaving}
+        onPress={copyEntries}
+      />
+    </>
+  );
+  // The sheet grows upward, so the list comes first to keep the arrows still as it changes.
+  return (
+    <Sheet title={meal ? 'Copy a meal' : 'Copy a day'} footer={footer} {...sheetProps}>
+      {failure ? (
+        <UnreadableBanner title="That day didn’t open" failure={failure} />
+      ) : (
+        <Card variant="raised" style={styles.preview}>
+          <AppText variant="bodyStrong">{`${countText} · ${formatKcal(sumNutrients(entries).kcal)}`}</AppText>
+          <AppText variant="caption" numberOfLines={3}>
+            {day && entries.length === 0
+              ? 'Nothing was logged then. Choose another day.'
+              : entries.map(entry => entry.name).join(' · ')}
+          </AppText>
+        </Card>
+      )}
+      <SectionHeader title="From" />
+      <DateSwitcher periodName="day to copy from" date={sourceDate} onChange={setSourceDate} />
+      {sourceMeal && (
+        <MealPicker label="Meal to copy from" meal={sourceMeal} onChange={setSourceMeal} />
+      )}
+      <SectionHeader title="To" />
+      <DateSwitcher periodName="day to copy to" date={targetDate} onChange={setTargetDate} />
+      {targetMeal && (
+        <MealPicker label="Meal to copy to" meal={targetMeal} onChange={setTargetMeal} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.xxs },
+});

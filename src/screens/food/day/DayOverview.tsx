@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton } from '../../../components/states/Skeleton';
+import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
+import type { LocalDate } from '../../../domain/calendar/localDate';
+import type { NutritionGoals } from '../../../domain/nutrition/nutrients';
+import { radii, spacing } from '../../../theme';
+import { foodSizes } from '../../../theme/foodSizes';
+import { DateSwitcher } from '../components/DateSwitcher';
+import { UnreadableBanner } from '../components/UnreadableBanner';
+import type { FoodDayState } from '../hooks/useFoodDay';
+import { WaterCard } from '../water/WaterCard';
+import { DaySummaryCard } from './DaySummaryCard';
+
+interface DayOverviewProps extends FoodDayState {
+  date: LocalDate;
+  goals: NutritionGoals;
+  onChangeDate: (date: LocalDate) => void;
+  onEditGoals: () => void;
+}
+
+export function DayOverview({
+  date,
+  day,
+  failure,
+  goals,
+  onChangeDate,
+  onEditGoals,
+}: DayOverviewProps): ReactElement {
+  return (
+    <View style={styles.overview}>
+      <DateSwitcher date={date} onChange={onChangeDate} />
+      {failure && <UnreadableBanner title="This day didn’t open" failure={failure} />}
+      {!day && !failure && (
+        <SkeletonGroup label="Loading the day">
+          <Skeleton height={foodSizes.summarySkeletonHeight} radius={radii.hero} />
+          <Skeleton height={foodSizes.waterSkeletonHeight} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+      {day && (
+        <>
+          <DaySummaryCard entries={day.entries} goals={goals} onEditGoals={onEditGoals} />
+          <WaterCard date={date} entries={day.waterEntries} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.cardGap },
+});

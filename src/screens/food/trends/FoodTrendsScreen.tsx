@@ -1,0 +1,61 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { PushedScreen } from '../../../components/layout/PushedScreen';
+import { Skeleton } from '../../../components/states/Skeleton';
+import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
+import { formatDate } from '../../../domain/calendar/formatDate';
+import type { LocalDate } from '../../../domain/calendar/localDate';
+import { radii, sizes } from '../../../theme';
+import { PeriodSwitcher } from '../components/PeriodSwitcher';
+import { UnreadableBanner } from '../components/UnreadableBanner';
+import { TrendCharts } from './TrendCharts';
+import { useFoodTrends } from './useFoodTrends';
+
+type FoodTrendsScreenProps = StaticScreenProps<{ date: LocalDate }>;
+
+const RANGE_OPTIONS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+] as const;
+
+export function FoodTrendsScreen({ route }: FoodTrendsScreenProps): ReactElement {
+  const trends = useFoodTrends(route.params.date);
+  const { range, startDate, endDate, today, days } = trends;
+  return (
+    <PushedScreen title="Nutrition trends" onBack={trends.goBack}>
+      <SegmentedControl
+        label="Range"
+        options={RANGE_OPTIONS}
+        value={range}
+        onChange={trends.setRange}
+      />
+      <PeriodSwitcher
+        periodName={range}
+        title={`${formatDate(startDate, 'short')} – ${formatDate(endDate, 'withYear')}`}
+        hasNext={endDate < today}
+        onPrevious={() => trends.shiftPeriod(-1)}
+        onNext={() => trends.shiftPeriod(1)}
+      />
+      {trends.failure && (
+        <UnreadableBanner title="These days didn’t open" failure={trends.failure} />
+      )}
+      {!days && !trends.failure && (
+        <SkeletonGroup label="Loading the charts">
+          <Skeleton height={sizes.tileLarge} radius={radii.card} />
+          <Skeleton height={sizes.chartLarge} radius={radii.card} />
+          <Skeleton height={sizes.chartLarge} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+      {days && (
+        <TrendCharts
+          key={`${startDate}/${endDate}`}
+          range={range}
+          days={days}
+          goals={trends.goals}
+          today={today}
+        />
+      )}
+    </PushedScreen>
+  );
+}
