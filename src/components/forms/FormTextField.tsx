@@ -8,15 +8,18 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** A field whose error depends on this one, and is revalidated with it. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** A `TextField` bound to the string field `name` of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <TextField
       ref={field.ref}

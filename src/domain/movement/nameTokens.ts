@@ -1,8 +1,6 @@
 import { uniq } from 'es-toolkit';
+import { normalizeWords, singularizeWord } from '../../utils/words';
 
-// Separators are listed, and letters are not, so that names in any script keep their words.
-const SEPARATOR_PATTERN = /[\s\-–—_/\\()[\],.:;!?"“”&]+/;
-const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’]/g;
 const STOP_WORDS = new Set(['and', 'flat', 'on', 'resistance', 'the', 'with']);
 
 /** The canonical words of singular abbreviations and alternative spellings. */
@@ -40,21 +38,9 @@ const EXPANSIONS = new Map(
   }),
 );
 
-function singularizeWord(word: string): string {
-  return word
-    .replace(/ies$/, 'y')
-    .replace(/(ss|ch)es$/, '$1')
-    .replace(/([^s])s$/, '$1');
-}
-
 /** Splits `text` into lowercase words without accents or punctuation. */
 export function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(ACCENT_OR_APOSTROPHE_PATTERN, '')
-    .split(SEPARATOR_PATTERN)
-    .filter(word => word !== '' && !STOP_WORDS.has(word));
+  return normalizeWords(text).filter(word => !STOP_WORDS.has(word));
 }
 
 /** Converts a word from `splitWords` to its canonical tokens: `pullups` to `pull` and `up`. */

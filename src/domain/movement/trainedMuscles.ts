@@ -1,5 +1,6 @@
 import { difference, uniq } from 'es-toolkit';
 import type { MovementDefinition, MuscleGroup } from './movement';
+import { MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './movementLabels';
 
 export type TrainedMuscles = Pick<MovementDefinition, 'primaryMuscles' | 'secondaryMuscles'>;
 
@@ -15,4 +16,15 @@ export function listMuscleGroups(
   movements: readonly Pick<MovementDefinition, 'muscleGroup'>[],
 ): MuscleGroup[] {
   return uniq(movements.flatMap(movement => movement.muscleGroup ?? []));
+}
+
+/** Names what `movements` train by muscle group, and by muscle for the legs, which fill whole days. */
+export function listMuscleLabels(movements: readonly MovementDefinition[]): string[] {
+  const labels = movements.flatMap(({ muscleGroup, primaryMuscles: [muscle] }) => {
+    if (muscleGroup === 'legs' && muscle) {
+      return MUSCLE_LABELS[muscle];
+    }
+    return muscleGroup ? MUSCLE_GROUP_LABELS[muscleGroup] : [];
+  });
+  return uniq(labels);
 }

@@ -3,7 +3,7 @@ import type { Weekday } from '../calendar/localDate';
 import type { Unsaved } from '../record/storedRecord';
 import type { ExerciseGroup } from './dayGroups';
 import type { Exercise, ExerciseSettings } from './exercise';
-import type { Program, ProgramDay } from './program';
+import { findActiveProgram, listExerciseIds, type Program, type ProgramDay } from './program';
 
 export interface OutlineExercise extends ExerciseSettings {
   movementId: string;
@@ -30,6 +30,24 @@ export interface ProgramRecords {
 
 export interface ProgramRecordOptions extends Pick<Program, 'source' | 'active' | 'startsOn'> {
   createId: () => string;
+}
+
+/**
+ * Joins each of `programs` with the exercises that its days list. Sync can leave several flagged
+ * active, so only the one in effect keeps the flag.
+ */
+export function joinProgramRecords(
+  programs: readonly Program[],
+  exercises: readonly Exercise[],
+): ProgramRecords[] {
+  const activeProgram = findActiveProgram(programs);
+  return programs.map(program => {
+    const exerciseIds = listExerciseIds(program);
+    return {
+      program: { ...program, active: program === activeProgram },
+      exercises: exercises.filter(({ id }) => exerciseIds.includes(id)),
+    };
+  });
 }
 
 /** Converts singles and pairs to the `exercises` and `pairs` of an outline day. */

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import type { ProgramEdit } from '../../domain/program/editing/programEdits';
-import { findActiveProgram, listExerciseIds } from '../../domain/program/program';
+import { listExerciseIds } from '../../domain/program/program';
 import {
   buildProgramRecords,
+  joinProgramRecords,
   type ProgramOutline,
   type ProgramRecordOptions,
   type ProgramRecords,
@@ -13,22 +14,24 @@ import { collections } from '../records/collections';
 import { readRecords } from '../records/readRecords';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
 
+export async function readAllProgramRecords(reader: DocumentReader): Promise<ProgramRecords[]> {
+  return joinProgramRecords(
+    await readRecords(reader, collections.programs),
+    await readRecords(reader, collections.exercises),
+  );
+}
+
 export async function readProgramRecords(
   reader: DocumentReader,
   programId: string,
 ): Promise<ProgramRecords> {
-  const programs = await readRecords(reader, collections.programs);
-  const program = programs.find(({ id }) => id === programId);
-  if (!program) {
+  const records = (await readAllProgramRecords(reader)).find(
+    ({ program }) => program.id === programId,
+  );
+  if (!records) {
     throw new Error(`programId must be a stored program; received ${programId}`);
   }
-  const exerciseIds = listExerciseIds(program);
-  const exercises = await readRecords(reader, collections.exercises);
-  return {
-    // Sync can leave several programs flagged active, and saving one would make it the winner.
-    program: { ...program, active: program === findActiveProgram(programs) },
-    exercises: exercises.filter(({ id }) => exerciseIds.includes(id)),
-  };
+  return records;
 }
 
 /** Saves a program with `exercises`. An active program deactivates every other. */

@@ -1,5 +1,5 @@
 import type { Movement, MovementDefinition } from '../../domain/movement/movement';
-import { saveMovementChanges } from '../../storage/plan/movementRepository';
+import { deleteMovementRecord, saveMovementChanges } from '../../storage/plan/movementRepository';
 import { runTransaction } from '../log/logThunks';
 import type { AppThunk } from '../types';
 
@@ -24,4 +24,14 @@ export function createCustomMovement(definition: MovementDefinition): AppThunk<P
     await dispatch(saveMovementDefinition(id, definition));
     return { ...definition, id, note: '', isCustom: true, isArchived: false };
   };
+}
+
+export function setMovementArchived(movementId: string, isArchived: boolean): AppThunk {
+  return runTransaction(transaction =>
+    saveMovementChanges(transaction, movementId, { isArchived }),
+  );
+}
+
+export function deleteCustomMovement(movementId: string): AppThunk {
+  return runTransaction(transaction => deleteMovementRecord(transaction, movementId));
 }

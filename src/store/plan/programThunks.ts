@@ -1,8 +1,14 @@
 import { toLocalDate } from '../../domain/calendar/localDate';
+import type { ProgramEdit } from '../../domain/program/editing/programEdits';
 import type { Program } from '../../domain/program/program';
 import type { ProgramOutline } from '../../domain/program/programOutline';
 import { saveExerciseChanges, type ExerciseChanges } from '../../storage/plan/exerciseRepository';
-import { saveProgramOutline } from '../../storage/plan/programRepository';
+import {
+  deleteProgramRecords,
+  saveProgramEdit,
+  saveProgramOutline,
+} from '../../storage/plan/programRepository';
+import { saveProgramActivation, saveProgramCopy } from '../../storage/plan/programReissue';
 import { runTransaction } from '../log/logThunks';
 import type { AppThunk } from '../types';
 
@@ -19,6 +25,32 @@ export function createProgram(
         startsOn: toLocalDate(transaction.now),
       }),
     );
+}
+
+/** Applies `edits` in order to the stored program. */
+export function editProgram(programId: string, edits: readonly ProgramEdit[]): AppThunk {
+  return runTransaction(transaction =>
+    saveProgramEdit(transaction, programId, stored =>
+      edits.reduce((records, edit) => edit(records), stored),
+    ),
+  );
+}
+
+export function activateProgram(programId: string): AppThunk {
+  return (_dispatch, _getState, { database, services }) =>
+    database.transact(transaction =>
+      saveProgramActivation(transaction, programId, services.createId),
+    );
+}
+
+/** Resolves the id of the copy. */
+export function duplicateProgram(programId: string): AppThunk<Promise<string>> {
+  return (_dispatch, _getState, { database, services }) =>
+    database.transact(transaction => saveProgramCopy(transaction, programId, services.createId));
+}
+
+export function deleteProgram(programId: string): AppThunk {
+  return runTransaction(transaction => deleteProgramRecords(transaction, programId));
 }
 
 export function updateExercise(exerciseId: string, changes: ExerciseChanges): AppThunk {

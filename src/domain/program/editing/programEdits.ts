@@ -1,7 +1,8 @@
+import { difference } from 'es-toolkit';
 import { WEEKDAYS, type Weekday } from '../../calendar/localDate';
 import type { Unsaved } from '../../record/storedRecord';
 import type { Exercise, ExerciseSettings } from '../exercise';
-import type { Program, ProgramDay } from '../program';
+import { listExerciseIds, type Program, type ProgramDay } from '../program';
 import type { ProgramRecords } from '../programOutline';
 import { appendExercise, removeExercise, replaceExerciseId } from './dayEdits';
 
@@ -67,12 +68,20 @@ export function setDayWeekday(
   return updateProgram(records, { days });
 }
 
-/** Appends the new `exercise` to the day `dayId`. */
+/** Appends the new `exercise` to a day, or shares another day's exercise of the same movement. */
 export function addExercise(
   records: ProgramRecords,
   dayId: string,
   exercise: Unsaved<Exercise>,
 ): ProgramRecords {
+  const dayExerciseIds = findDay(records, dayId)?.exerciseIds ?? [];
+  const shareableIds = difference(listExerciseIds(records.program), dayExerciseIds);
+  const sharedExercise = records.exercises.find(
+    ({ id, movementId }) => movementId === exercise.movementId && shareableIds.includes(id),
+  );
+  if (sharedExercise) {
+    return shareExercise(records, sharedExercise.id, dayId);
+  }
   const exercises = [...records.exercises, exercise];
   return shareExercise({ ...records, exercises }, exercise.id, dayId);
 }
@@ -122,4 +131,13 @@ export function setExerciseSettings(
     exercise.id === exerciseId ? { ...exercise, ...settings } : exercise,
   );
   return { ...records, exercises };
+}
+
+/** Removes every exercise of `movementId` from every day. */
+export function removeMovement(records: ProgramRecords, movementId: string): ProgramRecords {
+  const exerciseIds = records.exercises
+    .filter(exercise => exercise.movementId === movementId)
+    .map(exercise => exercise.id);
+  const days = records.program.days.map(day => exerciseIds.reduce(removeExercise, day));
+  return updateProgram(records, { days });
 }

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormTextField } from '../../../../components/forms/FormTextField';
+import { SegmentedControl } from '../../../../components/forms/SegmentedControl';
+import { ListGroup } from '../../../../components/lists/ListGroup';
+import { SwitchRow } from '../../../../components/lists/SwitchRow';
+import { FormSheet } from '../../../../components/sheets/FormSheet';
+import { AppText } from '../../../../components/text/AppText';
+import { SectionHeader } from '../../../../components/text/SectionHeader';
+import type { LoadType } from '../../../../domain/movement/movement';
+import type { DayEntry } from '../../../../domain/program/dayEntries';
+import { resolveUnit } from '../../../../domain/program/editing/exerciseForm';
+import { spacing } from '../../../../theme';
+import type { DraftSheetProps } from './DraftSheetProps';
+import { useExerciseForm } from './useExerciseForm';
+
+interface ExerciseFormSheetProps extends DraftSheetProps {
+  entry: DayEntry;
+}
+
+const WEIGHT_TITLES: Record<LoadType, string> = {
+  external: 'Weight',
+  bodyweight: 'Added weight',
+  assisted: 'Assistance',
+  timed: 'Added weight',
+};
+
+export function ExerciseFormSheet({
+  draft,
+  entry,
+  ...sheetProps
+}: ExerciseFormSheetProps): ReactElement {
+  const form = useExerciseForm(draft, entry, sheetProps.onClose);
+  const { name, loadType } = entry.movement;
+  const repNoun = loadType === 'timed' ? 'seconds' : 'reps';
+  const countField = {
+    control: form.control,
+    inputMode: 'numeric',
+    enterKeyHint: 'done',
+    selectTextOnFocus: true,
+    onSubmitEditing: form.submit,
+    style: styles.field,
+  } as const;
+  const unit = resolveUnit(form.unitChoice, form.defaultUnit);
+  const weightField = { ...countField, inputMode: 'decimal', unit } as const;
+
+  return (
+    <FormSheet
+      title={name}
+      submitLabel="Done"
+      isDirty={form.isDirty}
+      onSubmit={form.submit}
+      {...sheetProps}
+    >
+      <View style={styles.row}>
+        <FormTextField name="setCount" label="Sets" {...countField} />
+        <FormTextField name="restSec" label="Rest" unit="sec" {...countField} />
+      </View>
+      <View style={styles.row}>
+        <FormTextField name="repMin" label={`Min ${repNoun}`} {...countField} />
+        <FormTextField
+          name="repMax"
+          dependentName="repMin"
+          label={`Max ${repNoun}`}
+          {...countField}
+        />
+      </View>
+      <SectionHeader title={WEIGHT_TITLES[loadType]} />
+      <SegmentedControl
+        label="Unit"
+        options={[
+          { value: 'default', label: `Default (${form.defaultUnit})` },
+          { value: 'kg', label: 'kg' },
+          { value: 'lb', label: 'lb' },
+        ]}
+        value={form.unitChoice}
+        onChange={form.changeUnit}
+      />
+      <View style={styles.row}>
+        <FormTextField
+          name="startingWeight"
+          label="Start at"
+          aria-label="Starting weight"
+          placeholder="Optional"
+          {...weightField}
+        />
+        <FormTextField name="increment" label="Increment" {...weightField} />
+      </View>
+      <AppText variant="footnote">
+        {form.isTrained && form.staysShared
+          ? 'Your workouts now set the weight. To change the next target, tap the exercise on Today.'
+          : 'With no starting weight, you begin from your history or choose one on the first set.'}
+      </AppText>
+      {form.sharedNames.length > 0 && (
+        <ListGroup variant="raised">
+          <SwitchRow
+            label={`Shared with ${form.sharedNames.join(', ')}`}
+            caption="Same settings and targets. Turn off to give this day its own."
+            value={form.staysShared}
+            onChange={form.setStaysShared}
+          />
+        </ListGroup>
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.cardGap },
+  field: { flex: 1 },
+});
