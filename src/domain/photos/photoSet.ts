@@ -6,8 +6,6 @@ import { timestampSchema } from '../record/storedRecord';
 export const POSES = ['front', 'side', 'back'] as const;
 export type Pose = (typeof POSES)[number];
 
-export const POSE_LABELS: Record<Pose, string> = { front: 'Front', side: 'Side', back: 'Back' };
-
 const photoSchema = z.object({
   lens: z.enum(['front', 'back']),
   /** Whether the stored pixels are a mirror image. */

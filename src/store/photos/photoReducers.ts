@@ -1,8 +1,11 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import { persistedVaultSchema, vaultSlice, type VaultState } from './vaultSlice';
 
-export interface PhotoSlices {}
+export interface PhotoSlices {
+  vault: VaultState;
+}
 
-export function createPhotoReducers(_persistSlice: PersistSlice): ReducersMapObject<PhotoSlices> {
-  return {};
+export function createPhotoReducers(persistSlice: PersistSlice): ReducersMapObject<PhotoSlices> {
+  return { vault: persistSlice(vaultSlice, persistedVaultSchema) };
 }
