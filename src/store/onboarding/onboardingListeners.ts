@@ -1,3 +1,6 @@
+import { registerMorningBriefListener } from '../schedule/morningBriefListener';
 import type { StartListening } from '../types';
 
-export function registerOnboardingListeners(_startListening: StartListening): void {}
+export function registerOnboardingListeners(startListening: StartListening): void {
+  registerMorningBriefListener(startListening);
+}

@@ -1,10 +1,14 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
+import { onboardingDraftSchema } from '../../domain/onboarding/onboardingDraft';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import { onboardingSlice, type OnboardingState } from './onboardingSlice';
 
-export interface OnboardingSlices {}
+export interface OnboardingSlices {
+  onboarding: OnboardingState;
+}
 
 export function createOnboardingReducers(
-  _persistSlice: PersistSlice,
+  persistSlice: PersistSlice,
 ): ReducersMapObject<OnboardingSlices> {
-  return {};
+  return { onboarding: persistSlice(onboardingSlice, onboardingDraftSchema) };
 }

@@ -2,10 +2,10 @@ import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
 import { formatDate } from '../../../domain/calendar/formatDate';
-import type { WeekStripDay } from '../../../domain/schedule/weekStrip';
+import type { DayState, WeekStripDay } from '../../../domain/schedule/weekStrip';
 import {
   borderWidths,
   colors,
@@ -20,6 +20,14 @@ import {
 interface WeekStripProps {
   days: readonly WeekStripDay[];
 }
+
+const DISC_STYLES: Record<DayState, ViewStyle> = {
+  done: getTint(colors.action),
+  planned: { borderStyle: 'dashed', borderColor: colors.controlBorder },
+  missed: { borderStyle: 'dashed', borderColor: colors.borderStrong },
+  skipped: { borderColor: colors.borderStrong },
+  rest: { borderColor: colors.transparent },
+};
 
 function describeDay({ date, state, isToday, plannedDay }: WeekStripDay): string {
   const workoutName = state === 'done' ? 'workout' : plannedDay?.name;
@@ -57,7 +65,7 @@ export function WeekStrip({ days }: WeekStripProps): ReactElement {
           >
             {formatDate(day.date, 'shortWeekday')}
           </AppText>
-          <View style={[styles.disc, styles[day.state], day.isToday && styles.today]}>
+          <View style={[styles.disc, DISC_STYLES[day.state], day.isToday && styles.today]}>
             {renderMark(day)}
           </View>
         </View>
@@ -82,10 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: borderWidths.thin,
   },
-  done: getTint(colors.action),
-  planned: { borderStyle: 'dashed', borderColor: colors.controlBorder },
-  missed: { borderStyle: 'dashed', borderColor: colors.borderStrong },
-  skipped: { borderColor: colors.borderStrong },
-  rest: { borderColor: colors.transparent },
   today: { borderStyle: 'solid', borderWidth: borderWidths.thick, borderColor: colors.action },
 });

@@ -1,0 +1,66 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../components/lists/ListRow';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
+import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useServices } from '../../../hooks/useServices';
+import { deviceSettingsChanged, selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
+import { colors } from '../../../theme';
+import { useNotificationPermission } from '../useNotificationPermission';
+import { TimeRow } from './TimeRow';
+
+interface MorningBriefRowsProps {
+  label: string;
+  caption: string;
+  /** Shows a denied permission while the brief is off too. */
+  isDenialAlwaysVisible?: boolean;
+}
+
+export function MorningBriefRows({ label, caption, isDenialAlwaysVisible = false }: MorningBriefRowsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { systemLinks } = useServices();
+  const settings = useAppSelector(selectDeviceSettings);
+  const { isDenied, requestPermission } = useNotificationPermission();
+  const { save } = useSaveAction();
+
+  // The brief stays on after a denial, so it starts as soon as the lifter allows notifications.
+  async function setMorningBrief(morningBrief: boolean): Promise<void> {
+    if (morningBrief) {
+      await requestPermission();
+    }
+    dispatch(deviceSettingsChanged({ morningBrief }));
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon={Sunrise}
+        label={label}
+        caption={caption}
+        value={settings.morningBrief}
+        onChange={isOn => save(() => setMorningBrief(isOn))}
+      />
+      {settings.morningBrief && (
+        <TimeRow
+          icon={Clock}
+          label="Remind me at"
+          value={settings.morningTime}
+          onChange={morningTime => dispatch(deviceSettingsChanged({ morningTime }))}
+        />
+      )}
+      {isDenied && (settings.morningBrief || isDenialAlwaysVisible) && (
+        <ListRow
+          role="link"
+          icon={BellOff}
+          iconColor={colors.textDanger}
+          label="Notifications are off"
+          caption="Reminders and rest alerts can’t appear. Allow them in system settings."
+          onPress={() => save(() => systemLinks.openSettings())}
+        />
+      )}
+    </>
+  );
+}
