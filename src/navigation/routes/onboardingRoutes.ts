@@ -1,1 +1,3 @@
-export const onboardingScreens = {};
+import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+
+export const onboardingScreens = { Onboarding: OnboardingScreen };

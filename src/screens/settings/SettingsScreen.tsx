@@ -7,7 +7,7 @@ import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { ProfileRow } from './components/ProfileRow';
-import { UnitsRow } from './components/UnitsRow';
+import { TrainingRows } from './components/TrainingRows';
 import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
 
 export function SettingsScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactElement {
         <ProfileRow />
       </ListGroup>
       <ListGroup title="Training">
-        <UnitsRow />
+        <TrainingRows />
       </ListGroup>
       <ListGroup title="During a workout">
         <WorkoutSwitchRows />

@@ -1,0 +1,42 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { WELCOME_STEP, type Answers } from '../../domain/onboarding/onboardingDraft';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { selectAnswers } from '../../store/onboarding/onboardingSelectors';
+import { selectOnboardingStep } from '../../store/onboarding/onboardingSlice';
+import { saveDraft } from '../../store/onboarding/onboardingThunks';
+
+interface OnboardingModel {
+  step: number;
+  answers: Answers;
+  changeAnswers(changes: Partial<Answers>): void;
+  goToStep(step: number): void;
+}
+
+export function useOnboarding(): OnboardingModel {
+  const dispatch = useAppDispatch();
+  const step = useAppSelector(selectOnboardingStep);
+  const answers = useAppSelector(selectAnswers);
+  const goToStep = useCallback((nextStep: number) => void dispatch(saveDraft({ step: nextStep })), [dispatch]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || step === WELCOME_STEP) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        goToStep(step - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [goToStep, step]),
+  );
+
+  return {
+    step,
+    answers,
+    changeAnswers: changes => void dispatch(saveDraft({ answers: changes })),
+    goToStep,
+  };
+}
