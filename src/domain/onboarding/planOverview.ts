@@ -6,7 +6,7 @@ import { estimateDayMinutes } from '../program/estimateDayMinutes';
 import { listExerciseIds, type ProgramDay } from '../program/program';
 import type { ProgramRecords } from '../program/programOutline';
 import { findNextWorkout, type PlannedWorkout, type Schedule } from '../schedule/plannedWorkouts';
-import { sortByWeekday } from '../schedule/rescheduleProgram';
+import { listTrainingDays } from '../schedule/trainingDays';
 
 export interface PlanOverview {
   name: string;
@@ -29,7 +29,7 @@ export function buildPlanOverview(
   if (!nextWorkout) {
     return null;
   }
-  const days = sortByWeekday(program.days.filter(day => day.exerciseIds.length > 0));
+  const days = listTrainingDays(program.days);
   const exerciseIds = listExerciseIds(program);
   const movements = exercises
     .filter(exercise => exerciseIds.includes(exercise.id))

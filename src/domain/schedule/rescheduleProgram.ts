@@ -1,8 +1,9 @@
-import { minBy, sortBy, zip } from 'es-toolkit';
+import { minBy, zip } from 'es-toolkit';
 import { addDays, listDates, toLocalDate, WEEKDAYS, type LocalDate, type Weekday } from '../calendar/localDate';
 import type { Program, ProgramDay } from '../program/program';
 import { getFirstWorkoutDate, type GymHours } from './gymHours';
 import { listPlannedWorkouts, listSurroundingDates, type Schedule } from './plannedWorkouts';
+import { sortByWeekday } from './trainingDays';
 
 /**
  * Moves `days` onto `gymDays`, keeping their cyclic order and moving as few as possible. With too
@@ -27,9 +28,6 @@ export function assignWeekdays(days: readonly ProgramDay[], gymDays: readonly We
   return sortByWeekday((assignments ?? []).map(([day, weekday]) => ({ ...day, weekday })));
 }
 
-export function sortByWeekday(days: readonly ProgramDay[]): ProgramDay[] {
-  return sortBy(days, [day => WEEKDAYS.indexOf(day.weekday)]);
-}
 
 /** Returns the date after the last workout that would repeat a session within three days. */
 function getDateAfterRepeats(program: Program, sessions: Schedule['sessions']): LocalDate {

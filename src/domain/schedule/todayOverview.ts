@@ -2,7 +2,8 @@ import type { LocalDate } from '../calendar/localDate';
 import { estimateDayMinutes } from '../program/estimateDayMinutes';
 import type { TrainingContext } from '../session/plannedExercise';
 import type { Session } from '../session/session';
-import type { PlannedWorkout, Schedule } from './plannedWorkouts';
+import type { SessionDigest } from '../statistics/sessionDigest';
+import { listCompletedSessions, type PlannedWorkout, type Schedule } from './plannedWorkouts';
 import { getTodayState, type TodayState } from './todayState';
 import { listDayTargets, listSessionTargets, type WorkoutTarget } from './workoutTargets';
 
@@ -14,11 +15,13 @@ interface TargetList {
 
 /** `workout` is the one whose targets are listed: the missed one, or else the next. */
 export type PlannedOverview = Exclude<TodayState, { kind: 'noPlan' }> &
-  TargetList & { workout: PlannedWorkout; estimatedMinutes: number };
+  TargetList & { workout: PlannedWorkout; estimatedMinutes: number; isComeback: boolean };
 
 export type ActiveOverview = { kind: 'inProgress'; session: Session } & TargetList;
 
-export type TodayOverview = { kind: 'noPlan' } | PlannedOverview | ActiveOverview;
+export type TodayOverview =
+/** `session` is today's latest completed workout. */
+| { kind: 'noPlan'; session: SessionDigest | undefined } | PlannedOverview | ActiveOverview;
 
 export function buildTodayOverview(
   schedule: Schedule,
@@ -32,16 +35,18 @@ export function buildTodayOverview(
   }
   const state = getTodayState(schedule, today);
   if (state.kind === 'noPlan') {
-    return state;
+    return { ...state, session: listCompletedSessions(schedule, today).at(-1) };
   }
   const workout = state.kind === 'missed' ? state.missedWorkout : state.nextWorkout;
   const targetDate = workout.date < today ? today : workout.date;
+  const targets = listDayTargets(context, workout.day, targetDate);
   const exercises = [...context.exercises.values()];
   return {
     ...state,
     workout,
     targetDate,
-    targets: listDayTargets(context, workout.day, targetDate),
+    targets,
+isComeback: isComeback(targets),
     estimatedMinutes: estimateDayMinutes(workout.day, exercises, context.movements),
   };
 }

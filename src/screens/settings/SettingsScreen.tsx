@@ -6,6 +6,10 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
+import { AiProviderRow } from '../planner/components/AiProviderRow';
+import { ProRow } from '../pro/components/ProRow';
+import { CliRow } from '../transfer/CliRow';
+import { TransferRows } from '../transfer/TransferRows';
 import { ProfileRow } from './components/ProfileRow';
 import { TrainingRows } from './components/TrainingRows';
 import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
@@ -17,6 +21,7 @@ export function SettingsScreen(): ReactElement {
     <PushedScreen title="Settings" onBack={() => navigation.goBack()}>
       <ListGroup variant="hero">
         <ProfileRow />
+<ProRow />
       </ListGroup>
       <ListGroup title="Training">
         <TrainingRows />
@@ -24,6 +29,8 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title="During a workout">
         <WorkoutSwitchRows />
       </ListGroup>
+<ListGroup title="Your data"><TransferRows /></ListGroup>
+<ListGroup title="AI and tools"><AiProviderRow /><CliRow /></ListGroup>
       <AppText variant="footnote" align="center" style={styles.version}>
         {`Ironsage ${config.version}`}
       </AppText>

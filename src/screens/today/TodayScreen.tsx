@@ -3,33 +3,27 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { TwoColumns } from '../../components/layout/TwoColumns';
 import { formatDate } from '../../domain/calendar/formatDate';
-import { useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
-import { selectTodayOverview, selectWeekStrip } from '../../store/schedule/todaySelectors';
-import { TargetList } from './components/TargetList';
 import { WeekStrip } from './components/WeekStrip';
+import { WorkoutSection } from './components/WorkoutSection';
+import { useOnboardingDestination } from './useOnboardingDestination';
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDate();
-  const weekStrip = useAppSelector(state => selectWeekStrip(state, today));
-  const overview = useAppSelector(state => selectTodayOverview(state, today));
+  useOnboardingDestination(today);
   return (
     <TabScreen
       overline={formatDate(today, 'long')}
       compactOverline={formatDate(today, 'medium')}
       title="Today"
       action={
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
       }
     >
-      <WeekStrip days={weekStrip} />
-      {overview.kind !== 'noPlan' && <TargetList overview={overview} today={today} />}
+      <TwoColumns left={<><WeekStrip today={today} /><WorkoutSection today={today} /></>} right={null} />
     </TabScreen>
   );
 }

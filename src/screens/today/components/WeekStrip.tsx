@@ -5,7 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
 import { formatDate } from '../../../domain/calendar/formatDate';
+import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { DayState, WeekStripDay } from '../../../domain/schedule/weekStrip';
+import { useAppSelector } from '../../../hooks/storeHooks';
+import { selectWeekStrip } from '../../../store/schedule/todaySelectors';
 import {
   borderWidths,
   colors,
@@ -18,7 +21,7 @@ import {
 } from '../../../theme';
 
 interface WeekStripProps {
-  days: readonly WeekStripDay[];
+  today: LocalDate;
 }
 
 const DISC_STYLES: Record<DayState, ViewStyle> = {
@@ -53,7 +56,8 @@ function renderMark({ date, state, isToday }: WeekStripDay): ReactElement {
   );
 }
 
-export function WeekStrip({ days }: WeekStripProps): ReactElement {
+export function WeekStrip({ today }: WeekStripProps): ReactElement {
+const days = useAppSelector(state => selectWeekStrip(state, today));
   return (
     <View style={styles.strip}>
       {days.map(day => (

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/cards/Card';
+import { BodyMap } from '../../../components/graphics/BodyMap';
+import { AppText } from '../../../components/text/AppText';
+import { getTrainedMuscles } from '../../../domain/movement/trainedMuscles';
+import { useAppSelector } from '../../../hooks/storeHooks';
+import { selectMovementLibrary } from '../../../store/log/logSelectors';
+import { colors, spacing } from '../../../theme';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
+
+interface WorkoutHeroProps {
+  overline: ReactNode;
+  title: string;
+  caption: string;
+  highlight?: string;
+  movementIds: readonly string[];
+  /** The main button. */
+  action: ReactNode;
+  secondaryAction?: ReactNode;
+}
+
+export function WorkoutHero({ overline, title, caption, highlight, movementIds, action, secondaryAction }: WorkoutHeroProps): ReactElement {
+  const library = useAppSelector(selectMovementLibrary);
+  const hasActionRow = useIsNarrowLayout() || Boolean(secondaryAction);
+  return (
+    <Card variant="hero">
+      <View style={styles.row}>
+        <View style={styles.main}>
+          <View style={styles.text}>
+            {overline}
+            <AppText variant="heroTitle" numberOfLines={3}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={colors.textData}>
+              {caption}
+            </AppText>
+            {highlight ? (
+              <AppText variant="captionStrong" color={colors.action}>
+                {highlight}
+              </AppText>
+            ) : null}
+          </View>
+          {!hasActionRow && action}
+        </View>
+        <View style={styles.bodyMap}>
+          <BodyMap {...getTrainedMuscles(movementIds.flatMap(id => library.get(id) ?? []))} />
+        </View>
+      </View>
+      {hasActionRow && (
+        <View style={[styles.row, styles.actions]}>
+          <View style={styles.main}>{action}</View>
+          {secondaryAction}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  main: { flex: 1 },
+  text: { flexGrow: 1, gap: spacing.xxs, paddingBottom: spacing.md },
+  bodyMap: { marginRight: -spacing.xs },
+  actions: { paddingTop: spacing.md },
+});

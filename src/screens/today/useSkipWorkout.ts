@@ -1,0 +1,19 @@
+import { showToast } from '../../components/states/showToast';
+import type { PlannedWorkout } from '../../domain/schedule/plannedWorkouts';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { skipWorkout, undoSkip } from '../../store/schedule/scheduleThunks';
+
+/** Returns a function that skips a planned workout and offers Undo. */
+export function useSkipWorkout(): (workout: PlannedWorkout) => void {
+  const dispatch = useAppDispatch();
+  const { save } = useSaveAction();
+  return workout =>
+    void save(async () => {
+      const session = await dispatch(skipWorkout(workout));
+      showToast({
+        message: `${workout.day.name} skipped. Its targets wait for next time.`,
+        action: { label: 'Undo', onPress: () => save(() => dispatch(undoSkip(session))) },
+      });
+    });
+}
