@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { preferencesSchema } from '../preferences/preferences';
 import { idSchema, timestampSchema } from '../record/storedRecord';
 
-export const QUESTION_IDS = ['goal', 'experience', 'gymDays', 'gymHours', 'equipment', 'units'] as const;
+export const QUESTION_IDS = [
+  'goal',
+  'experience',
+  'gymDays',
+  'gymHours',
+  'equipment',
+  'units',
+] as const;
 export type QuestionId = (typeof QUESTION_IDS)[number];
 
 /** Steps 1 to 6 are the questions. */

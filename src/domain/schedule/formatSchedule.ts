@@ -27,18 +27,25 @@ export function formatGymHours({ gymDays, gymStart, gymEnd }: GymHours): string 
 }
 
 /** Describes, a line per affected weekday, what moving `days` onto `gymDays` would do. */
-export function describeReschedule(days: readonly ProgramDay[], gymDays: readonly Weekday[]): string {
+export function describeReschedule(
+  days: readonly ProgramDay[],
+  gymDays: readonly Weekday[],
+): string {
   const assignedDays = assignWeekdays(days, gymDays);
   const lines = WEEKDAYS.flatMap(weekday => {
     const weekdayName = formatWeekday(weekday, 'weekday');
     const day = assignedDays.find(candidate => candidate.weekday === weekday);
     if (!day) {
-      return gymDays.includes(weekday) ? `${weekdayName} has no workout until you add one in Plan.` : [];
+      return gymDays.includes(weekday)
+        ? `${weekdayName} has no workout until you add one in Plan.`
+        : [];
     }
     if (!gymDays.includes(weekday)) {
       return `${day.name} has no gym day. It is on ${weekdayName} until you remove it in Plan.`;
     }
-    const isUnchanged = days.some(original => original.id === day.id && original.weekday === weekday);
+    const isUnchanged = days.some(
+      original => original.id === day.id && original.weekday === weekday,
+    );
     return isUnchanged ? [] : `${day.name} moves to ${weekdayName}.`;
   });
   return lines.join('\n') || 'Your workouts are already on these days.';

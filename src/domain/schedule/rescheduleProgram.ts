@@ -1,15 +1,24 @@
 import { minBy, zip } from 'es-toolkit';
-import { addDays, listDates, toLocalDate, WEEKDAYS, type LocalDate, type Weekday } from '../calendar/localDate';
-import type { Program, ProgramDay } from '../program/program';
+import {
+  addDays,
+  listDates,
+  toLocalDate,
+  WEEKDAYS,
+  type LocalDate,
+  type Weekday,
+} from '../calendar/localDate';
+import { sortByWeekday, type Program, type ProgramDay } from '../program/program';
 import { getFirstWorkoutDate, type GymHours } from './gymHours';
 import { listPlannedWorkouts, listSurroundingDates, type Schedule } from './plannedWorkouts';
-import { sortByWeekday } from './trainingDays';
 
 /**
  * Moves `days` onto `gymDays`, keeping their cyclic order and moving as few as possible. With too
  * few gym days, the surplus workouts stay on other weekdays; none is deleted.
  */
-export function assignWeekdays(days: readonly ProgramDay[], gymDays: readonly Weekday[]): ProgramDay[] {
+export function assignWeekdays(
+  days: readonly ProgramDay[],
+  gymDays: readonly Weekday[],
+): ProgramDay[] {
   const sortedDays = sortByWeekday(days);
   const freeWeekdays = WEEKDAYS.filter(
     weekday => gymDays.includes(weekday) && !days.some(day => day.weekday === weekday),
@@ -27,7 +36,6 @@ export function assignWeekdays(days: readonly ProgramDay[], gymDays: readonly We
   );
   return sortByWeekday((assignments ?? []).map(([day, weekday]) => ({ ...day, weekday })));
 }
-
 
 /** Returns the date after the last workout that would repeat a session within three days. */
 function getDateAfterRepeats(program: Program, sessions: Schedule['sessions']): LocalDate {

@@ -5,7 +5,12 @@ import type { Session } from '../session/session';
 import type { SessionDigest } from '../statistics/sessionDigest';
 import { listCompletedSessions, type PlannedWorkout, type Schedule } from './plannedWorkouts';
 import { getTodayState, type TodayState } from './todayState';
-import { listDayTargets, listSessionTargets, type WorkoutTarget } from './workoutTargets';
+import {
+  isComeback,
+  listDayTargets,
+  listSessionTargets,
+  type WorkoutTarget,
+} from './workoutTargets';
 
 interface TargetList {
   targets: WorkoutTarget[];
@@ -20,8 +25,8 @@ export type PlannedOverview = Exclude<TodayState, { kind: 'noPlan' }> &
 export type ActiveOverview = { kind: 'inProgress'; session: Session } & TargetList;
 
 export type TodayOverview =
-/** `session` is today's latest completed workout. */
-| { kind: 'noPlan'; session: SessionDigest | undefined } | PlannedOverview | ActiveOverview;
+  /** `session` is today's latest completed workout. */
+  { kind: 'noPlan'; session: SessionDigest | undefined } | PlannedOverview | ActiveOverview;
 
 export function buildTodayOverview(
   schedule: Schedule,
@@ -46,7 +51,7 @@ export function buildTodayOverview(
     workout,
     targetDate,
     targets,
-isComeback: isComeback(targets),
+    isComeback: isComeback(targets),
     estimatedMinutes: estimateDayMinutes(workout.day, exercises, context.movements),
   };
 }

@@ -1,10 +1,4 @@
-import { sortBy } from 'es-toolkit';
-import { WEEKDAYS } from '../calendar/localDate';
-import type { ProgramDay } from '../program/program';
-
-export function sortByWeekday(days: readonly ProgramDay[]): ProgramDay[] {
-  return sortBy(days, [day => WEEKDAYS.indexOf(day.weekday)]);
-}
+import { sortByWeekday, type ProgramDay } from '../program/program';
 
 /** Lists the days that have an exercise, Monday first. */
 export function listTrainingDays(days: readonly ProgramDay[]): ProgramDay[] {

@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   TriggerType,
@@ -131,11 +132,12 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   }
   const android = await createAndroidOptions(CHANNELS.reminder);
   for (const { timestamp, title, body } of reminders) {
-    const notification = {
+    const notification: Notification = {
       id: `${REMINDER_ID_PREFIX}${timestamp}`,
       title: escapeText(title),
       body: escapeText(body),
-      android,
+      // Android shows one line of a body unless the notification has this style.
+      android: { ...android, style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) } },
       ios: { sound: 'default' },
     };
     await scheduleNotification(notification, timestamp, AlarmType.SET_AND_ALLOW_WHILE_IDLE);
@@ -144,7 +146,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
 
 /** Notifee renders titles and bodies as HTML on Android, and they hold the lifter's text. */
 function escapeText(text: string): string {
-  return Platform.OS === 'android' ? escapeHtml(text) : text;
+  return Platform.OS === 'android' ? escapeHtml(text).replaceAll('\n', '<br>') : text;
 }
 
 // Each operation makes several native calls; the queue stops a cancel from overtaking a show.

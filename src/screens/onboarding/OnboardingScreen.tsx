@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
-import { getGymDaysError, QUESTION_IDS, WELCOME_STEP } from '../../domain/onboarding/onboardingDraft';
+import {
+  getGymDaysError,
+  QUESTION_IDS,
+  WELCOME_STEP,
+} from '../../domain/onboarding/onboardingDraft';
 import { ReadyPage } from './components/ReadyPage';
 import { SplitPreview } from './components/SplitPreview';
 import { StepPage } from './components/StepPage';

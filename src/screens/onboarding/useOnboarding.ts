@@ -18,7 +18,10 @@ export function useOnboarding(): OnboardingModel {
   const dispatch = useAppDispatch();
   const step = useAppSelector(selectOnboardingStep);
   const answers = useAppSelector(selectAnswers);
-  const goToStep = useCallback((nextStep: number) => void dispatch(saveDraft({ step: nextStep })), [dispatch]);
+  const goToStep = useCallback(
+    (nextStep: number) => dispatch(saveDraft({ step: nextStep })),
+    [dispatch],
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -26,7 +29,7 @@ export function useOnboarding(): OnboardingModel {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goToStep(step - 1);
+        void goToStep(step - 1);
         return true;
       });
       return () => subscription.remove();
@@ -36,7 +39,7 @@ export function useOnboarding(): OnboardingModel {
   return {
     step,
     answers,
-    changeAnswers: changes => void dispatch(saveDraft({ answers: changes })),
+    changeAnswers: changes => dispatch(saveDraft({ answers: changes })),
     goToStep,
   };
 }

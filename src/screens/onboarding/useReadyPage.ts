@@ -13,7 +13,10 @@ import { useSaveAction } from '../../hooks/useSaveAction';
 import { useServices } from '../../hooks/useServices';
 import { selectDeviceSettings } from '../../store/device/deviceSettingsSlice';
 import { selectActiveProgram, selectTrainingContext } from '../../store/log/logSelectors';
-import { completeOnboarding, type CompletionOptions } from '../../store/onboarding/onboardingThunks';
+import {
+  completeOnboarding,
+  type CompletionOptions,
+} from '../../store/onboarding/onboardingThunks';
 import { selectSchedule } from '../../store/schedule/scheduleSelectors';
 
 interface ReadyPageModel {
@@ -30,7 +33,9 @@ function describeStart(firstDate: LocalDate, today: LocalDate, { gymDays }: Answ
   if (firstDate === today) {
     return 'Today is a gym day, so workout one is ready when you are.';
   }
-  const cause = gymDays.includes(getWeekday(today)) ? 'It is past your gym hours' : 'Today is a rest day';
+  const cause = gymDays.includes(getWeekday(today))
+    ? 'It is past your gym hours'
+    : 'Today is a rest day';
   return `${cause}, so you start on your next gym day.`;
 }
 
@@ -50,7 +55,12 @@ export function useReadyPage(answers: Answers): ReadyPageModel {
     () =>
       activeProgram
         ? { program: activeProgram, exercises: [...exercises.values()] }
-        : buildProgramRecords(buildStarterPlan(answers), { createId, source: 'manual', active: true, startsOn }),
+        : buildProgramRecords(buildStarterPlan(answers), {
+            createId,
+            source: 'manual',
+            active: true,
+            startsOn,
+          }),
     [activeProgram, exercises, answers, createId, startsOn],
   );
   const plan = buildPlanOverview(records, sessions, movements, today);
@@ -68,6 +78,6 @@ export function useReadyPage(answers: Answers): ReadyPageModel {
         : 'You already have a plan, so you carry on where you left off.',
     reminderCaption: `${firstBrief ? formatRelativeDate(firstBrief.date, today) : 'Gym days'} at ${morningTime}`,
     isSaving,
-    finishSetup: options => void save(() => dispatch(completeOnboarding(options))),
+    finishSetup: options => save(() => dispatch(completeOnboarding(options))),
   };
 }

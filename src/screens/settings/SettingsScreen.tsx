@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
     <PushedScreen title="Settings" onBack={() => navigation.goBack()}>
       <ListGroup variant="hero">
         <ProfileRow />
-<ProRow />
+        <ProRow />
       </ListGroup>
       <ListGroup title="Training">
         <TrainingRows />
@@ -29,8 +29,13 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title="During a workout">
         <WorkoutSwitchRows />
       </ListGroup>
-<ListGroup title="Your data"><TransferRows /></ListGroup>
-<ListGroup title="AI and tools"><AiProviderRow /><CliRow /></ListGroup>
+      <ListGroup title="Your data">
+        <TransferRows />
+      </ListGroup>
+      <ListGroup title="AI and tools">
+        <AiProviderRow />
+        <CliRow />
+      </ListGroup>
       <AppText variant="footnote" align="center" style={styles.version}>
         {`Ironsage ${config.version}`}
       </AppText>

@@ -20,10 +20,22 @@ export function TodayScreen(): ReactElement {
       compactOverline={formatDate(today, 'medium')}
       title="Today"
       action={
-        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       }
     >
-      <TwoColumns left={<><WeekStrip today={today} /><WorkoutSection today={today} /></>} right={null} />
+      <TwoColumns
+        left={
+          <>
+            <WeekStrip today={today} />
+            <WorkoutSection today={today} />
+          </>
+        }
+        right={null}
+      />
     </TabScreen>
   );
 }

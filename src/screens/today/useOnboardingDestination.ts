@@ -4,7 +4,10 @@ import type { LocalDate } from '../../domain/calendar/localDate';
 import { findNextWorkout } from '../../domain/schedule/plannedWorkouts';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useStartWorkout } from '../../hooks/useStartWorkout';
-import { destinationChanged, selectOnboardingDestination } from '../../store/onboarding/onboardingSlice';
+import {
+  destinationChanged,
+  selectOnboardingDestination,
+} from '../../store/onboarding/onboardingSlice';
 import { selectSchedule } from '../../store/schedule/scheduleSelectors';
 
 /** Opens the screen chosen on onboarding's last page, which unmounts before the tabs exist. */

@@ -9,7 +9,7 @@ export function useSkipWorkout(): (workout: PlannedWorkout) => void {
   const dispatch = useAppDispatch();
   const { save } = useSaveAction();
   return workout =>
-    void save(async () => {
+    save(async () => {
       const session = await dispatch(skipWorkout(workout));
       showToast({
         message: `${workout.day.name} skipped. Its targets wait for next time.`,

@@ -34,7 +34,8 @@ export function saveAnswers(changes: Partial<Answers>, planAction: PlanAction): 
       } else if (planAction === 'reschedule') {
         const program = findActiveProgram(await readRecords(transaction, collections.programs));
         const { sessions } = selectSchedule(getState());
-        const movedProgram = program && rescheduleProgram(program, sessions, answers, transaction.now);
+        const movedProgram =
+          program && rescheduleProgram(program, sessions, answers, transaction.now);
         if (movedProgram) {
           await saveRecords(transaction, collections.programs, [movedProgram]);
         }

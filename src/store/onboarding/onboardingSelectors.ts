@@ -12,5 +12,7 @@ export const selectAnswers = createSelector(
 
 /** An import or a restore supplied both a program and preferences, so no question is needed. */
 export function selectHasExistingSetup(state: RootState): boolean {
-  return selectActiveProgram(state) !== undefined && selectPreferences(state) !== DEFAULT_PREFERENCES;
+  return (
+    selectActiveProgram(state) !== undefined && selectPreferences(state) !== DEFAULT_PREFERENCES
+  );
 }

@@ -1,10 +1,15 @@
 import type { OnboardingDraft } from '../../domain/onboarding/onboardingDraft';
-import { deviceSettingsChanged } from '../device/deviceSettingsSlice';
+import { saveDeviceSettings } from '../device/deviceSettingsThunks';
 import { selectActiveProgram } from '../log/logSelectors';
 import { flushSettings } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 import { saveAnswers } from './answerThunks';
-import { destinationChanged, draftChanged, selectDraftAnswers, type OnboardingDestination } from './onboardingSlice';
+import {
+  destinationChanged,
+  draftChanged,
+  selectDraftAnswers,
+  type OnboardingDestination,
+} from './onboardingSlice';
 
 export interface CompletionOptions {
   isPlanSkipped?: boolean;
@@ -19,12 +24,14 @@ export function saveDraft(changes: Partial<Omit<OnboardingDraft, 'id' | 'updated
 }
 
 /** An active program, whether imported, restored or saved before a kill, is never replaced. */
-export function completeOnboarding({ isPlanSkipped, destination }: CompletionOptions = {}): AppThunk {
+export function completeOnboarding({
+  isPlanSkipped,
+  destination,
+}: CompletionOptions = {}): AppThunk {
   return async (dispatch, getState) => {
     const planAction = isPlanSkipped || selectActiveProgram(getState()) ? 'keep' : 'create';
     await dispatch(saveAnswers(selectDraftAnswers(getState()), planAction));
     dispatch(destinationChanged(destination ?? null));
-    dispatch(deviceSettingsChanged({ hasCompletedOnboarding: true }));
-    await dispatch(flushSettings());
+    await dispatch(saveDeviceSettings({ hasCompletedOnboarding: true }));
   };
 }

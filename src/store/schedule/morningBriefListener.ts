@@ -44,7 +44,9 @@ export function registerMorningBriefListener(startListening: StartListening): vo
     effect: async (_action, { getState, extra }) => {
       const { notifications, clock } = extra.services;
       const isGranted = (await notifications.getPermission()) === 'granted';
-      await notifications.scheduleReminders(isGranted ? buildReminders(getState(), clock.now()) : []);
+      await notifications.scheduleReminders(
+        isGranted ? buildReminders(getState(), clock.now()) : [],
+      );
     },
   });
 }

@@ -18,7 +18,8 @@ interface ReadyPageProps {
 }
 
 export function ReadyPage({ answers, onBack }: ReadyPageProps): ReactElement {
-  const { isStarterPlan, plan, caption, reminderCaption, isSaving, finishSetup } = useReadyPage(answers);
+  const { isStarterPlan, plan, caption, reminderCaption, isSaving, finishSetup } =
+    useReadyPage(answers);
   const footer = (
     <View style={styles.buttons}>
       {plan && (
@@ -33,7 +34,14 @@ export function ReadyPage({ answers, onBack }: ReadyPageProps): ReactElement {
     </View>
   );
   return (
-    <StepPage step={READY_STEP} overline="All set" title="Your plan is ready" caption={caption} footer={footer} onBack={onBack}>
+    <StepPage
+      step={READY_STEP}
+      overline="All set"
+      title="Your plan is ready"
+      caption={caption}
+      footer={footer}
+      onBack={onBack}
+    >
       {plan && <PlanHero plan={plan} answers={answers} isStarterPlan={isStarterPlan} />}
       <ListGroup>
         <MorningBriefRows label="Morning reminder" caption={reminderCaption} />

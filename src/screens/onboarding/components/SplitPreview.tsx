@@ -19,7 +19,9 @@ export function SplitPreview({ answers }: SplitPreviewProps): ReactElement {
   return (
     <ListGroup title="Your split" caption={`${formatCount(days.length, 'day')} a week`}>
       {days.map(({ name, weekday, exercises }) => {
-        const groups = listMuscleGroups(exercises.map(({ movementId }) => getCatalogMovement(movementId)));
+        const groups = listMuscleGroups(
+          exercises.map(({ movementId }) => getCatalogMovement(movementId)),
+        );
         return (
           <ListRow
             key={weekday}

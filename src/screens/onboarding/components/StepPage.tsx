@@ -20,11 +20,25 @@ interface StepPageProps {
   children: ReactNode;
 }
 
-export function StepPage({ step, overline, title, caption, footer, onBack, children }: StepPageProps): ReactElement {
+export function StepPage({
+  step,
+  overline,
+  title,
+  caption,
+  footer,
+  onBack,
+  children,
+}: StepPageProps): ReactElement {
   useAnnouncement(title);
   const header = (
     <View style={styles.header}>
-      <IconButton variant="plain" icon={ArrowLeft} color={colors.textPrimary} label="Back" onPress={onBack} />
+      <IconButton
+        variant="plain"
+        icon={ArrowLeft}
+        color={colors.textPrimary}
+        label="Back"
+        onPress={onBack}
+      />
       <SegmentedProgress
         label="Setup progress"
         segments={QUESTION_IDS.map((_, index) => Number(index < step))}

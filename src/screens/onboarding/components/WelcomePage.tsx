@@ -52,7 +52,9 @@ export function WelcomePage({ onContinue }: WelcomePageProps): ReactElement {
       <AppText variant="caption" align="center">
         {[
           hasExistingSetup ? 'Your plan is here' : 'Six questions',
-          workoutCount > 0 ? `${formatCount(workoutCount, 'workout')} in your log` : 'about a minute',
+          workoutCount > 0
+            ? `${formatCount(workoutCount, 'workout')} in your log`
+            : 'about a minute',
         ].join(' · ')}
       </AppText>
       <Button

@@ -8,7 +8,11 @@ import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Banner } from '../../../components/states/Banner';
-import { getGymDaysError, type Answers, type QuestionId } from '../../../domain/onboarding/onboardingDraft';
+import {
+  getGymDaysError,
+  type Answers,
+  type QuestionId,
+} from '../../../domain/onboarding/onboardingDraft';
 import { describeReschedule } from '../../../domain/schedule/formatSchedule';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
@@ -24,7 +28,12 @@ interface AnswersSheetProps {
 }
 
 /** Asks onboarding questions again and saves the answers together. */
-export function AnswersSheet({ isVisible, title, questionIds, onClose }: AnswersSheetProps): ReactElement {
+export function AnswersSheet({
+  isVisible,
+  title,
+  questionIds,
+  onClose,
+}: AnswersSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const preferences = useAppSelector(selectPreferences);
   const program = useAppSelector(selectActiveProgram);
@@ -34,7 +43,8 @@ export function AnswersSheet({ isVisible, title, questionIds, onClose }: Answers
 
   const answers = { ...preferences, ...changes };
   const isValid = getGymDaysError(answers) === null;
-  const currentPlanAction = xor(answers.gymDays, preferences.gymDays).length > 0 ? 'reschedule' : 'keep';
+  const currentPlanAction =
+    xor(answers.gymDays, preferences.gymDays).length > 0 ? 'reschedule' : 'keep';
   const planAction = isNewPlanRequested ? 'create' : currentPlanAction;
 
   function closeSheet(): void {
@@ -52,7 +62,12 @@ export function AnswersSheet({ isVisible, title, questionIds, onClose }: Answers
   const footer = (
     <>
       <FieldError message={errorMessage} />
-      <Button label="Save" isDisabled={!isValid} isBusy={isSaving} onPress={() => save(submitChanges)} />
+      <Button
+        label="Save"
+        isDisabled={!isValid}
+        isBusy={isSaving}
+        onPress={() => save(submitChanges)}
+      />
     </>
   );
   return (
@@ -60,11 +75,19 @@ export function AnswersSheet({ isVisible, title, questionIds, onClose }: Answers
       {questionIds.map(id => {
         const { Fields } = QUESTIONS[id];
         return (
-          <Fields key={id} answers={answers} onChange={change => setChanges(current => ({ ...current, ...change }))} />
+          <Fields
+            key={id}
+            answers={answers}
+            onChange={change => setChanges(current => ({ ...current, ...change }))}
+          />
         );
       })}
       {program && isValid && planAction === 'reschedule' && (
-        <Banner icon={CalendarSync} title="Your plan" message={describeReschedule(program.days, answers.gymDays)} />
+        <Banner
+          icon={CalendarSync}
+          title="Your plan"
+          message={describeReschedule(program.days, answers.gymDays)}
+        />
       )}
       <ListGroup>
         <SwitchRow

@@ -7,7 +7,8 @@ import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useServices } from '../../../hooks/useServices';
-import { deviceSettingsChanged, selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
+import { selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
+import { saveDeviceSettings } from '../../../store/device/deviceSettingsThunks';
 import { colors } from '../../../theme';
 import { useNotificationPermission } from '../useNotificationPermission';
 import { TimeRow } from './TimeRow';
@@ -19,7 +20,11 @@ interface MorningBriefRowsProps {
   isDenialAlwaysVisible?: boolean;
 }
 
-export function MorningBriefRows({ label, caption, isDenialAlwaysVisible = false }: MorningBriefRowsProps): ReactElement {
+export function MorningBriefRows({
+  label,
+  caption,
+  isDenialAlwaysVisible = false,
+}: MorningBriefRowsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { systemLinks } = useServices();
   const settings = useAppSelector(selectDeviceSettings);
@@ -31,7 +36,7 @@ export function MorningBriefRows({ label, caption, isDenialAlwaysVisible = false
     if (morningBrief) {
       await requestPermission();
     }
-    dispatch(deviceSettingsChanged({ morningBrief }));
+    await dispatch(saveDeviceSettings({ morningBrief }));
   }
 
   return (
@@ -48,7 +53,7 @@ export function MorningBriefRows({ label, caption, isDenialAlwaysVisible = false
           icon={Clock}
           label="Remind me at"
           value={settings.morningTime}
-          onChange={morningTime => dispatch(deviceSettingsChanged({ morningTime }))}
+          onChange={morningTime => dispatch(saveDeviceSettings({ morningTime }))}
         />
       )}
       {isDenied && (settings.morningBrief || isDenialAlwaysVisible) && (

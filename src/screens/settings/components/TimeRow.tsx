@@ -12,7 +12,9 @@ export function TimeRow({ value, onChange, ...rowProps }: TimeRowProps): ReactEl
   const { DateTimePicker } = useServices();
   return (
     <ListRow
-      control={<DateTimePicker mode="time" label={rowProps.label} value={value} onChange={onChange} />}
+      control={
+        <DateTimePicker mode="time" label={rowProps.label} value={value} onChange={onChange} />
+      }
       {...rowProps}
     />
   );

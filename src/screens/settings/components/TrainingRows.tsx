@@ -25,10 +25,29 @@ export function TrainingRows(): ReactElement {
         caption={formatGymHours(preferences)}
         questionIds={['gymDays', 'gymHours']}
       />
-      <MorningBriefRows isDenialAlwaysVisible label="Morning brief" caption={`${morningTime} on gym days`} />
-      <AnswersRow icon={Target} label="Goal" value={GOAL_LABELS[preferences.goal]} questionIds={['goal']} />
-      <AnswersRow icon={Sprout} label="Experience" value={EXPERIENCE_LABELS[preferences.experience]} questionIds={['experience']} />
-      <AnswersRow icon={Dumbbell} label="Equipment" value={formatEquipmentSet(preferences.equipment)} questionIds={['equipment']} />
+      <MorningBriefRows
+        isDenialAlwaysVisible
+        label="Morning brief"
+        caption={`${morningTime} on gym days`}
+      />
+      <AnswersRow
+        icon={Target}
+        label="Goal"
+        value={GOAL_LABELS[preferences.goal]}
+        questionIds={['goal']}
+      />
+      <AnswersRow
+        icon={Sprout}
+        label="Experience"
+        value={EXPERIENCE_LABELS[preferences.experience]}
+        questionIds={['experience']}
+      />
+      <AnswersRow
+        icon={Dumbbell}
+        label="Equipment"
+        value={formatEquipmentSet(preferences.equipment)}
+        questionIds={['equipment']}
+      />
     </>
   );
 }

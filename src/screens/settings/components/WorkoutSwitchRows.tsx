@@ -3,10 +3,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
-import {
-  deviceSettingsChanged,
-  selectDeviceSettings,
-} from '../../../store/device/deviceSettingsSlice';
+import { selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
+import { saveDeviceSettings } from '../../../store/device/deviceSettingsThunks';
 
 export function WorkoutSwitchRows(): ReactElement {
   const dispatch = useAppDispatch();
@@ -18,14 +16,14 @@ export function WorkoutSwitchRows(): ReactElement {
         label="Sound"
         caption="Play a tone when rest ends"
         value={settings.sound}
-        onChange={sound => dispatch(deviceSettingsChanged({ sound }))}
+        onChange={sound => dispatch(saveDeviceSettings({ sound }))}
       />
       <SwitchRow
         icon={Gauge}
         label="Effort prompt"
         caption="Offer RPE after each set"
         value={settings.effortPrompt}
-        onChange={effortPrompt => dispatch(deviceSettingsChanged({ effortPrompt }))}
+        onChange={effortPrompt => dispatch(saveDeviceSettings({ effortPrompt }))}
       />
     </>
   );

@@ -18,7 +18,14 @@ interface ChangeTargetSheetProps {
   onClose: () => void;
 }
 
-export function ChangeTargetSheet({ isVisible, name, plan, error, onSave, onClose }: ChangeTargetSheetProps): ReactElement {
+export function ChangeTargetSheet({
+  isVisible,
+  name,
+  plan,
+  error,
+  onSave,
+  onClose,
+}: ChangeTargetSheetProps): ReactElement {
   const [draft, setDraft] = useState<{ set: SetLog; isSubmitted: boolean } | null>(null);
   if (draft && !isVisible) {
     setDraft(null);

@@ -22,9 +22,18 @@ export function ActiveHero({ session }: ActiveHeroProps): ReactElement {
       overline={<Overline text="In progress" hasDot />}
       title={session.name}
       caption={`Started at ${toTimeOfDay(session.startedAt)}`}
-      highlight={sets.length > 0 ? `${doneCount} of ${formatCount(sets.length, 'set')} done` : undefined}
+      highlight={
+        sets.length > 0 ? `${doneCount} of ${formatCount(sets.length, 'set')} done` : undefined
+      }
       movementIds={session.exercises.map(exercise => exercise.movementId)}
-      action={<Button icon={Play} isIconFilled label="Resume" onPress={() => navigation.navigate('Workout')} />}
+      action={
+        <Button
+          icon={Play}
+          isIconFilled
+          label="Resume"
+          onPress={() => navigation.navigate('Workout')}
+        />
+      }
     />
   );
 }

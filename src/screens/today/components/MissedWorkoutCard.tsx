@@ -24,7 +24,12 @@ export function MissedWorkoutCard({ workout }: MissedWorkoutCardProps): ReactEle
         caption={`Missed on ${formatDate(date, 'weekday')}`}
         control={
           <View style={styles.buttons}>
-            <Button isCompact variant="tertiary" label="Skip it" onPress={() => skipWorkout(workout)} />
+            <Button
+              isCompact
+              variant="tertiary"
+              label="Skip it"
+              onPress={() => skipWorkout(workout)}
+            />
             <Button
               isCompact
               variant="secondary"

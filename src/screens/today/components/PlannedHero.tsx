@@ -42,9 +42,18 @@ function getHeroText({ overview, today }: PlannedHeroProps): HeroText {
     case 'due':
       return { ...text, overline: 'Up next', startLabel: 'Start' };
     case 'missed':
-      return { ...text, overline: `Missed ${formatDate(date, 'shortWeekday')}`, startLabel: 'Do it today' };
+      return {
+        ...text,
+        overline: `Missed ${formatDate(date, 'shortWeekday')}`,
+        startLabel: 'Do it today',
+      };
     case 'notStarted':
-      return { ...text, overline: 'Workout one', highlight: formatDate(date, 'long'), startLabel: 'Start now' };
+      return {
+        ...text,
+        overline: 'Workout one',
+        highlight: formatDate(date, 'long'),
+        startLabel: 'Start now',
+      };
     case 'rest':
       return {
         overline: 'Recover',
@@ -78,7 +87,12 @@ export function PlannedHero(props: PlannedHeroProps): ReactElement {
       }
       secondaryAction={
         kind === 'missed' && (
-          <Button variant="secondary" color={colors.textData} label="Skip it" onPress={() => skipWorkout(workout)} />
+          <Button
+            variant="secondary"
+            color={colors.textData}
+            label="Skip it"
+            onPress={() => skipWorkout(workout)}
+          />
         )
       }
     />

@@ -57,7 +57,7 @@ function renderMark({ date, state, isToday }: WeekStripDay): ReactElement {
 }
 
 export function WeekStrip({ today }: WeekStripProps): ReactElement {
-const days = useAppSelector(state => selectWeekStrip(state, today));
+  const days = useAppSelector(state => selectWeekStrip(state, today));
   return (
     <View style={styles.strip}>
       {days.map(day => (

@@ -20,7 +20,15 @@ interface WorkoutHeroProps {
   secondaryAction?: ReactNode;
 }
 
-export function WorkoutHero({ overline, title, caption, highlight, movementIds, action, secondaryAction }: WorkoutHeroProps): ReactElement {
+export function WorkoutHero({
+  overline,
+  title,
+  caption,
+  highlight,
+  movementIds,
+  action,
+  secondaryAction,
+}: WorkoutHeroProps): ReactElement {
   const library = useAppSelector(selectMovementLibrary);
   const hasActionRow = useIsNarrowLayout() || Boolean(secondaryAction);
   return (

@@ -1,0 +1,36 @@
+import { captureScreen } from '../support/captureScreen';
+import { openApp, test } from '../support/test';
+
+async function openSettings(page, parameters = {}) {
+  await openApp(page, { scenario: 'two-workouts', ...parameters });
+  await page.getByRole('button', { name: 'Settings' }).click();
+}
+
+test('Settings', async ({ page }) => {
+  await openSettings(page, { scenario: 'trained' });
+  await captureScreen(page, 'settings');
+  await page.getByText(/^Ironsage \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-scrolled');
+});
+
+test('Settings with notifications denied', async ({ page }) => {
+  await openSettings(page, { notifications: 'denied' });
+  await page.getByRole('switch', { name: 'Morning brief' }).click();
+  await captureScreen(page, 'settings-denied');
+});
+
+test('gym days sheet', async ({ page }) => {
+  await openSettings(page);
+  await page.getByRole('button', { name: 'Gym days and hours' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await page.getByRole('checkbox', { name: 'Saturday' }).click();
+  await captureScreen(page, 'settings-gym-days');
+});
+
+for (const label of ['Goal', 'Equipment']) {
+  test(`${label} sheet`, async ({ page }) => {
+    await openSettings(page);
+    await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
+    await captureScreen(page, `settings-${label.toLowerCase()}`);
+  });
+}
