@@ -6,6 +6,7 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { formatDate } from '../../domain/calendar/formatDate';
 import { useCurrentDate } from '../../hooks/useClockValue';
+import { NutritionCard } from '../food/today/NutritionCard';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkoutSection } from './components/WorkoutSection';
 import { useOnboardingDestination } from './useOnboardingDestination';
@@ -34,7 +35,7 @@ export function TodayScreen(): ReactElement {
             <WorkoutSection today={today} />
           </>
         }
-        right={null}
+        right={<NutritionCard />}
       />
     </TabScreen>
   );

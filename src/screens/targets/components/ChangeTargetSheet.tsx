@@ -5,8 +5,8 @@ import { SetFields } from '../../../components/sets/SetFields';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { ExercisePlan } from '../../../domain/progression/progression';
 import { getTargetErrors, type TargetValues } from '../../../domain/progression/targetValidation';
-import { createWorkingSet } from '../../../domain/session/createSession';
 import type { SetLog } from '../../../domain/session/session';
+import { toSetAmount } from '../../../domain/session/setInput';
 import { getRepsOrSeconds } from '../../../domain/statistics/setMeasures';
 
 interface ChangeTargetSheetProps {
@@ -16,6 +16,18 @@ interface ChangeTargetSheetProps {
   error: string | null;
   onSave: (values: TargetValues) => void;
   onClose: () => void;
+}
+
+function toEditableSet({ target, prescription }: ExercisePlan): SetLog {
+  const amount = toSetAmount(target.reps, prescription.loadType);
+  return {
+    id: 'target',
+    kind: 'working',
+    weight: target.weight,
+    ...amount,
+    rpe: null,
+    done: false,
+  };
 }
 
 export function ChangeTargetSheet({
@@ -30,7 +42,7 @@ export function ChangeTargetSheet({
   if (draft && !isVisible) {
     setDraft(null);
   }
-  const set = draft?.set ?? createWorkingSet(plan, 'target');
+  const set = draft?.set ?? toEditableSet(plan);
   const values = { weight: set.weight, reps: getRepsOrSeconds(set) };
   const errors = getTargetErrors(values, plan.prescription);
   const visibleErrors = draft?.isSubmitted ? errors : null;
