@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -18,6 +18,8 @@ import { borderWidths, colors, durations, radii, sizes, spacing } from '../../th
 import { useIsWideLayout } from '../layout/useIsWideLayout';
 import { SheetContent, type SheetProps } from './SheetContent';
 
+const DOUBLE_TAP_MS = 350;
+
 /** The scrim and the sliding surface of a sheet. */
 export function SheetPanel(props: SheetProps): ReactElement {
   const { isVisible, isScrollable = true, onClose } = props;
@@ -26,6 +28,14 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const [openedAt] = useState(Date.now);
+
+  // The second tap of a double tap lands on the scrim, and must not close what the first opened.
+  function handleScrimPress(): void {
+    if (Date.now() - openedAt > DOUBLE_TAP_MS) {
+      onClose();
+    }
+  }
 
   useEffect(() => {
     const easing = isVisible ? Easing.out(Easing.cubic) : Easing.linear;
@@ -46,7 +56,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
         <Pressable
           tabIndex={-1}
           disabled={!isVisible}
-          onPress={() => onClose()}
+          onPress={handleScrimPress}
           style={styles.fill}
         />
       </Animated.View>

@@ -10,6 +10,7 @@ interface OverlineProps {
   icon?: LucideIcon;
   /** Marks something live or current. */
   hasDot?: boolean;
+  numberOfLines?: number;
 }
 
 /** The coloured line of capitals above a title. */
@@ -18,12 +19,13 @@ export function Overline({
   color = colors.action,
   icon: Icon,
   hasDot,
+  numberOfLines,
 }: OverlineProps): ReactElement {
   return (
     <View style={styles.row}>
       {hasDot && <View style={[styles.dot, { backgroundColor: color }]} />}
       {Icon && <Icon size={iconSizes.inline} color={color} />}
-      <AppText variant="overline" color={color} style={styles.text}>
+      <AppText variant="overline" color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </AppText>
     </View>
