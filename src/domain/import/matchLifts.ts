@@ -26,6 +26,11 @@ export function isCompatibleMovement(
   return isTimed === (loadType === 'timed');
 }
 
+/** Finds the movement that `name` denotes, as written or translated to English. */
+export function matchLiftName(name: string, library: MovementLibrary): Movement | undefined {
+  return matchMovementName(name, library) ?? matchMovementName(translateLiftName(name), library);
+}
+
 function inferLoadType({ name, isTimed }: ImportedExercise, hasWeight: boolean): LoadType {
   if (isTimed) {
     return 'timed';
@@ -42,8 +47,7 @@ function matchLift(
   library: MovementLibrary,
 ): LiftMatch {
   const { liftKey, name, isTimed, category } = lift;
-  const nameMatch =
-    matchMovementName(name, library) ?? matchMovementName(translateLiftName(name), library);
+  const nameMatch = matchLiftName(name, library);
   const hasConflict = nameMatch !== undefined && !isCompatibleMovement(lift, nameMatch);
   const customName = hasConflict ? `${name} (${isTimed ? 'Timed' : 'Reps'})` : name;
   const movement = hasConflict

@@ -1,0 +1,13 @@
+import { toDisplayWeight, toUnitValue } from '../../src/domain/weight/convertWeight';
+import type { Milligrams } from '../../src/domain/weight/milligrams';
+import type { WeightUnit } from '../../src/domain/weight/weight';
+
+/** Rounds a derived weight as the app shows it. */
+export function toWeightNumber(mass: Milligrams, unit: WeightUnit): number {
+  return Number(toDisplayWeight(mass, unit).value);
+}
+
+/** Rounds a volume as the app shows it. */
+export function toVolumeNumber(volume: Milligrams, unit: WeightUnit): number {
+  return Math.round(toUnitValue(volume, unit));
+}
