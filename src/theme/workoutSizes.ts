@@ -1,4 +1,6 @@
 export const workoutSizes = {
+  /** The space that the rest bar covers, without the safe area. */
+  restBar: 100,
   effortColumn: 40,
   effortPill: 30,
   sleeveHeight: 9,

@@ -13,11 +13,16 @@ type AmountInput = { status: 'valid'; amount: number } | { status: 'invalid'; me
 
 export const MAX_SET_SECONDS = MAX_TARGET_SECONDS;
 const MAX_SET_REPS = 200;
-const DEFAULT_INCREMENTS: Record<WeightUnit, string> = { kg: '2.5', lb: '5' };
+export const DEFAULT_INCREMENTS: Record<WeightUnit, string> = { kg: '2.5', lb: '5' };
 
 /** Returns whether `set` is numbered: neither a warm-up nor a drop set. */
 export function isMainSet({ kind }: Pick<SetLog, 'kind'>): boolean {
   return kind === 'working' || kind === 'added';
+}
+
+/** Returns whether effort applies: it counts reps in reserve, so not to a warm-up or a timed set. */
+export function isRateable({ done, kind, seconds }: SetLog): boolean {
+  return done && kind !== 'warmup' && seconds === null;
 }
 
 export function isWeightMissing({ weight }: Pick<SetLog, 'weight'>, loadType: LoadType): boolean {

@@ -27,7 +27,7 @@ export function replaceExercise(
   return workout.currentExerciseId === id ? focusExercise(result, replacement.id) : result;
 }
 
-/** Takes the unlogged sets of the exercise `id` out of the order. `focusExercise` restores them. */
+/** Takes the unlogged sets of the exercise `id` out of the order. `restoreExercise` undoes it. */
 export function skipExercise(workout: ActiveWorkout, id: string): ActiveWorkout {
   const result = { ...workout, skippedExerciseIds: union(workout.skippedExerciseIds, [id]) };
   return workout.currentExerciseId === id ? advanceExercise(result) : result;

@@ -48,7 +48,7 @@ function deriveValues(exercise: SessionExercise, kind: NewSet['kind']): SetAmoun
   return { weight: scaleWeight(weight, fraction, exercise), reps, seconds };
 }
 
-function insertSet(exercise: SessionExercise, { id, kind, values }: NewSet): SetLog[] {
+export function insertSet(exercise: SessionExercise, { id, kind, values }: NewSet): SetLog[] {
   const { sets, plan } = exercise;
   // A set that takes the position of a removed working set is evaluated like it.
   const workingSetCount = sets.filter(set => set.kind === 'working').length;

@@ -51,10 +51,13 @@ function markSet(
   return { ...markedWorkout, setTimestamps: { ...workout.setTimestamps, [id]: now } };
 }
 
+export function restoreExercise(workout: ActiveWorkout, id: string): ActiveWorkout {
+  return { ...workout, skippedExerciseIds: without(workout.skippedExerciseIds, id) };
+}
+
 /** Makes the exercise `id` current, and restores it if it was skipped. */
 export function focusExercise(workout: ActiveWorkout, id: string): ActiveWorkout {
-  const skippedExerciseIds = without(workout.skippedExerciseIds, id);
-  return { ...workout, currentExerciseId: id, skippedExerciseIds };
+  return { ...restoreExercise(workout, id), currentExerciseId: id };
 }
 
 /**

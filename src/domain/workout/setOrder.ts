@@ -32,7 +32,7 @@ export function findGroup(session: Session, exerciseId: string | null): SessionE
 }
 
 /** Lists the rounds after the warm-ups. A drop set joins the round of the set before it. */
-export function listWorkingRounds(group: SessionExercise[]): Round[] {
+function listWorkingRounds(group: SessionExercise[]): Round[] {
   const rounds: Round[] = [];
   for (const exercise of group) {
     let roundIndex = -1;
@@ -58,14 +58,31 @@ function listRounds(group: SessionExercise[]): Round[] {
   return [...warmupRounds, ...listWorkingRounds(group)];
 }
 
+function omitSkipped(
+  { skippedExerciseIds }: ActiveWorkout,
+  group: SessionExercise[],
+): SessionExercise[] {
+  return group.filter(({ id }) => !skippedExerciseIds.includes(id));
+}
+
+/** `roundNumber` is the first round of `group` with an unlogged set, from 1, or else the last. */
+export function getRoundProgress(
+  workout: ActiveWorkout,
+  group: SessionExercise[],
+): { roundNumber: number; roundCount: number } {
+  const rounds = listWorkingRounds(omitSkipped(workout, group));
+  const index = rounds.findIndex(({ sets }) => sets.some(({ set }) => !set.done));
+  return { roundNumber: index === -1 ? rounds.length : index + 1, roundCount: rounds.length };
+}
+
 /** Lists the rounds that have unlogged sets, from the current exercise on, wrapping around. */
 function listRemainingRounds(workout: ActiveWorkout): Round[] {
-  const { session, currentExerciseId, skippedExerciseIds } = workout;
+  const { session, currentExerciseId } = workout;
   const groups = groupExercises(session);
   const currentIndex = groups.findIndex(group => group.some(({ id }) => id === currentExerciseId));
   const [earlierGroups, laterGroups] = partition(groups, (_, index) => index < currentIndex);
   return [...laterGroups, ...earlierGroups]
-    .flatMap(group => listRounds(group.filter(({ id }) => !skippedExerciseIds.includes(id))))
+    .flatMap(group => listRounds(omitSkipped(workout, group)))
     .map(({ sets, restSec }) => ({ restSec, sets: sets.filter(({ set }) => !set.done) }))
     .filter(round => round.sets.length > 0)
     .map((round, index, rounds) => {

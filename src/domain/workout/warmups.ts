@@ -2,6 +2,7 @@ import Decimal from 'decimal.js';
 import { uniqBy } from 'es-toolkit';
 import type { SessionExercise } from '../session/session';
 import { isMainSet, type SetAmounts } from '../session/setInput';
+import { getSetWeight } from '../statistics/setMeasures';
 import { convertWeight } from '../weight/convertWeight';
 import { findPlateLoad, type Barbell } from '../weight/plates';
 import type { WeightUnit } from '../weight/weight';
@@ -17,7 +18,7 @@ const WARMUP_STEPS = [
 /** Warm-ups skip the smallest plates. */
 const ROUNDING_STEPS: Record<WeightUnit, number> = { kg: 5, lb: 10 };
 
-/** Suggests loadable sets from the empty bar up to, and excluding, the first working weight. */
+/** Suggests loadable sets between the heaviest existing warm-up and the first working weight. */
 export function suggestWarmups(
   { sets }: Pick<SessionExercise, 'sets'>,
   barbell: Barbell | null,
@@ -35,7 +36,8 @@ export function suggestWarmups(
     const value = plateWeight.toNearest(ROUNDING_STEPS[unit]).plus(barWeight).toFixed();
     return { weight: findPlateLoad({ value, unit }, barbell).weight, reps, seconds: null };
   });
-  return uniqBy(warmups, ({ weight }) => weight.value).filter(({ weight }) =>
-    workingValue.greaterThan(weight.value),
-  );
+  const existingWeights = sets.filter(set => set.kind === 'warmup').map(getSetWeight);
+  return uniqBy(warmups, getSetWeight)
+    .filter(({ weight }) => workingValue.greaterThan(weight.value))
+    .filter(warmup => getSetWeight(warmup) > Math.max(0, ...existingWeights));
 }

@@ -1,7 +1,9 @@
 import { SummaryScreen } from '../../screens/summary/SummaryScreen';
+import { BarbellScreen } from '../../screens/workout/barbell/BarbellScreen';
 import { WorkoutScreen } from '../../screens/workout/WorkoutScreen';
 
 export const workoutScreens = {
   Workout: { screen: WorkoutScreen, options: { animation: 'slide_from_bottom' } as const },
-  Summary: SummaryScreen,
+  Summary: { screen: SummaryScreen, options: { gestureEnabled: false } },
+  Barbell: BarbellScreen,
 };

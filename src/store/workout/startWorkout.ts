@@ -9,12 +9,8 @@ import { repeatExercises } from '../../domain/workout/unplannedExercises';
 import type { Transaction } from '../../storage/database/transaction';
 import { readLatestExerciseResult, readSession } from '../../storage/records/sessionRepository';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
-import {
-  selectActiveProgram,
-  selectPrograms,
-  selectTrainingContext,
-  selectTrainingSummary,
-} from '../log/logSelectors';
+import { selectPrograms, selectTrainingContext } from '../log/logSelectors';
+import { selectSchedule } from '../schedule/scheduleSelectors';
 import type { AppThunk, RootState } from '../types';
 import { selectActiveWorkout } from './workoutSlice';
 
@@ -33,15 +29,6 @@ interface StartContext {
 }
 
 const EMPTY_WORKOUT_NAME = 'Workout';
-
-function selectScheduledFor(state: RootState, dayId: string, now: number): Session['scheduledFor'] {
-  const sessions = selectTrainingSummary(state).recentSessions;
-  return getScheduledFor(
-    { program: selectActiveProgram(state), sessions },
-    dayId,
-    toLocalDate(now),
-  );
-}
 
 /** The training summary holds the results of the active program only; this reads any others. */
 async function readDayContext(
@@ -66,7 +53,7 @@ async function createDaySession(start: StartContext, programDayId: string): Prom
     throw new Error(`programDayId must identify a program day; received "${programDayId}"`);
   }
   const { now } = transaction;
-  const scheduledFor = selectScheduledFor(state, day.id, now);
+  const scheduledFor = getScheduledFor(selectSchedule(state), day.id, toLocalDate(now));
   return createPlannedSession(await readDayContext(start, day), day, {
     now,
     scheduledFor,
@@ -87,7 +74,8 @@ async function createRepeatedSession(
   return {
     ...session,
     programDayId,
-    scheduledFor: programDayId && selectScheduledFor(state, programDayId, transaction.now),
+    scheduledFor:
+      programDayId && getScheduledFor(selectSchedule(state), programDayId, session.date),
     exercises: repeatExercises(selectTrainingContext(state), original, session.date, createId),
   };
 }

@@ -1,15 +1,19 @@
+import type { PersonalRecord } from '../../domain/statistics/personalRecords';
 import type { ActiveWorkout } from '../../domain/workout/activeWorkout';
+import { logSet, type SetEdit } from '../../domain/workout/logSet';
 import { applySetEvent, type SetEvent } from '../../domain/workout/setEvents';
+import { findSetRecord } from '../../domain/workout/setRecords';
 import type { Transaction } from '../../storage/database/transaction';
 import { saveFinishedWorkout, saveLateSetEvent } from '../../storage/workout/finishedWorkout';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
+import { selectTrainingSummary } from '../log/logSelectors';
 import type { AppThunk } from '../types';
 import { selectActiveWorkout } from './workoutSlice';
 
 /** A rule from `domain/workout`. Returning `workout` itself skips the write. */
 export type WorkoutUpdate = (workout: ActiveWorkout, now: number) => ActiveWorkout;
 
-function runWorkoutTransaction(
+export function runWorkoutTransaction(
   body: (transaction: Transaction, workout: ActiveWorkout | null) => void | Promise<void>,
 ): AppThunk {
   return (_dispatch, getState, { database }) =>
@@ -34,6 +38,18 @@ export function updateWorkout(update: WorkoutUpdate): AppThunk {
       writeUpdate(transaction, workout, update);
     }
   });
+}
+
+/** Logs a set now. Resolves the personal record that it set, if any. */
+export function logWorkoutSet(
+  setId: string,
+  edit?: SetEdit,
+): AppThunk<Promise<PersonalRecord | undefined>> {
+  return async (dispatch, getState) => {
+    await dispatch(updateWorkout((workout, now) => logSet(workout, setId, now, edit)));
+    const session = selectActiveWorkout(getState())?.session;
+    return session && findSetRecord(session, setId, selectTrainingSummary(getState()).movements);
+  };
 }
 
 /** Applies `event` to its workout, whether that is in progress or was the last to finish. */

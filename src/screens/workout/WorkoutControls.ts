@@ -1,0 +1,36 @@
+import { createContext, use } from 'react';
+import type { ViewInstance } from 'react-native';
+import type { SessionExercise } from '../../domain/session/session';
+import type { WorkoutSet } from '../../domain/workout/activeWorkout';
+
+export type SheetRequest =
+  | { name: 'overview' | 'addExercise' | 'workoutNote' | 'finish' | 'discard' }
+  | { name: 'exerciseMenu' | 'reason' | 'swap' | 'pinnedNote'; exercise: SessionExercise }
+  | { name: 'editSet' | 'firstWeight'; entry: WorkoutSet };
+
+export interface SheetVisibility {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** The unsaved state of the Workout screen, shared by its cards and sheets. */
+export interface WorkoutControls {
+  selectedSetId: string | null;
+  /** The set that was last logged on this screen. */
+  loggedSetId: string | null;
+  selectSet(setId: string | null): void;
+  notifySetLogged(setId: string): void;
+  openSheet(request: SheetRequest): void;
+  /** Scrolls until `view` is above the rest bar. */
+  scrollIntoView(view: ViewInstance | null): void;
+}
+
+export const WorkoutControlsContext = createContext<WorkoutControls | null>(null);
+
+export function useWorkoutControls(): WorkoutControls {
+  const controls = use(WorkoutControlsContext);
+  if (!controls) {
+    throw new Error('useWorkoutControls must be called inside WorkoutControlsContext');
+  }
+  return controls;
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SupersetTag } from '../../../components/chips/SupersetTag';
+import { AppText } from '../../../components/text/AppText';
+import type { SessionExercise } from '../../../domain/session/session';
+import { spacing } from '../../../theme';
+import { ExerciseStripe } from './ExerciseStripe';
+
+interface ExerciseHeadingProps {
+  exercise: SessionExercise;
+  variant: 'title' | 'exerciseName';
+  caption: string;
+  letter?: 'A' | 'B';
+  trailing: ReactNode;
+}
+
+export function ExerciseHeading({
+  exercise,
+  variant,
+  caption,
+  letter,
+  trailing,
+}: ExerciseHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.content}>
+        <ExerciseStripe exercise={exercise} />
+        <View style={styles.text}>
+          <View style={styles.nameRow}>
+            <AppText variant={variant} style={styles.name}>
+              {exercise.name}
+            </AppText>
+            {letter && <SupersetTag letter={letter} isActive={variant === 'title'} />}
+          </View>
+          <AppText variant="caption">{caption}</AppText>
+        </View>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+});
