@@ -14,10 +14,11 @@ from ironsage.training.types import (
     SetCount,
     Unit,
     Weekday,
-    Weight,
 )
 
 Reps = Annotated[int, Field(ge=0, le=100_000, description="Seconds when loadType is timed.")]
+# The app accepts 1000 kg, which has four integer digits in pounds.
+LoggedWeight = Annotated[str, Field(pattern=r"^[0-9]{1,4}(\.[0-9]{1,3})?$")]
 
 
 class Profile(ApiModel):
@@ -32,12 +33,12 @@ class Schedule(ApiModel):
 class LiftTarget(ApiModel):
     set_count: SetCount
     reps: Reps
-    weight: Weight | None
+    weight: LoggedWeight | None
     """Null before the first session."""
 
 
 class LoggedSet(ApiModel):
-    weight: Weight | None
+    weight: LoggedWeight | None
     """Null when no weight was entered."""
     reps: Reps
     rpe: Annotated[float, Field(ge=6, le=10, multiple_of=0.5)] | None = None

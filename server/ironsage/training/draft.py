@@ -5,10 +5,11 @@ from pydantic import Field, model_validator
 
 from ironsage.api.models import ApiModel
 from ironsage.training.exercise import PlanExercise
-from ironsage.training.types import Name, Weekday, Weight
+from ironsage.training.types import MuscleGroup, Name, Weekday, Weight
 
 
 class DraftExercise(PlanExercise):
+    muscle_group: MuscleGroup
     starting_weight: Weight | None
     """Null when the lifter should choose the weight on the first set."""
 

@@ -30,7 +30,8 @@ class PlanExercise(ApiModel):
     """A movement with its sets, rep range, increment and rest."""
 
     movement_name: Name
-    muscle_group: MuscleGroup
+    muscle_group: MuscleGroup | None
+    """Null for an imported movement whose muscles are unknown."""
     equipment: Equipment
     load_type: LoadType
     set_count: SetCount

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { timestampSchema } from '../record/storedRecord';
 
+const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+
 export const entitlementSchema = z.object({
   pro: z.boolean(),
   trialEndsAt: timestampSchema.nullable(),
@@ -23,4 +25,12 @@ export function getProStatus(entitlement: Entitlement | null): ProStatus {
     return 'expired';
   }
   return entitlement.trialEndsAt === null ? 'active' : 'trial';
+}
+
+/** Whether a subscription can have started, renewed or ended since `entitlement` was verified. */
+export function isVerificationDue(entitlement: Entitlement | null, now: number): boolean {
+  if (!entitlement?.pro) {
+    return true;
+  }
+  return now >= Math.min(entitlement.lastVerified + MAX_AGE_MS, entitlement.expiresAt ?? Infinity);
 }

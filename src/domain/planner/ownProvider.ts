@@ -10,7 +10,7 @@ export const PROVIDER_PRESETS = {
   anthropic: {
     label: 'Anthropic',
     baseUrl: 'https://api.anthropic.com/v1',
-    model: 'claude-sonnet-4-5',
+    model: 'claude-sonnet-4-6',
   },
   openRouter: {
     label: 'OpenRouter',
@@ -47,10 +47,26 @@ export const ownProviderSchema = z.object({
 export type OwnProvider = z.infer<typeof ownProviderSchema>;
 
 /** Printable ASCII, because the key is sent in an HTTP header. */
-export const apiKeySchema = createFieldSchema('Enter your API key.').regex(
+const apiKeySchema = createFieldSchema('Enter your API key.').regex(
   /^[!-~]*$/,
   'A key has no spaces or special letters. Copy it again.',
 );
+
+export type ProviderConnection = OwnProvider & { apiKey: string };
+
+/** An empty `apiKey` keeps the saved key, which is allowed only for the endpoint `savedBaseUrl`. */
+export function createProviderFormSchema(
+  savedBaseUrl: string | undefined,
+): z.ZodType<ProviderConnection, ProviderConnection> {
+  return ownProviderSchema
+    .extend({ apiKey: z.string().trim() })
+    .superRefine(({ baseUrl, apiKey }, context) => {
+      const message = apiKeySchema.safeParse(apiKey).error?.issues[0]?.message;
+      if (message && (apiKey !== '' || baseUrl !== savedBaseUrl)) {
+        context.addIssue({ code: 'custom', path: ['apiKey'], message });
+      }
+    });
+}
 
 export function getProviderName({ presetId, baseUrl }: OwnProvider): string {
   return presetId === 'custom' ? new URL(baseUrl).host : PROVIDER_PRESETS[presetId].label;

@@ -1,12 +1,38 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { PushedScreen } from '../../components/layout/PushedScreen';
+import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
+import { Banner } from '../../components/states/Banner';
+import { StateMessage } from '../../components/states/StateMessage';
+import { ProviderControl } from './components/ProviderControl';
+import { ProviderFields } from './components/ProviderFields';
+import { useProviderForm } from './useProviderForm';
 
-export function AiProviderScreen(_props: StaticScreenProps<undefined>): ReactElement {
+export function AiProviderScreen(): ReactElement {
   const navigation = useNavigation();
+  const form = useProviderForm();
+  const footer = form.isOwnSelected && (
+    <>
+      {form.errorMessage && <Banner tone="error" title="The keychain wasn’t updated" message={form.errorMessage} />}
+      <Button label="Save" isBusy={form.isSaving} onPress={form.submit} />
+    </>
+  );
   return (
-    <PushedScreen title="AI provider" onBack={navigation.goBack}>
-      {null}
+    <PushedScreen title="AI provider" onBack={() => navigation.goBack()} footer={footer}>
+      <ProviderControl />
+      {form.isOwnSelected ? (
+        <ProviderFields form={form} />
+      ) : (
+        <StateMessage
+          variant="hero"
+          icon={Sparkles}
+          title="Nothing to set up"
+          message="The hosted planner needs no key and no account. You see what will be sent before every request."
+        />
+      )}
+      <DiscardChangesSheet {...form.guard.sheetProps} />
     </PushedScreen>
   );
 }

@@ -1,14 +1,15 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PushedScreen } from '../../components/layout/PushedScreen';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useCurrentDate } from '../../hooks/useClockValue';
+import { selectDraftPreview } from '../../store/planner/plannerSelectors';
+import { DraftPage } from './DraftPage';
+import { RequestPage } from './RequestPage';
 
-export function PlannerScreen(
-  _props: StaticScreenProps<{ mode?: 'adjust' } | undefined>,
-): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <PushedScreen title="AI Planner" onBack={navigation.goBack}>
-      {null}
-    </PushedScreen>
-  );
+type PlannerScreenProps = StaticScreenProps<{ mode?: 'adjust' } | undefined>;
+
+export function PlannerScreen({ route }: PlannerScreenProps): ReactElement {
+  const today = useCurrentDate();
+  const preview = useAppSelector(state => selectDraftPreview(state, today));
+  return preview ? <DraftPage preview={preview} /> : <RequestPage isAdjustment={route.params?.mode === 'adjust'} />;
 }

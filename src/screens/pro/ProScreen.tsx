@@ -1,14 +1,50 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { PushedScreen } from '../../components/layout/PushedScreen';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/text/AppText';
+import type { ProSource } from '../../domain/entitlement/proOffer';
+import { colors } from '../../theme';
+import { BillingNotice } from './components/BillingNotice';
+import { FreeFeatures } from './components/FreeFeatures';
+import { IntroHeader } from './components/IntroHeader';
+import { ProBenefits } from './components/ProBenefits';
+import { ProHeading } from './components/ProHeading';
+import { useProOffer } from './useProOffer';
 
-export function ProScreen(
-  _props: StaticScreenProps<{ source: 'profile' | 'planner' | 'summary' }>,
-): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <PushedScreen title="Ironsage Pro" onBack={navigation.goBack}>
-      {null}
+/** Explains Pro. It never shows a price. */
+export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): ReactElement {
+  const { heading, isPro, canOpenPlans, actions, openPlans, goBack } = useProOffer(route.params.source);
+  const isIntro = route.params.source === 'summary';
+  const secondaryAction = isIntro ? { label: 'Not now', onPress: goBack } : actions.restoreAction;
+  const footer = (
+    <>
+      <BillingNotice actions={actions} />
+      {isPro && <Button variant="secondary" {...actions.manageAction} />}
+      {canOpenPlans && <Button label="See plans" onPress={openPlans} />}
+      {!isPro && !canOpenPlans && (
+        <AppText variant="footnote" align="center">
+          Once you’ve finished a workout, the plans are under Ironsage Pro in Settings.
+        </AppText>
+      )}
+      <Button isCompact variant="tertiary" color={colors.textData} {...secondaryAction} />
+    </>
+  );
+  const content = (
+    <>
+      <ProHeading {...heading} />
+      <ProBenefits />
+      <FreeFeatures />
+    </>
+  );
+  return isIntro ? (
+    <Screen hasGlow header={<IntroHeader onClose={goBack} />} footer={footer}>
+      {content}
+    </Screen>
+  ) : (
+    <PushedScreen hasGlow title="Ironsage Pro" onBack={goBack} footer={footer}>
+      {content}
     </PushedScreen>
   );
 }

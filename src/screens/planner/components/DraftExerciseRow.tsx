@@ -1,0 +1,52 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SupersetTag } from '../../../components/chips/SupersetTag';
+import { MuscleStripe } from '../../../components/graphics/MuscleStripe';
+import { ListItem } from '../../../components/lists/ListItem';
+import { AppText } from '../../../components/text/AppText';
+import type { ExerciseChange } from '../../../domain/planner/planChanges';
+import { formatSetScheme } from '../../../domain/program/formatExercise';
+import type { ProgramDay } from '../../../domain/program/program';
+import { formatLoad } from '../../../domain/session/formatSet';
+import { colors, spacing } from '../../../theme';
+import { ChangeTag } from './ChangeTag';
+
+interface DraftExerciseRowProps {
+  change: ExerciseChange;
+  pairs: ProgramDay['pairs'];
+  isRemoved: boolean;
+}
+
+export function DraftExerciseRow({ change, pairs, isRemoved }: DraftExerciseRowProps): ReactElement {
+  const { exercise, movement, plan } = change.planned;
+  const pair = pairs.find(ids => ids.includes(exercise.id));
+  const facts = compact([
+    formatSetScheme(exercise, movement.loadType),
+    formatLoad(plan.target.weight, movement.loadType, plan.prescription.unit),
+    `${exercise.restSec} s rest`,
+  ]);
+  return (
+    <ListItem>
+      <MuscleStripe muscleGroup={movement.muscleGroup} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" style={isRemoved && styles.removed}>
+          {movement.name}
+        </AppText>
+        <AppText variant="caption">{facts.join(' · ')}</AppText>
+        {change.notes.map(note => (
+          <AppText key={note} variant="captionStrong" color={colors.textChart}>
+            {note}
+          </AppText>
+        ))}
+      </View>
+      {pair && <SupersetTag letter={pair[0] === exercise.id ? 'A' : 'B'} />}
+      <ChangeTag kind={change.kind} />
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  removed: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,66 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { Chip } from '../../../components/chips/Chip';
+import { ChipRow } from '../../../components/chips/ChipRow';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
+import { waitForSheetDismissal } from '../../../components/sheets/modalQueue';
+import { SectionHeader } from '../../../components/text/SectionHeader';
+import { presetIdSchema, PROVIDER_PRESETS } from '../../../domain/planner/ownProvider';
+import { useSheet } from '../../../hooks/useSheet';
+import { colors } from '../../../theme';
+import type { ProviderForm } from '../useProviderForm';
+import { PrivacyNote } from './PrivacyNote';
+
+interface ProviderFieldsProps {
+  form: ProviderForm;
+}
+
+export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
+  const removalSheet = useSheet();
+  const fieldProps = { control: form.control, autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+  const isCustom = form.presetId === 'custom';
+  const destination = isCustom ? 'this address' : PROVIDER_PRESETS[form.presetId].label;
+
+  async function confirmRemoval(): Promise<void> {
+    removalSheet.props.onClose();
+    await waitForSheetDismissal();
+    form.removeKey();
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your provider" />
+      <ChipRow>
+        {presetIdSchema.options.map(presetId => (
+          <Chip key={presetId} role="radio" label={PROVIDER_PRESETS[presetId].label} isSelected={presetId === form.presetId} onPress={() => form.selectPreset(presetId)} />
+        ))}
+      </ChipRow>
+      {isCustom && (
+        <FormTextField {...fieldProps} name="baseUrl" label="Endpoint" inputMode="url" placeholder="https://example.com/v1" hint="An HTTPS address with an OpenAI-compatible API." />
+      )}
+      <FormTextField {...fieldProps} name="model" label="Model" />
+      <FormTextField
+        {...fieldProps}
+        secureTextEntry
+        name="apiKey"
+        label="API key"
+        placeholder={form.isSavedEndpoint ? 'Leave empty to keep the saved key' : 'Paste your key'}
+        onSubmitEditing={form.submit}
+      />
+      <PrivacyNote text={`Your key stays in this phone’s keychain and is sent only to ${destination}. It never syncs or exports.`} />
+      {form.hasSavedProvider && (
+        <Button variant="tertiary" color={colors.textDanger} icon={Trash} label="Remove saved key" onPress={() => removalSheet.open()} />
+      )}
+      <ConfirmSheet
+        {...removalSheet.props}
+        isDestructive
+        title="Remove your key?"
+        message="It is deleted from this phone, and the planner goes back to Hosted."
+        confirmLabel="Remove key"
+        onConfirm={confirmRemoval}
+      />
+    </>
+  );
+}
