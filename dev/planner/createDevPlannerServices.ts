@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import type { SendRequest } from '../../src/services/api/http';
 import { sendAxiosRequest } from '../../src/services/api/sendAxiosRequest';
-import { buildPlannerServices, type PlannerServices } from '../../src/services/planner/PlannerServices';
+import {
+  buildPlannerServices,
+  type PlannerServices,
+} from '../../src/services/planner/PlannerServices';
 import { createFakePlannerNetwork } from '../../test/fakes/planner/fakePlannerNetwork';
 import type { DevContext } from '../DevContext';
 import { createDevStoreClient } from './createDevStoreClient';
@@ -31,5 +34,9 @@ function createRequestSender({ base, parameters }: DevContext): SendRequest {
 }
 
 export function createDevPlannerServices(context: DevContext): PlannerServices {
-  return buildPlannerServices(context.base, createDevStoreClient(context), createRequestSender(context));
+  return buildPlannerServices(
+    context.base,
+    createDevStoreClient(context),
+    createRequestSender(context),
+  );
 }

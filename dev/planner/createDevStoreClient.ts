@@ -1,5 +1,8 @@
 import type { StoreClient, StorePurchase } from '../../src/services/billing/StoreClient';
-import { createFakeStoreClient, SUBSCRIPTION_STATES } from '../../test/fakes/planner/fakeStoreClient';
+import {
+  createFakeStoreClient,
+  SUBSCRIPTION_STATES,
+} from '../../test/fakes/planner/fakeStoreClient';
 import type { DevContext } from '../DevContext';
 
 const SUBSCRIPTION_KEY = 'subscription';
@@ -11,7 +14,10 @@ const PURCHASE_STATUSES: Partial<Record<string, StorePurchase['status']>> = {
 };
 
 /** Creates the fake app store that the `billing` parameter describes. Its subscription survives a reload. */
-export function createDevStoreClient({ parameters: { billing = '' }, standInStore }: DevContext): StoreClient {
+export function createDevStoreClient({
+  parameters: { billing = '' },
+  standInStore,
+}: DevContext): StoreClient {
   const client = createFakeStoreClient();
   client.subscription = SUBSCRIPTION_STATES.find(state => state === billing) ?? null;
   client.purchaseStatus = PURCHASE_STATUSES[billing] ?? 'purchased';

@@ -5,7 +5,15 @@ import { buildSampleDraft } from './sampleDrafts';
 
 const MS_PER_DAY = 86_400_000;
 
-export const PLANNER_OUTCOMES = ['draft', '402', 'timeout', 'unavailable', 'limit', 'rejected-key', 'unusable'] as const;
+export const PLANNER_OUTCOMES = [
+  'draft',
+  '402',
+  'timeout',
+  'unavailable',
+  'limit',
+  'rejected-key',
+  'unusable',
+] as const;
 export type PlannerOutcome = (typeof PLANNER_OUTCOMES)[number];
 
 export function buildErrorResponse(status: number, code: ApiSchemas['ErrorCode']): HttpResponse {
@@ -71,7 +79,10 @@ export async function handlePlannerRequest(
   return (
     ERROR_RESPONSES[outcome] ?? {
       status: 200,
-      body: path === '/plan' ? buildDraft(body as PlanBody, outcome) : buildModelReply(path, body, outcome),
+      body:
+        path === '/plan'
+          ? buildDraft(body as PlanBody, outcome)
+          : buildModelReply(path, body, outcome),
     }
   );
 }

@@ -11,7 +11,9 @@ export async function listenFakePlanner(
 ): Promise<{ url: string; close(): void }> {
   const server = createServer(async (request, response) => {
     const { status, body } = await json(request)
-      .then(requestBody => handlePlannerRequest(request.url ?? '', requestBody, outcome, Date.now()))
+      .then(requestBody =>
+        handlePlannerRequest(request.url ?? '', requestBody, outcome, Date.now()),
+      )
       .catch(() => buildErrorResponse(400, 'bad_request'));
     response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
   });

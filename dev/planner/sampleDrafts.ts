@@ -5,9 +5,21 @@ import type { WeightUnit } from '../../src/domain/weight/weight';
 import type { ApiSchemas } from '../../src/services/api/apiClient';
 
 const SAMPLE_DAYS = [
-  { weekday: 1, name: 'Full Body A', movementIds: ['back-squat', 'bench-press', 'barbell-row', 'dumbbell-curl', 'triceps-pushdown'] },
-  { weekday: 3, name: 'Full Body B', movementIds: ['deadlift', 'overhead-press', 'lat-pulldown', 'plank'] },
-  { weekday: 5, name: 'Full Body C', movementIds: ['leg-press', 'incline-dumbbell-press', 'pull-up', 'lateral-raise'] },
+  {
+    weekday: 1,
+    name: 'Full Body A',
+    movementIds: ['back-squat', 'bench-press', 'barbell-row', 'dumbbell-curl', 'triceps-pushdown'],
+  },
+  {
+    weekday: 3,
+    name: 'Full Body B',
+    movementIds: ['deadlift', 'overhead-press', 'lat-pulldown', 'plank'],
+  },
+  {
+    weekday: 5,
+    name: 'Full Body C',
+    movementIds: ['leg-press', 'incline-dumbbell-press', 'pull-up', 'lateral-raise'],
+  },
 ];
 const PAIRED_MOVEMENT_IDS = ['dumbbell-curl', 'triceps-pushdown'];
 
@@ -33,9 +45,11 @@ function buildAdjustment(plan: ApiSchemas['CurrentPlan'], unit: WeightUnit): Pla
     .filter(day => day.exercises.length > 0)
     .map(day => ({
       ...day,
-      exercises: day.exercises.map(
-        (exercise): DraftExercise => ({ ...exercise, muscleGroup: exercise.muscleGroup ?? 'core', startingWeight: null }),
-      ),
+      exercises: day.exercises.map((exercise): DraftExercise => ({
+        ...exercise,
+        muscleGroup: exercise.muscleGroup ?? 'core',
+        startingWeight: null,
+      })),
     }));
   const exercises = days[0]?.exercises ?? [];
   Object.assign(exercises[0] ?? {}, { setCount: 4, restSec: 150 });

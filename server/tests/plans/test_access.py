@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.builders import build_draft
+from tests.support.builders import build_draft, build_full_context
 from tests.support.client import get_error
 
 
@@ -9,6 +9,20 @@ def test_create_plan_returns_draft_before_three_workouts(client, workout_count):
     response = client.create_plan(freeWorkoutsUsed=workout_count)
 
     assert (response.status_code, response.json) == (200, build_draft())
+
+
+def test_create_plan_accepts_logged_weight_above_1000_lb(client):
+    context = build_full_context()
+    context["lifts"][0] |= {"unit": "lb", "target": {"setCount": 3, "reps": 8, "weight": "1100"}}
+
+    assert client.create_plan(context=context).status_code == 200
+
+
+def test_create_plan_accepts_current_exercise_without_muscle_group(client):
+    context = build_full_context()
+    context["currentPlan"]["days"][0]["exercises"][0]["muscleGroup"] = None
+
+    assert client.create_plan(context=context).status_code == 200
 
 
 def test_create_plan_returns_402_after_three_workouts(client, provider):

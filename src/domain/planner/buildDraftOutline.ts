@@ -1,7 +1,11 @@
 import type { Movement, MovementRecord } from '../movement/movement';
 import type { MovementLibrary } from '../movement/movementLibrary';
 import { mapGroup, type ExerciseGroup } from '../program/dayGroups';
-import { flattenGroups, type OutlineExercise, type ProgramOutline } from '../program/programOutline';
+import {
+  flattenGroups,
+  type OutlineExercise,
+  type ProgramOutline,
+} from '../program/programOutline';
 import { createProgramOutlineSchema } from '../program/programValidation';
 import type { Unsaved } from '../record/storedRecord';
 import type { TrainingContext } from '../session/plannedExercise';
@@ -48,7 +52,8 @@ export function buildDraftOutline(
 
   function buildExercise(exercise: DraftExercise): OutlineExercise {
     const { setCount, repMin, repMax, restSec, unit, startingWeight } = exercise;
-    const movement = findDraftMovement(exercise, library, plannedMovements) ?? addMovement(exercise);
+    const movement =
+      findDraftMovement(exercise, library, plannedMovements) ?? addMovement(exercise);
     // The load type decides whether a weight is lifted, added or assistance.
     const hasStartingWeight = startingWeight !== null && movement.loadType === exercise.loadType;
     return {

@@ -2,7 +2,11 @@ import { isEqual } from 'es-toolkit';
 import type { LocalDate } from '../calendar/localDate';
 import type { OutlineExercise } from '../program/programOutline';
 import { isSameWeight } from '../progression/weightSteps';
-import { planExercise, type PlannedExercise, type TrainingContext } from '../session/plannedExercise';
+import {
+  planExercise,
+  type PlannedExercise,
+  type TrainingContext,
+} from '../session/plannedExercise';
 import type { Weight, WeightUnit } from '../weight/weight';
 
 function listCounts({ setCount, repMin, repMax, restSec }: OutlineExercise): number[] {
@@ -39,8 +43,9 @@ export function getCarriedWeight(
     .filter(({ movement }) => movement.id === movementId)
     .map(({ plan }) => plan);
   const comparablePlan =
-    plans.find(({ prescription }) => prescription.repMin === repMin && prescription.repMax === repMax) ??
-    plans.find(({ state }) => state.targetReps >= repMin && state.targetReps <= repMax);
+    plans.find(
+      ({ prescription }) => prescription.repMin === repMin && prescription.repMax === repMax,
+    ) ?? plans.find(({ state }) => state.targetReps >= repMin && state.targetReps <= repMax);
   const workingWeight = comparablePlan?.state.workingWeight ?? null;
 
   if (!context.summary.movements[movementId]) {

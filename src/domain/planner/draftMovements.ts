@@ -31,7 +31,9 @@ export function findDraftMovement(
 ): Movement | undefined {
   const { movementName, equipment, loadType } = exercise;
   const candidates = [
-    plannedMovements.find(({ name, equipment: used }) => name === movementName && used === equipment),
+    plannedMovements.find(
+      ({ name, equipment: used }) => name === movementName && used === equipment,
+    ),
     matchMovementName(movementName, library, equipment),
     matchMovementName(movementName, library, EQUIVALENT_EQUIPMENT[equipment] ?? equipment),
     matchMovementName(getCustomName(exercise, library), library, equipment),

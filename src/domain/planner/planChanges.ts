@@ -25,15 +25,19 @@ export interface DayChange extends Change {
 
 /** Gives `day` the change `kind`, and lists its exercises without marks of their own. */
 export function createDayChange(day: PlannedDay, kind: ChangeKind): DayChange {
-  const exercises = day.exercises.map(
-    (planned): ExerciseChange => ({ planned, kind: 'unchanged', notes: [] }),
-  );
+  const exercises = day.exercises.map((planned): ExerciseChange => ({
+    planned,
+    kind: 'unchanged',
+    notes: [],
+  }));
   return { day, kind, notes: [], exercises };
 }
 
 function describeSettings({ exercise, plan }: PlannedExercise, day: PlannedDay): string[] {
   const { prescription } = plan;
-  const partnerId = day.pairs.find(pair => pair.includes(exercise.id))?.find(id => id !== exercise.id);
+  const partnerId = day.pairs
+    .find(pair => pair.includes(exercise.id))
+    ?.find(id => id !== exercise.id);
   const partner = day.exercises.find(planned => planned.exercise.id === partnerId);
   return [
     formatCount(prescription.setCount, 'set'),

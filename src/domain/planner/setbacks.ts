@@ -1,6 +1,11 @@
 import { addDays, listDates, type LocalDate } from '../calendar/localDate';
 import type { Reason } from '../progression/reason';
-import { getWorkoutStatus, listCompletedSessions, listPlannedWorkouts, type Schedule } from '../schedule/plannedWorkouts';
+import {
+  getWorkoutStatus,
+  listCompletedSessions,
+  listPlannedWorkouts,
+  type Schedule,
+} from '../schedule/plannedWorkouts';
 import type { PlannedExercise } from '../session/plannedExercise';
 import type { Session } from '../session/session';
 
@@ -12,7 +17,10 @@ export function isStallReset({ code }: Reason): boolean {
 }
 
 /** Whether a stall reset set the exercise's current target, or its target in one of `sessions`. */
-export function hasStallReset({ exercise, plan }: PlannedExercise, sessions: readonly Session[]): boolean {
+export function hasStallReset(
+  { exercise, plan }: PlannedExercise,
+  sessions: readonly Session[],
+): boolean {
   const earlierPlans = sessions
     .flatMap(session => session.exercises)
     .flatMap(performed => (performed.exerciseId === exercise.id && performed.plan) || []);

@@ -30,7 +30,9 @@ export const deviceStoreClient: StoreClient = {
   async getPrices() {
     const products = await NativeBilling.getProducts(Object.values(PRODUCT_IDS));
     return PLANS.flatMap(plan =>
-      products.flatMap(({ productId, ...price }) => (productId === PRODUCT_IDS[plan] ? { plan, ...price } : [])),
+      products.flatMap(({ productId, ...price }) =>
+        productId === PRODUCT_IDS[plan] ? { plan, ...price } : [],
+      ),
     );
   },
   async purchase(plan) {

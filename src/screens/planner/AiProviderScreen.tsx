@@ -15,7 +15,9 @@ export function AiProviderScreen(): ReactElement {
   const form = useProviderForm();
   const footer = form.isOwnSelected && (
     <>
-      {form.errorMessage && <Banner tone="error" title="The keychain wasn’t updated" message={form.errorMessage} />}
+      {form.errorMessage && (
+        <Banner tone="error" title="The keychain wasn’t updated" message={form.errorMessage} />
+      )}
       <Button label="Save" isBusy={form.isSaving} onPress={form.submit} />
     </>
   );

@@ -20,8 +20,21 @@ export function DraftPage({ preview }: DraftPageProps): ReactElement {
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <View style={styles.actions}>
-        <Button variant="secondary" color={colors.textData} label="Discard" isDisabled={isSaving} onPress={discard} style={styles.discard} />
-        <Button label="Accept" icon={Check} isBusy={isSaving} onPress={accept} style={styles.accept} />
+        <Button
+          variant="secondary"
+          color={colors.textData}
+          label="Discard"
+          isDisabled={isSaving}
+          onPress={discard}
+          style={styles.discard}
+        />
+        <Button
+          label="Accept"
+          icon={Check}
+          isBusy={isSaving}
+          onPress={accept}
+          style={styles.accept}
+        />
       </View>
     </>
   );
@@ -32,7 +45,11 @@ export function DraftPage({ preview }: DraftPageProps): ReactElement {
         <DraftDayCard key={change.day.id} change={change} isAdjustment={preview.isAdjustment} />
       ))}
       {preview.newMovementNames.length > 0 && (
-        <Banner tone="info" title="New to your library" message={preview.newMovementNames.join(' · ')} />
+        <Banner
+          tone="info"
+          title="New to your library"
+          message={preview.newMovementNames.join(' · ')}
+        />
       )}
     </PushedScreen>
   );

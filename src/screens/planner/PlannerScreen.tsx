@@ -11,5 +11,9 @@ type PlannerScreenProps = StaticScreenProps<{ mode?: 'adjust' } | undefined>;
 export function PlannerScreen({ route }: PlannerScreenProps): ReactElement {
   const today = useCurrentDate();
   const preview = useAppSelector(state => selectDraftPreview(state, today));
-  return preview ? <DraftPage preview={preview} /> : <RequestPage isAdjustment={route.params?.mode === 'adjust'} />;
+  return preview ? (
+    <DraftPage preview={preview} />
+  ) : (
+    <RequestPage isAdjustment={route.params?.mode === 'adjust'} />
+  );
 }

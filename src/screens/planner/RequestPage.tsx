@@ -18,7 +18,13 @@ export function RequestPage({ isAdjustment }: RequestPageProps): ReactElement {
   const model = usePlanRequest(isAdjustment);
   const { request, textError, isLoading, isGenerating } = model;
   const modeButton = (
-    <Button isCompact variant="tertiary" label={isAdjustment ? 'New plan' : 'Adjust'} aria-label={isAdjustment ? 'New plan' : 'Adjust my plan'} onPress={model.toggleMode} />
+    <Button
+      isCompact
+      variant="tertiary"
+      label={isAdjustment ? 'New plan' : 'Adjust'}
+      aria-label={isAdjustment ? 'New plan' : 'Adjust my plan'}
+      onPress={model.toggleMode}
+    />
   );
   return (
     <PushedScreen
@@ -30,16 +36,29 @@ export function RequestPage({ isAdjustment }: RequestPageProps): ReactElement {
       <RequestField isAdjustment={isAdjustment} isReadOnly={isGenerating} error={textError} />
       {isGenerating ? (
         <>
-          <Banner isAnnounced tone="success" icon={Sparkles} title="Writing your plan" message="Nothing changes until you accept the draft." />
+          <Banner
+            isAnnounced
+            tone="success"
+            icon={Sparkles}
+            title="Writing your plan"
+            message="Nothing changes until you accept the draft."
+          />
           <SkeletonList label="Waiting for the draft" />
         </>
       ) : (
         <>
           <ProviderChoice onOpenSettings={model.openProviderSettings} />
           {model.hasUnreadableSessions && (
-            <Banner tone="warning" message="Your recent workouts couldn’t be read, so their results are left out." />
+            <Banner
+              tone="warning"
+              message="Your recent workouts couldn’t be read, so their results are left out."
+            />
           )}
-          {isLoading ? <SkeletonList label="Loading your training" /> : <ContextPreview request={request} />}
+          {isLoading ? (
+            <SkeletonList label="Loading your training" />
+          ) : (
+            <ContextPreview request={request} />
+          )}
         </>
       )}
     </PushedScreen>

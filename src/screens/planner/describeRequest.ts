@@ -35,7 +35,10 @@ function describeWeekdays(weekdays: number[]): string {
 }
 
 function listPlanRows({ name, days, stalls, missedDays }: ApiSchemas['CurrentPlan']): RequestRow[] {
-  const setbacks = [formatCount(stalls.length, 'stall'), formatCount(missedDays.length, 'missed day')];
+  const setbacks = [
+    formatCount(stalls.length, 'stall'),
+    formatCount(missedDays.length, 'missed day'),
+  ];
   return [
     { label: 'Setbacks', icon: TrendingDown, part: 'setbacks', value: setbacks.join(' · ') },
     { label: 'Plan', icon: ClipboardList, value: `${name} · ${formatCount(days.length, 'day')}` },
@@ -57,8 +60,18 @@ export function listRequestRows(request: PlanRequest): RequestRow[] {
   const goal = profile && `${GOAL_LABELS[profile.goal]} · ${EXPERIENCE_LABELS[profile.experience]}`;
   return [
     { label: 'Goal', icon: Target, part: 'profile', value: goal },
-    { label: 'Gym days', icon: CalendarDays, part: 'schedule', value: schedule && describeWeekdays(schedule.weekdays) },
-    { label: 'Equipment', icon: Dumbbell, part: 'equipment', value: equipment && formatEquipmentSet(equipment) },
+    {
+      label: 'Gym days',
+      icon: CalendarDays,
+      part: 'schedule',
+      value: schedule && describeWeekdays(schedule.weekdays),
+    },
+    {
+      label: 'Equipment',
+      icon: Dumbbell,
+      part: 'equipment',
+      value: equipment && formatEquipmentSet(equipment),
+    },
     { label: 'Lifts', icon: TrendingUp, part: 'lifts', value: lifts && describeLifts(lifts) },
     ...(currentPlan ? listPlanRows(currentPlan) : []),
     { label: 'Basics', icon: Scale, value: describeBasics(request) },

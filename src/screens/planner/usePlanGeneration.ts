@@ -8,7 +8,7 @@ import { generatePlan } from '../../store/planner/generatePlan';
 
 export interface PlanGeneration {
   isGenerating: boolean;
-  /** Null again once the request changes. */
+  /** Null again once the lifter changes the text or the provider. */
   failure: Exclude<PlanFailure, 'proRequired'> | null;
   generate(): void;
   cancel(): void;
@@ -20,7 +20,10 @@ export function usePlanGeneration(request: PlanRequest): PlanGeneration {
   const dispatch = useAppDispatch();
   const { save, isSaving } = useSaveAction();
   const controller = useRef<AbortController | null>(null);
-  const [result, setResult] = useState<{ request: PlanRequest; failure: PlanGeneration['failure'] }>();
+  const [result, setResult] = useState<{
+    request: PlanRequest;
+    failure: PlanGeneration['failure'];
+  }>();
 
   useEffect(() => () => controller.current?.abort(), []);
 
@@ -37,9 +40,12 @@ export function usePlanGeneration(request: PlanRequest): PlanGeneration {
     }
   }
 
+  const isResultCurrent =
+    result?.request.provider === request.provider &&
+    result.request.body.requestText === request.body.requestText;
   return {
     isGenerating: isSaving,
-    failure: result?.request === request ? result.failure : null,
+    failure: isResultCurrent ? result.failure : null,
     generate: () => save(requestPlan),
     cancel: () => controller.current?.abort(),
     openProviderSettings() {

@@ -25,7 +25,9 @@ export function usePlanRequest(isAdjustment: boolean): PlanRequestModel {
   const navigation = useNavigation();
   const today = useCurrentDate();
   const { data: sessions = NO_SESSIONS, isFetching, isError } = useGetPlannerSessionsQuery();
-  const context = useAppSelector(state => selectPlannerContext(state, today, sessions, isAdjustment));
+  const context = useAppSelector(state =>
+    selectPlannerContext(state, today, sessions, isAdjustment),
+  );
   const request = useAppSelector(state => selectPlanRequest(state, context));
   return {
     ...usePlanGeneration(request),
@@ -34,7 +36,8 @@ export function usePlanRequest(isAdjustment: boolean): PlanRequestModel {
     isLoading: isFetching,
     hasUnreadableSessions: isError,
     hasActiveProgram: useAppSelector(selectActiveProgram) !== undefined,
-    toggleMode: () => navigation.dispatch(CommonActions.setParams({ mode: isAdjustment ? undefined : 'adjust' })),
+    toggleMode: () =>
+      navigation.dispatch(CommonActions.setParams({ mode: isAdjustment ? undefined : 'adjust' })),
     goBack: () => navigation.goBack(),
   };
 }

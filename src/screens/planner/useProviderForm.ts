@@ -1,10 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { showToast } from '../../components/states/showToast';
-import { createProviderFormSchema, PROVIDER_PRESETS, type OwnProvider, type PresetId, type ProviderConnection } from '../../domain/planner/ownProvider';
+import {
+  createProviderFormSchema,
+  PROVIDER_PRESETS,
+  type OwnProvider,
+  type PresetId,
+  type ProviderConnection,
+} from '../../domain/planner/ownProvider';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useSaveAction, type SaveAction } from '../../hooks/useSaveAction';
-import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import {
+  useUnsavedChangesGuard,
+  type UnsavedChangesGuard,
+} from '../../hooks/useUnsavedChangesGuard';
 import { selectAiProvider, selectOwnProvider } from '../../store/planner/plannerSlice';
 import { removeOwnProvider, saveOwnProvider } from '../../store/planner/plannerThunks';
 import type { AppThunk } from '../../store/types';

@@ -15,7 +15,8 @@ import { describeTerms } from './proTexts';
 import { useProPlans } from './useProPlans';
 
 export function ProPlansScreen(): ReactElement {
-  const { prices, selectedPrice, storeName, actions, selectPlan, reloadPrices, goBack, close } = useProPlans();
+  const { prices, selectedPrice, storeName, actions, selectPlan, reloadPrices, goBack, close } =
+    useProPlans();
   return (
     <PushedScreen
       hasGlow

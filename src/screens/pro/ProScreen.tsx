@@ -15,7 +15,9 @@ import { useProOffer } from './useProOffer';
 
 /** Explains Pro. It never shows a price. */
 export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): ReactElement {
-  const { heading, isPro, canOpenPlans, actions, openPlans, goBack } = useProOffer(route.params.source);
+  const { heading, isPro, canOpenPlans, actions, openPlans, goBack } = useProOffer(
+    route.params.source,
+  );
   const isIntro = route.params.source === 'summary';
   const secondaryAction = isIntro ? { label: 'Not now', onPress: goBack } : actions.restoreAction;
   const footer = (

@@ -23,11 +23,18 @@ function formatDay(timestamp: number): string {
   return formatDate(toLocalDate(timestamp), 'withYear');
 }
 
-function describeSubscription({ trialEndsAt, expiresAt, lastVerified }: Entitlement, now: number): ProHeadingText {
-  const age = now - lastVerified < MS_PER_MINUTE ? 'just now' : formatDistanceStrict(lastVerified, now, { addSuffix: true });
+function describeSubscription(
+  { trialEndsAt, expiresAt, lastVerified }: Entitlement,
+  now: number,
+): ProHeadingText {
+  const age =
+    now - lastVerified < MS_PER_MINUTE
+      ? 'just now'
+      : formatDistanceStrict(lastVerified, now, { addSuffix: true });
   const endsAt = trialEndsAt ?? expiresAt;
   const periodName = trialEndsAt === null ? 'This period' : 'Your trial';
-  const period = endsAt !== null && endsAt > now ? `${periodName} runs to ${formatDay(endsAt)}. ` : '';
+  const period =
+    endsAt !== null && endsAt > now ? `${periodName} runs to ${formatDay(endsAt)}. ` : '';
   return {
     overline: trialEndsAt === null ? 'Active' : 'Free trial',
     title: 'The planner is in your corner',
@@ -35,17 +42,30 @@ function describeSubscription({ trialEndsAt, expiresAt, lastVerified }: Entitlem
   };
 }
 
-export function describePro(entitlement: Entitlement | null, freeWorkoutsUsed: number, source: ProSource, now: number): ProHeadingText {
+export function describePro(
+  entitlement: Entitlement | null,
+  freeWorkoutsUsed: number,
+  source: ProSource,
+  now: number,
+): ProHeadingText {
   const title = 'Keep the planner in your corner';
   if (entitlement?.pro) {
     return describeSubscription(entitlement, now);
   }
   if (entitlement) {
-    return { overline: 'Pro has ended', title, message: 'Your log and your plans stay. Only the hosted planner needs Pro.' };
+    return {
+      overline: 'Pro has ended',
+      title,
+      message: 'Your log and your plans stay. Only the hosted planner needs Pro.',
+    };
   }
   // The planner opens this page only when the free period is over, which the server can know first.
   if (freeWorkoutsUsed < FREE_WORKOUT_LIMIT && source !== 'planner') {
-    return { overline: 'Optional', title, message: 'Your first three workouts include the hosted planner. After that, Pro keeps it on.' };
+    return {
+      overline: 'Optional',
+      title,
+      message: 'Your first three workouts include the hosted planner. After that, Pro keeps it on.',
+    };
   }
   return {
     overline: source === 'summary' ? 'Three workouts in' : 'Hosted planning needs Pro',
@@ -55,6 +75,7 @@ export function describePro(entitlement: Entitlement | null, freeWorkoutsUsed: n
 }
 
 export function describeTerms(price: PlanPrice, storeName: string): string {
-  const trial = price.trialDayCount > 0 ? `Free for ${formatCount(price.trialDayCount, 'day')}, then ` : '';
+  const trial =
+    price.trialDayCount > 0 ? `Free for ${formatCount(price.trialDayCount, 'day')}, then ` : '';
   return `${trial}${price.displayPrice} ${PLAN_TEXTS[price.plan].period}. It renews automatically unless you cancel in ${storeName} at least 24 hours before the ${trial ? 'trial or period' : 'period'} ends.`;
 }

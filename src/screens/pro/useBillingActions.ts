@@ -4,7 +4,13 @@ import type { ProPlan } from '../../domain/entitlement/proOffer';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useServices } from '../../hooks/useServices';
-import { purchasePro, refreshEntitlement, restorePro, type BillingOutcome, type BillingThunk } from '../../store/planner/billingThunks';
+import {
+  purchasePro,
+  refreshEntitlement,
+  restorePro,
+  type BillingOutcome,
+  type BillingThunk,
+} from '../../store/planner/billingThunks';
 
 type Operation = 'purchase' | 'restore' | 'verify';
 

@@ -19,7 +19,8 @@ const errorBodySchema = z.object({ code: z.string() });
 /** Returns undefined for a success, and for an error that a proxy wrote. */
 export function getErrorCode(response: HttpResponse | null): ApiSchemas['ErrorCode'] | undefined {
   // Callers handle a code from a newer server as they handle undefined.
-  return errorBodySchema.safeParse(response?.body).data?.code as ApiSchemas['ErrorCode'] | undefined;
+  return errorBodySchema.safeParse(response?.body).data?.code as
+    ApiSchemas['ErrorCode'] | undefined;
 }
 
 export function createApiClient(
@@ -41,7 +42,10 @@ export function createApiClient(
   }
 
   return async (path, request) => {
-    const headers = { ...request.headers, Authorization: `Bearer ${await runTask(getInstallToken)}` };
+    const headers = {
+      ...request.headers,
+      Authorization: `Bearer ${await runTask(getInstallToken)}`,
+    };
     return sendRequest({ ...request, url: baseUrl + path, headers });
   };
 }

@@ -4,13 +4,11 @@ import type { StoreClient, StoreDetails } from './StoreClient';
 
 /** The outcome of sending a receipt to our server. */
 export type Verification =
-  | { status: 'verified'; entitlement: Entitlement }
-  | { status: 'rejected' | 'unreachable' };
+  { status: 'verified'; entitlement: Entitlement } | { status: 'rejected' | 'unreachable' };
 
 /** With any status outside `Verification`, no receipt left the phone. */
 export type BillingResult =
-  | Verification
-  | { status: 'noPurchase' | 'cancelled' | 'pending' | 'failed' };
+  Verification | { status: 'noPurchase' | 'cancelled' | 'pending' | 'failed' };
 
 export interface Billing extends Pick<StoreClient, 'onPurchasesChanged'> {
   store: StoreDetails;

@@ -2,8 +2,7 @@ import type { PlanPrice, ProPlan } from '../../domain/entitlement/proOffer';
 import type { ApiSchemas } from '../api/apiClient';
 
 export type StorePurchase =
-  | { status: 'purchased'; receipt: string }
-  | { status: 'cancelled' | 'pending' | 'failed' };
+  { status: 'purchased'; receipt: string } | { status: 'cancelled' | 'pending' | 'failed' };
 
 export interface StoreDetails {
   id: ApiSchemas['Store'];

@@ -8,8 +8,7 @@ export type PlanBody = Omit<HostedPlanBody, 'freeWorkoutsUsed'>;
 
 /** `body` is both what the preview shows and what is sent. */
 export type PlanRequest =
-  | { provider: 'hosted'; body: HostedPlanBody }
-  | { provider: 'own'; body: PlanBody };
+  { provider: 'hosted'; body: HostedPlanBody } | { provider: 'own'; body: PlanBody };
 
 export type PlanFailure =
   | 'offline'
@@ -31,12 +30,20 @@ export type PlanOutcome = { status: 'drafted'; draft: PlanDraft } | { status: Pl
 
 /** Repeating a call with the same `idempotencyKey` collects the plan that the first call started. */
 export interface HostedPlanner {
-  generatePlan(body: HostedPlanBody, idempotencyKey: string, signal: AbortSignal): Promise<PlanOutcome>;
+  generatePlan(
+    body: HostedPlanBody,
+    idempotencyKey: string,
+    signal: AbortSignal,
+  ): Promise<PlanOutcome>;
 }
 
 /** `idempotencyKey` works as it does for `HostedPlanner`, until the app closes. */
 export interface OwnPlanner {
-  generatePlan(body: PlanBody, idempotencyKey: string, connection: ProviderConnection): Promise<PlanOutcome>;
+  generatePlan(
+    body: PlanBody,
+    idempotencyKey: string,
+    connection: ProviderConnection,
+  ): Promise<PlanOutcome>;
 }
 
 const draftSchema: z.ZodType<ApiSchemas['PlanDraft']> = planDraftSchema;

@@ -1,7 +1,13 @@
 import { attempt } from 'es-toolkit';
 import type { ProviderConnection } from '../../domain/planner/ownProvider';
 import type { SendRequest } from '../api/http';
-import { parseDraft, type OwnPlanner, type PlanBody, type PlanFailure, type PlanOutcome } from './Planner';
+import {
+  parseDraft,
+  type OwnPlanner,
+  type PlanBody,
+  type PlanFailure,
+  type PlanOutcome,
+} from './Planner';
 import { getProtocol } from './providerProtocols';
 
 /** Longer than the app's timeout, so that Retry collects a slow reply instead of paying for another. */

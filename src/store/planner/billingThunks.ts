@@ -2,14 +2,21 @@ import type { ProPlan } from '../../domain/entitlement/proOffer';
 import { createTransmission } from '../../domain/planner/transmission';
 import type { Billing, BillingResult } from '../../services/billing/Billing';
 import type { AppThunk } from '../types';
-import { entitlementVerified, receiptSent, selectEntitlement, verificationFailed } from './entitlementSlice';
+import {
+  entitlementVerified,
+  receiptSent,
+  selectEntitlement,
+  verificationFailed,
+} from './entitlementSlice';
 
 /** `expired` is a genuine receipt that grants no Pro. */
 export type BillingOutcome = Exclude<BillingResult['status'], 'verified'> | 'pro' | 'expired';
 
 export type BillingThunk = AppThunk<Promise<BillingOutcome>>;
 
-function runBillingOperation(operation: (billing: Billing) => Promise<BillingResult>): BillingThunk {
+function runBillingOperation(
+  operation: (billing: Billing) => Promise<BillingResult>,
+): BillingThunk {
   return async (dispatch, getState, { services: { billing, clock, config } }) => {
     const result = await operation(billing);
     const { status } = result;

@@ -9,7 +9,12 @@ import type { AppThunk } from '../types';
 import { refreshEntitlement } from './billingThunks';
 import { selectIsProRequired } from './entitlementSelectors';
 import { selectTrainingState } from './plannerSelectors';
-import { draftReceived, planRequestSent, selectOwnProvider, selectPlanAttempt } from './plannerSlice';
+import {
+  draftReceived,
+  planRequestSent,
+  selectOwnProvider,
+  selectPlanAttempt,
+} from './plannerSlice';
 
 /** Records that `request` is leaving for `url`. Returns its idempotency key, which a repeat keeps. */
 function startAttempt(request: PlanRequest, url: string): AppThunk<string> {
@@ -17,13 +22,20 @@ function startAttempt(request: PlanRequest, url: string): AppThunk<string> {
     const requestJson = JSON.stringify(request);
     const previous = selectPlanAttempt(getState());
     const attempt =
-      previous?.requestJson === requestJson ? previous : { requestJson, idempotencyKey: services.createId() };
-    dispatch(planRequestSent({ attempt, transmission: createTransmission(url, services.clock.now()) }));
+      previous?.requestJson === requestJson
+        ? previous
+        : { requestJson, idempotencyKey: services.createId() };
+    dispatch(
+      planRequestSent({ attempt, transmission: createTransmission(url, services.clock.now()) }),
+    );
     return attempt.idempotencyKey;
   };
 }
 
-function sendPlanRequest(request: PlanRequest, signal: AbortSignal): AppThunk<Promise<PlanOutcome>> {
+function sendPlanRequest(
+  request: PlanRequest,
+  signal: AbortSignal,
+): AppThunk<Promise<PlanOutcome>> {
   return async (dispatch, getState, { services }) => {
     if (request.provider === 'hosted') {
       const idempotencyKey = dispatch(startAttempt(request, services.config.apiBaseUrl));
@@ -40,7 +52,10 @@ function sendPlanRequest(request: PlanRequest, signal: AbortSignal): AppThunk<Pr
 }
 
 /** Sends `request` as previewed and saves a usable draft. Aborting `cancelSignal` stops the wait. */
-export function generatePlan(request: PlanRequest, cancelSignal: AbortSignal): AppThunk<Promise<PlanOutcome['status']>> {
+export function generatePlan(
+  request: PlanRequest,
+  cancelSignal: AbortSignal,
+): AppThunk<Promise<PlanOutcome['status']>> {
   return async (dispatch, getState, { services }) => {
     if (request.provider === 'hosted' && selectIsProRequired(getState())) {
       return 'proRequired';
@@ -48,7 +63,10 @@ export function generatePlan(request: PlanRequest, cancelSignal: AbortSignal): A
     if (!selectIsOnline(getState())) {
       return 'offline';
     }
-    const outcome = await waitForPlan(signal => dispatch(sendPlanRequest(request, signal)), cancelSignal);
+    const outcome = await waitForPlan(
+      signal => dispatch(sendPlanRequest(request, signal)),
+      cancelSignal,
+    );
     if (outcome.status === 'proRequired') {
       // The subscription has ended, or the server has not seen this install's receipt.
       await dispatch(refreshEntitlement());

@@ -1,6 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { isVerificationDue } from '../../domain/entitlement/entitlement';
-import { connectivityChanged, lifecycleChanged, selectIsOnline, selectLifecycle } from '../device/deviceStatusSlice';
+import {
+  connectivityChanged,
+  lifecycleChanged,
+  selectIsOnline,
+  selectLifecycle,
+} from '../device/deviceStatusSlice';
 import { appLaunched, selectIsLaunched } from '../persistence/storageSlice';
 import type { StartListening } from '../types';
 import { refreshEntitlement } from './billingThunks';
@@ -19,7 +24,8 @@ export function registerPlannerListeners(startListening: StartListening): void {
     matcher: isAnyOf(lifecycleChanged, connectivityChanged),
     effect: async (_action, { dispatch, getState, extra }) => {
       const state = getState();
-      const canVerify = selectIsLaunched(state) && selectIsOnline(state) && selectLifecycle(state) === 'active';
+      const canVerify =
+        selectIsLaunched(state) && selectIsOnline(state) && selectLifecycle(state) === 'active';
       const isDue =
         selectIsVerificationUnreachable(state) ||
         isVerificationDue(selectEntitlement(state), extra.services.clock.now());

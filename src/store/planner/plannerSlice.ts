@@ -54,7 +54,10 @@ export const plannerSlice = createSlice({
       state.aiProvider = action.payload ? 'own' : 'hosted';
       state.attempt = null;
     },
-    planRequestSent(state, action: PayloadAction<{ attempt: PlanAttempt; transmission: Transmission }>) {
+    planRequestSent(
+      state,
+      action: PayloadAction<{ attempt: PlanAttempt; transmission: Transmission }>,
+    ) {
       state.attempt = action.payload.attempt;
       state.lastPlanTransmission = action.payload.transmission;
     },

@@ -17,7 +17,9 @@ async function readRecentSessions(reader: DocumentReader): Promise<Session[]> {
   }
   const startDate = addDays(endDate, 1 - RECENT_DAY_COUNT);
   const months = uniq([startDate, endDate].map(getMonth));
-  const sessions = await Promise.all(months.map(month => readRecords(reader, collections.sessions, month)));
+  const sessions = await Promise.all(
+    months.map(month => readRecords(reader, collections.sessions, month)),
+  );
   return sessions
     .flat()
     .filter(({ status, date }) => status === 'completed' && date >= startDate)

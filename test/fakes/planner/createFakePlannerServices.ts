@@ -6,5 +6,9 @@ import { createFakeStoreClient } from './fakeStoreClient';
 export function createFakePlannerServices(base: FakeBaseServices) {
   const storeClient = createFakeStoreClient();
   const plannerNetwork = createFakePlannerNetwork(base.clock);
-  return { ...buildPlannerServices(base, storeClient, plannerNetwork.sendRequest), storeClient, plannerNetwork };
+  return {
+    ...buildPlannerServices(base, storeClient, plannerNetwork.sendRequest),
+    storeClient,
+    plannerNetwork,
+  };
 }

@@ -18,7 +18,8 @@ interface ContextPreviewProps {
 }
 
 const DESTINATION_TEXTS: Record<PlanRequest['provider'], string> = {
-  hosted: 'Sent with a random install token to the Ironsage server, which passes it to its AI provider and doesn’t store it.',
+  hosted:
+    'Sent with a random install token to the Ironsage server, which passes it to its AI provider and doesn’t store it.',
   own: 'Sent straight to your provider, with your key and Ironsage’s fixed coaching instructions.',
 };
 
@@ -30,7 +31,12 @@ export function ContextPreview({ request }: ContextPreviewProps): ReactElement {
         {listRequestRows(request).map(row => (
           <ContextRow key={row.label} {...row} />
         ))}
-        <ListRow label="See the exact text" labelColor={colors.action} onPress={() => textSheet.open()} style={styles.link} />
+        <ListRow
+          label="See the exact text"
+          labelColor={colors.action}
+          onPress={() => textSheet.open()}
+          style={styles.link}
+        />
       </ListGroup>
       <PrivacyNote text="Only this and your request are sent, when you tap Generate. Photos, food and health data never are." />
       <Sheet title="The exact text" {...textSheet.props}>
@@ -38,7 +44,13 @@ export function ContextPreview({ request }: ContextPreviewProps): ReactElement {
         <Card variant="well" style={styles.text}>
           {textSheet.props.isVisible &&
             listBodyBlocks(request).map((block, index) => (
-              <AppText key={index} selectable variant="footnote" color={colors.textData} style={styles.code}>
+              <AppText
+                key={index}
+                selectable
+                variant="footnote"
+                color={colors.textData}
+                style={styles.code}
+              >
                 {block}
               </AppText>
             ))}

@@ -24,11 +24,18 @@ export function ContextRow({ label, icon: Icon, value, part }: RequestRow): Reac
     <ListItem style={styles.row} {...checkboxProps}>
       <Icon size={iconSizes.row} color={colors.textChart} />
       <AppText variant="caption">{label}</AppText>
-      <AppText variant={isIncluded ? 'captionStrong' : 'caption'} align="right" style={styles.value}>
+      <AppText
+        variant={isIncluded ? 'captionStrong' : 'caption'}
+        align="right"
+        style={styles.value}
+      >
         {isIncluded ? value : 'Left out'}
       </AppText>
       {part ? (
-        <CheckboxIcon size={iconSizes.row} color={isIncluded ? colors.action : colors.textSecondary} />
+        <CheckboxIcon
+          size={iconSizes.row}
+          color={isIncluded ? colors.action : colors.textSecondary}
+        />
       ) : (
         <Lock size={iconSizes.row} color={colors.textTertiary} />
       )}

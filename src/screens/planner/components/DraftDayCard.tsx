@@ -35,7 +35,9 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
   return (
     <ListGroup>
       <ListRow
-        leading={<BodyThumbnail {...getTrainedMuscles(day.exercises.map(({ movement }) => movement))} />}
+        leading={
+          <BodyThumbnail {...getTrainedMuscles(day.exercises.map(({ movement }) => movement))} />
+        }
         label={day.name}
         caption={[...facts, ...notes].join(' · ')}
         hasChevron={false}

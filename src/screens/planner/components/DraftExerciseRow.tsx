@@ -9,7 +9,7 @@ import type { ExerciseChange } from '../../../domain/planner/planChanges';
 import { formatSetScheme } from '../../../domain/program/formatExercise';
 import type { ProgramDay } from '../../../domain/program/program';
 import { formatLoad } from '../../../domain/session/formatSet';
-import { colors, spacing } from '../../../theme';
+import { colors } from '../../../theme';
 import { ChangeTag } from './ChangeTag';
 
 interface DraftExerciseRowProps {
@@ -18,7 +18,11 @@ interface DraftExerciseRowProps {
   isRemoved: boolean;
 }
 
-export function DraftExerciseRow({ change, pairs, isRemoved }: DraftExerciseRowProps): ReactElement {
+export function DraftExerciseRow({
+  change,
+  pairs,
+  isRemoved,
+}: DraftExerciseRowProps): ReactElement {
   const { exercise, movement, plan } = change.planned;
   const pair = pairs.find(ids => ids.includes(exercise.id));
   const facts = compact([

@@ -19,7 +19,9 @@ function getOverline({ isAdjustment, days }: DraftPreview): string {
   if (!isAdjustment) {
     return 'New plan';
   }
-  return days.every(({ kind }) => kind === 'unchanged') ? 'No changes suggested' : 'Changes to your plan';
+  return days.every(({ kind }) => kind === 'unchanged')
+    ? 'No changes suggested'
+    : 'Changes to your plan';
 }
 
 export function DraftHero({ preview }: DraftHeroProps): ReactElement {

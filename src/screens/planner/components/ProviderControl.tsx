@@ -30,7 +30,12 @@ export function ProviderControl(): ReactElement {
   return (
     <>
       <SectionHeader title="Provider" caption={caption} />
-      <SegmentedControl label="Provider" options={PROVIDER_OPTIONS} value={aiProvider} onChange={value => dispatch(aiProviderSelected(value))} />
+      <SegmentedControl
+        label="Provider"
+        options={PROVIDER_OPTIONS}
+        value={aiProvider}
+        onChange={value => dispatch(aiProviderSelected(value))}
+      />
     </>
   );
 }

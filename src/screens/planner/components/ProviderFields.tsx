@@ -19,7 +19,12 @@ interface ProviderFieldsProps {
 
 export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
   const removalSheet = useSheet();
-  const fieldProps = { control: form.control, autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+  const fieldProps = {
+    control: form.control,
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+  } as const;
   const isCustom = form.presetId === 'custom';
   const destination = isCustom ? 'this address' : PROVIDER_PRESETS[form.presetId].label;
 
@@ -34,11 +39,24 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
       <SectionHeader title="Your provider" />
       <ChipRow>
         {presetIdSchema.options.map(presetId => (
-          <Chip key={presetId} role="radio" label={PROVIDER_PRESETS[presetId].label} isSelected={presetId === form.presetId} onPress={() => form.selectPreset(presetId)} />
+          <Chip
+            key={presetId}
+            role="radio"
+            label={PROVIDER_PRESETS[presetId].label}
+            isSelected={presetId === form.presetId}
+            onPress={() => form.selectPreset(presetId)}
+          />
         ))}
       </ChipRow>
       {isCustom && (
-        <FormTextField {...fieldProps} name="baseUrl" label="Endpoint" inputMode="url" placeholder="https://example.com/v1" hint="An HTTPS address with an OpenAI-compatible API." />
+        <FormTextField
+          {...fieldProps}
+          name="baseUrl"
+          label="Endpoint"
+          inputMode="url"
+          placeholder="https://example.com/v1"
+          hint="An HTTPS address with an OpenAI-compatible API."
+        />
       )}
       <FormTextField {...fieldProps} name="model" label="Model" />
       <FormTextField
@@ -49,9 +67,17 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
         placeholder={form.isSavedEndpoint ? 'Leave empty to keep the saved key' : 'Paste your key'}
         onSubmitEditing={form.submit}
       />
-      <PrivacyNote text={`Your key stays in this phone’s keychain and is sent only to ${destination}. It never syncs or exports.`} />
+      <PrivacyNote
+        text={`Your key stays in this phone’s keychain and is sent only to ${destination}. It never syncs or exports.`}
+      />
       {form.hasSavedProvider && (
-        <Button variant="tertiary" color={colors.textDanger} icon={Trash} label="Remove saved key" onPress={() => removalSheet.open()} />
+        <Button
+          variant="tertiary"
+          color={colors.textDanger}
+          icon={Trash}
+          label="Remove saved key"
+          onPress={() => removalSheet.open()}
+        />
       )}
       <ConfirmSheet
         {...removalSheet.props}

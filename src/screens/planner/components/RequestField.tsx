@@ -56,7 +56,11 @@ export function RequestField({ isAdjustment, isReadOnly, error }: RequestFieldPr
       {!isReadOnly && (
         <ChipRow isScrollable>
           {examples.map(example => (
-            <Chip key={example} label={example} onPress={() => dispatch(requestTextChanged(appendSentence(text, example)))} />
+            <Chip
+              key={example}
+              label={example}
+              onPress={() => dispatch(requestTextChanged(appendSentence(text, example)))}
+            />
           ))}
         </ChipRow>
       )}

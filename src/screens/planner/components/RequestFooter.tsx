@@ -19,14 +19,32 @@ export function RequestFooter({ generation, isDisabled }: RequestFooterProps): R
   const actions = {
     generate: { label: 'Generate', icon: Sparkles, onPress: generate },
     retry: { label: 'Retry', icon: RotateCw, onPress: generate },
-    providerSettings: { label: 'Open provider settings', icon: KeyRound, onPress: openProviderSettings },
+    providerSettings: {
+      label: 'Open provider settings',
+      icon: KeyRound,
+      onPress: openProviderSettings,
+    },
   };
   // The main button keeps its position while busy, so a double tap cannot land on Cancel.
   return (
     <>
-      {notice && <Banner isAnnounced tone={notice.tone} title={notice.title} message={notice.message} />}
-      {isGenerating && <Button isCompact variant="tertiary" color={colors.textData} label="Cancel" onPress={cancel} />}
-      <Button {...actions[notice?.remedy ?? 'generate']} isBusy={isGenerating} isDisabled={isDisabled} />
+      {notice && (
+        <Banner isAnnounced tone={notice.tone} title={notice.title} message={notice.message} />
+      )}
+      {isGenerating && (
+        <Button
+          isCompact
+          variant="tertiary"
+          color={colors.textData}
+          label="Cancel"
+          onPress={cancel}
+        />
+      )}
+      <Button
+        {...actions[notice?.remedy ?? 'generate']}
+        isBusy={isGenerating}
+        isDisabled={isDisabled}
+      />
     </>
   );
 }

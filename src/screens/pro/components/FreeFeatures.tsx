@@ -6,7 +6,14 @@ import { AppText } from '../../../components/text/AppText';
 import { SectionHeader } from '../../../components/text/SectionHeader';
 import { colors, iconSizes, spacing } from '../../../theme';
 
-const FREE_FEATURES = ['Workout logging', 'Progression engine', 'Progress photos', 'Food log', 'Charts and sync', 'AI with your own key'];
+const FREE_FEATURES = [
+  'Workout logging',
+  'Progression engine',
+  'Progress photos',
+  'Food log',
+  'Charts and sync',
+  'AI with your own key',
+];
 
 export function FreeFeatures(): ReactElement {
   return (

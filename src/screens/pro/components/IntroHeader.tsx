@@ -27,7 +27,12 @@ export function IntroHeader({ onClose }: IntroHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
   workouts: { flex: 1, flexDirection: 'row', gap: spacing.iconGap },
   disc: {
     ...getTint(colors.action),

@@ -15,11 +15,22 @@ interface PlanCardProps {
   onPress: () => void;
 }
 
-export function PlanCard({ price, savingPercent, isSelected, onPress }: PlanCardProps): ReactElement {
+export function PlanCard({
+  price,
+  savingPercent,
+  isSelected,
+  onPress,
+}: PlanCardProps): ReactElement {
   const { title, period } = PLAN_TEXTS[price.plan];
   const hasTrial = price.trialDayCount > 0;
   return (
-    <Card role="radio" aria-checked={isSelected} variant={isSelected ? 'hero' : 'plain'} onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      variant={isSelected ? 'hero' : 'plain'}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selected]}
+    >
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <AppText variant="exerciseName">{title}</AppText>

@@ -11,8 +11,16 @@ import { Overline } from '../../../components/text/Overline';
 import { colors, iconSizes, sizes, spacing } from '../../../theme';
 
 const BENEFITS = [
-  { icon: Sparkles, title: 'Any program you ask for', caption: 'Built around your days and equipment' },
-  { icon: RefreshCw, title: 'Adapts as you train', caption: 'Each draft starts from your latest lifts' },
+  {
+    icon: Sparkles,
+    title: 'Any program you ask for',
+    caption: 'Built around your days and equipment',
+  },
+  {
+    icon: RefreshCw,
+    title: 'Adapts as you train',
+    caption: 'Each draft starts from your latest lifts',
+  },
   { icon: KeyRound, title: 'No key needed', caption: 'Nothing to set up, still no account' },
 ];
 

@@ -20,7 +20,13 @@ export function PurchaseFooter({ selectedPrice, actions }: PurchaseFooterProps):
       )}
       <View style={styles.links}>
         {[actions.restoreAction, actions.termsAction].map(action => (
-          <Button key={action.label} isCompact variant="tertiary" color={colors.textData} {...action} />
+          <Button
+            key={action.label}
+            isCompact
+            variant="tertiary"
+            color={colors.textData}
+            {...action}
+          />
         ))}
       </View>
     </>

@@ -31,7 +31,11 @@ function buildLift(
       .flatMap(performed => performed.sets)
       .filter(set => set.done && (set.kind === 'working' || set.kind === 'added'))
       .slice(0, MAX_SET_COUNT)
-      .map(set => ({ weight: getValue(set.weight, unit), reps: getRepsOrSeconds(set), rpe: set.rpe })),
+      .map(set => ({
+        weight: getValue(set.weight, unit),
+        reps: getRepsOrSeconds(set),
+        rpe: set.rpe,
+      })),
   }));
   const recentResults = results.filter(({ sets }) => sets.length > 0).slice(0, MAX_RESULT_COUNT);
   return { movementName: movement.name, loadType: movement.loadType, unit, recentResults };
@@ -56,7 +60,9 @@ export function buildLifts(
     sessions.flatMap(session => session.exercises),
     ({ movementId }) => movementId,
   )
-    .filter(({ movementId }) => !plannedExercises.some(({ movement }) => movement.id === movementId))
+    .filter(
+      ({ movementId }) => !plannedExercises.some(({ movement }) => movement.id === movementId),
+    )
     .flatMap(({ movementId }) => movements.get(movementId) ?? [])
     .map(movement => buildLift(movement, preferences.units, sessions));
   return [...plannedLifts, ...otherLifts].slice(0, MAX_LIFT_COUNT);

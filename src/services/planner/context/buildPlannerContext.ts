@@ -20,7 +20,12 @@ interface PlannerContextInput extends TrainingState {
   excludedParts: readonly ContextPart[];
 }
 
-function buildPlanDay({ weekday, name, exercises, pairs }: PlannedDay): ApiSchemas['CurrentPlanDay'] {
+function buildPlanDay({
+  weekday,
+  name,
+  exercises,
+  pairs,
+}: PlannedDay): ApiSchemas['CurrentPlanDay'] {
   return {
     weekday,
     name,
@@ -74,7 +79,10 @@ export function buildPlannerContext(input: PlannerContextInput): PlannerContext 
   };
   const plannerContext: PlannerContext = {
     unit: units,
-    ...omit(parts, excludedParts.filter(part => part !== 'setbacks')),
+    ...omit(
+      parts,
+      excludedParts.filter(part => part !== 'setbacks'),
+    ),
   };
   if (input.isAdjustment && activeProgram) {
     const hasSetbacks = !excludedParts.includes('setbacks');
