@@ -1,10 +1,10 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatWeekday } from '../../domain/calendar/formatDate';
 import type { MovementLibrary } from '../../domain/movement/movementLibrary';
 import { getTrainedMuscles } from '../../domain/movement/trainedMuscles';
 import { formatSetScheme } from '../../domain/program/formatExercise';
-import type { OutlineDay } from '../../domain/program/programOutline';
+import type { OutlineDay, OutlineExercise } from '../../domain/program/programOutline';
 import { colors, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
 import { Card } from '../cards/Card';
@@ -16,12 +16,18 @@ import { Divider } from '../layout/Divider';
 import { AppText } from '../text/AppText';
 import { Overline } from '../text/Overline';
 
-interface OutlineDayCardProps {
+export interface OutlineDayCardProps {
   day: OutlineDay;
   library: MovementLibrary;
+  /** Drawn under an exercise's row, such as its first target. */
+  renderExerciseDetail?: (exercise: OutlineExercise) => ReactNode;
 }
 
-export function OutlineDayCard({ day, library }: OutlineDayCardProps): ReactElement {
+export function OutlineDayCard({
+  day,
+  library,
+  renderExerciseDetail,
+}: OutlineDayCardProps): ReactElement {
   const isOnCard = useContext(SurfaceContext) === 'card';
   const rows = day.exercises.flatMap((exercise, index) => {
     const movement = library.get(exercise.movementId);
@@ -45,15 +51,20 @@ export function OutlineDayCard({ day, library }: OutlineDayCardProps): ReactElem
       {rows.map(({ exercise, movement, index, pair }) => (
         <View key={index} accessible style={styles.row}>
           <MuscleStripe muscleGroup={movement.muscleGroup} />
-          <View style={styles.nameRow}>
-            <AppText variant="bodyStrong" style={styles.name}>
-              {movement.name}
-            </AppText>
-            {pair && <SupersetTag letter={pair[0] === index ? 'A' : 'B'} />}
+          <View style={styles.exercise}>
+            <View style={styles.row}>
+              <View style={styles.nameRow}>
+                <AppText variant="bodyStrong" style={styles.name}>
+                  {movement.name}
+                </AppText>
+                {pair && <SupersetTag letter={pair[0] === index ? 'A' : 'B'} />}
+              </View>
+              <AppText variant="captionStrong" color={colors.textData}>
+                {formatSetScheme(exercise, movement.loadType)}
+              </AppText>
+            </View>
+            {renderExerciseDetail?.(exercise)}
           </View>
-          <AppText variant="captionStrong" color={colors.textData}>
-            {formatSetScheme(exercise, movement.loadType)}
-          </AppText>
         </View>
       ))}
     </Card>
@@ -65,6 +76,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap },
+  exercise: { flex: 1, gap: spacing.xs },
   nameRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import type { MovementLibrary } from '../../domain/movement/movementLibrary';
 import { sortByWeekday } from '../../domain/program/program';
 import type { ProgramOutline } from '../../domain/program/programOutline';
-import { OutlineDayCard } from './OutlineDayCard';
+import { OutlineDayCard, type OutlineDayCardProps } from './OutlineDayCard';
 
-interface ProgramOutlinePreviewProps {
+interface ProgramOutlinePreviewProps extends Omit<OutlineDayCardProps, 'day'> {
   outline: ProgramOutline;
-  library: MovementLibrary;
 }
 
 /** One card per day, spaced by the screen or sheet that contains it. */
 export function ProgramOutlinePreview({
   outline,
-  library,
+  ...cardProps
 }: ProgramOutlinePreviewProps): ReactElement {
   return (
     <>
       {sortByWeekday(outline.days).map(day => (
-        <OutlineDayCard key={day.weekday} day={day} library={library} />
+        <OutlineDayCard key={day.weekday} day={day} {...cardProps} />
       ))}
     </>
   );
