@@ -71,6 +71,9 @@ export function generatePlan(
       // The subscription has ended, or the server has not seen this install's receipt.
       await dispatch(refreshEntitlement());
     }
+    if (outcome.status === 'unusableDraft') {
+      dispatch(draftReceived(null));
+    }
     if (outcome.status !== 'drafted') {
       return outcome.status;
     }

@@ -61,7 +61,7 @@ export const plannerSlice = createSlice({
       state.attempt = action.payload.attempt;
       state.lastPlanTransmission = action.payload.transmission;
     },
-    /** The payload is null for a draft that breaks a plan rule. */
+    /** The payload is null for an unusable draft, which a retry with the same key would collect again. */
     draftReceived(state, action: PayloadAction<PlannerState['savedDraft']>) {
       state.savedDraft = action.payload;
       state.attempt = null;
