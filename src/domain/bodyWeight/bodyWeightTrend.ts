@@ -1,6 +1,9 @@
-import { meanBy, minBy, sortBy, uniqBy } from 'es-toolkit';
+import { meanBy, minBy, round, sortBy, uniqBy } from 'es-toolkit';
 import { addDays, countDaysBetween, type LocalDate } from '../calendar/localDate';
-import { toMilligrams, type Milligrams } from '../weight/milligrams';
+import { toUnitValue } from '../weight/convertWeight';
+import { formatWeight } from '../weight/formatWeight';
+import { fromMilligrams, toMilligrams, type Milligrams } from '../weight/milligrams';
+import type { WeightUnit } from '../weight/weight';
 import type { BodyWeight } from './bodyWeight';
 
 const AVERAGE_DAY_COUNT = 7;
@@ -38,4 +41,24 @@ export function buildBodyWeightTrend(sortedEntries: readonly BodyWeight[]): Body
     const average = Math.round(meanBy(window, ({ weight }) => toMilligrams(weight)));
     return { date: entry.date, entry, average };
   });
+}
+
+/** Returns how the average moved from the first of `points` to the last; null with fewer than two. */
+export function getBodyWeightChange(
+  points: readonly BodyWeightTrendPoint[],
+  unit: WeightUnit,
+): { /** In `unit`, to one decimal. */ amount: number; dayCount: number } | null {
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || first === last) {
+    return null;
+  }
+  return {
+    amount: round(toUnitValue(last.average - first.average, unit), 1),
+    dayCount: countDaysBetween(first.date, last.date),
+  };
+}
+
+/** Formats an average to one decimal: `78.4 kg`. */
+export function formatAverage(average: Milligrams, unit: WeightUnit): string {
+  return formatWeight(fromMilligrams(average, unit, 1));
 }

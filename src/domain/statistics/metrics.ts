@@ -106,3 +106,8 @@ export function getPercentChange(previous: number, current: number): number | nu
 export function formatPercentChange(percentChange: number): string {
   return `${formatNumber(Math.abs(percentChange))}%`;
 }
+
+/** Formats `+19`, `−1.1` or `0`. */
+export function formatSignedNumber(value: number): string {
+  return `${value > 0 ? '+' : ''}${formatNumber(value, 1).replace('-', '−')}`;
+}

@@ -1,14 +1,18 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PushedScreen } from '../../components/layout/PushedScreen';
+import { SessionDetail } from './SessionDetail';
 
-export function SessionDetailScreen(
-  _props: StaticScreenProps<{ sessionId: string }>,
-): ReactElement {
+export function SessionDetailScreen({
+  route,
+}: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const navigation = useNavigation();
+  const { sessionId } = route.params;
   return (
-    <PushedScreen title="Workout" onBack={navigation.goBack}>
-      {null}
-    </PushedScreen>
+    <SessionDetail
+      key={sessionId}
+      sessionId={sessionId}
+      onBack={navigation.goBack}
+      onDeleted={() => navigation.isFocused() && navigation.goBack()}
+    />
   );
 }

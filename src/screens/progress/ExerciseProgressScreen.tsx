@@ -1,14 +1,11 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PushedScreen } from '../../components/layout/PushedScreen';
+import { ExerciseProgress } from './exercises/ExerciseProgress';
 
-export function ExerciseProgressScreen(
-  _props: StaticScreenProps<{ movementId: string }>,
-): ReactElement {
+export function ExerciseProgressScreen({
+  route,
+}: StaticScreenProps<{ movementId: string }>): ReactElement {
   const navigation = useNavigation();
-  return (
-    <PushedScreen title="Exercise" onBack={navigation.goBack}>
-      {null}
-    </PushedScreen>
-  );
+  const { movementId } = route.params;
+  return <ExerciseProgress key={movementId} movementId={movementId} onBack={navigation.goBack} />;
 }

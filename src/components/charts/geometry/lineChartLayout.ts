@@ -45,14 +45,16 @@ const BAR_WIDTH_RATIO = 0.66;
 /** Extends the value axis downwards by this part of its span, to keep the line above the bars. */
 const BAR_CLEARANCE_RATIO = 0.4;
 const MIN_COMPACT_TICK = 10_000;
+const MIN_COMPACT_SPAN_RATIO = 0.05;
 
 function createValueScale(values: number[], hasBars: boolean, bottom: number, top: number): Scale {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  // A span of at least one unit per tick keeps ticks whole, and gives a flat line an axis.
-  const padding = Math.max(0, VALUE_TICK_COUNT - (max - min)) / 2;
+  // A minimum span keeps the rounded tick labels distinct, and gives a flat line an axis.
+  const minSpan = max < MIN_COMPACT_TICK ? VALUE_TICK_COUNT : max * MIN_COMPACT_SPAN_RATIO;
+  const padding = Math.max(0, minSpan - (max - min)) / 2;
   const clearance = hasBars ? (max - min) * BAR_CLEARANCE_RATIO : 0;
   const start = Math.max(0, min - padding - clearance);
-  const end = Math.max(max + padding, start + VALUE_TICK_COUNT);
+  const end = Math.max(max + padding, start + minSpan);
   return scaleLinear([start, end], [bottom, top]).nice(VALUE_TICK_COUNT);
 }
 

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { StatStrip } from '../../components/cards/StatStrip';
+import { PushedScreen } from '../../components/layout/PushedScreen';
+import { ListRow } from '../../components/lists/ListRow';
+import { StateMessage } from '../../components/states/StateMessage';
+import { Figure } from '../../components/text/Figure';
+import { SectionHeader } from '../../components/text/SectionHeader';
+import type { BodyWeight } from '../../domain/bodyWeight/bodyWeight';
+import { formatAverage, getBodyWeightChange } from '../../domain/bodyWeight/bodyWeightTrend';
+import { formatDate } from '../../domain/calendar/formatDate';
+import { isYearNeeded } from '../../domain/history/formatHistoryDate';
+import { formatSignedNumber } from '../../domain/statistics/metrics';
+import { TIME_RANGE_LABELS } from '../../domain/statistics/timeRange';
+import { formatWeight } from '../../domain/weight/formatWeight';
+import { useSheet } from '../../hooks/useSheet';
+import { formatNumber } from '../../utils/formatNumber';
+import { ChartSkeleton } from '../progress/components/ChartSkeleton';
+import { GroupedList } from '../progress/components/GroupedList';
+import { ReadFailureBanner } from '../progress/components/ReadFailureBanner';
+import { TrendChartCard } from '../progress/components/TrendChartCard';
+import { BodyWeightSheet } from './BodyWeightSheet';
+import { useBodyWeightLog } from './useBodyWeightLog';
+
+export function BodyWeightScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { isLoading, error, unit, today, entries, latest, points, range, setRange } =
+    useBodyWeightLog();
+  const sheet = useSheet<BodyWeight | undefined>();
+  const change = getBodyWeightChange(points, unit);
+  const failureBanner = error && (
+    <ReadFailureBanner title="Some weigh-ins couldn’t be read" error={error} />
+  );
+
+  const header = latest && (
+    <>
+      {failureBanner}
+      <StatStrip
+        stats={[
+          { label: 'Latest', value: formatWeight(latest.entry.weight, unit) },
+          { label: '7-day avg', value: formatAverage(latest.average, unit) },
+          {
+            label: TIME_RANGE_LABELS[range],
+            value: change ? `${formatSignedNumber(change.amount)} ${unit}` : '–',
+          },
+        ]}
+      />
+      <TrendChartCard
+        legend={{ lineLabel: `7-day average, ${unit}`, sampleLabel: 'Weigh-ins' }}
+        pointNoun="weigh-in"
+        points={points}
+        emptyMessage="No weigh-ins in this period. Try a longer one."
+        range={range}
+        describePoint={({ entry, average }) => ({
+          value: formatWeight(entry.weight, unit),
+          detail: formatAverage(average, unit),
+          caption: '7-day average',
+        })}
+        onChangeRange={setRange}
+      />
+      <SectionHeader title="Weigh-ins" caption={formatNumber(entries.length)} />
+    </>
+  );
+
+  function renderRow(entry: BodyWeight): ReactElement {
+    return (
+      <ListRow
+        label={formatDate(entry.date, isYearNeeded(entry.date, today) ? 'withYear' : 'medium')}
+        trailing={<Figure value={formatWeight(entry.weight, unit)} />}
+        onPress={() => sheet.open(entry)}
+      />
+    );
+  }
+
+  return (
+    <PushedScreen
+      title="Body weight"
+      isScrollable={false}
+      footer={
+        <Button
+          icon={Plus}
+          label="Log weight"
+          isDisabled={isLoading}
+          onPress={() => sheet.open(undefined)}
+        />
+      }
+      onBack={navigation.goBack}
+    >
+      {isLoading && <ChartSkeleton label="Loading body weight" />}
+      {latest ? (
+        <GroupedList items={entries} header={header} renderRow={renderRow} />
+      ) : (
+        failureBanner
+      )}
+      {!latest && !isLoading && !error && (
+        <StateMessage
+          icon={Scale}
+          title="No weigh-ins yet"
+          message="Weigh in a few mornings a week. The seven-day average smooths out the daily swings."
+        />
+      )}
+      <BodyWeightSheet key={sheet.key} entry={sheet.value} entries={entries} {...sheet.props} />
+    </PushedScreen>
+  );
+}

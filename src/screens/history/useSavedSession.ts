@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { showToast } from '../../components/states/showToast';
+import type { Session } from '../../domain/session/session';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { deleteSession, editSession, saveSession } from '../../store/progress/sessionThunks';
+import type { ApplySessionEdit } from './editor/useSetEditor';
+import { formatChangeNotice } from './formatChangeNotice';
+
+interface SavedSessionActions {
+  /** The outcome of the latest edit. */
+  notice: { message: string; onUndo: () => void } | null;
+  dismissNotice(): void;
+  applyEdit: ApplySessionEdit;
+  deleteWithUndo(): void;
+}
+
+/** Saves each edit of `session` at once, and reports the targets that it changed. */
+export function useSavedSession(session: Session, onDeleted: () => void): SavedSessionActions {
+  const dispatch = useAppDispatch();
+  const { save } = useSaveAction();
+  const [notice, setNotice] = useState<SavedSessionActions['notice']>(null);
+
+  // The closure holds the session as it was before the edit or the deletion.
+  function restoreSession(): Promise<boolean> {
+    return save(async () => {
+      await dispatch(saveSession(session));
+      setNotice(null);
+    });
+  }
+
+  async function removeSession(): Promise<void> {
+    const targetChanges = await dispatch(deleteSession(session));
+    showToast({
+      message: formatChangeNotice('Workout deleted', targetChanges),
+      action: { label: 'Undo', onPress: restoreSession },
+    });
+    onDeleted();
+  }
+
+  return {
+    notice,
+    dismissNotice: () => setNotice(null),
+    deleteWithUndo: () => save(removeSession),
+    applyEdit: async (heading, update) => {
+      if (session.exercises.length > 0 && update(session).exercises.length === 0) {
+        return removeSession();
+      }
+      const targetChanges = await dispatch(editSession(session.id, update));
+      setNotice({ message: formatChangeNotice(heading, targetChanges), onUndo: restoreSession });
+    },
+  };
+}

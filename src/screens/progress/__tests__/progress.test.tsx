@@ -1,0 +1,204 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../../../../test/support/renderApp';
+import { getMonth } from '../../../domain/calendar/localDate';
+import { collections } from '../../../storage/records/collections';
+import { readRecords } from '../../../storage/records/readRecords';
+import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
+
+async function openSegment(segment, scenario = 'two-workouts') {
+  const app = await renderApp({ scenario });
+  await pressControl('Progress', 'tab');
+  await pressControl(segment, 'radio');
+  return app;
+}
+
+async function openSession() {
+  const app = await openSegment('History');
+  await pressControl(/^Thursday 7 January, trained/);
+  return app;
+}
+
+async function readSessionOn({ database }, date) {
+  const sessions = await readRecords(database, collections.sessions, getMonth(date));
+  return sessions.find(session => session.date === date);
+}
+
+async function logWeight(text) {
+  await pressControl('Body weight');
+  await screen.findByText('No weigh-ins yet');
+  await pressControl('Log weight');
+  await fireEvent.changeText(await screen.findByLabelText('Weight'), text);
+  await pressControl('Save');
+}
+
+describe('Overview', () => {
+  it('shows the weeks trained in a row', async () => {
+    await openSegment('Overview', 'trained');
+    expect(await screen.findByText('26 weeks in a row')).toBeOnTheScreen();
+  });
+});
+
+describe('the exercise page', () => {
+  beforeEach(async () => {
+    await openSegment('Exercises', 'trained');
+    await fireEvent.changeText(screen.getByLabelText('Search your exercises'), 'barbell row');
+    await pressControl(/^Barbell Row/);
+    await fireEvent(await screen.findByTestId('chart-surface'), 'layout', {
+      nativeEvent: { layout: { width: 324 } },
+    });
+  });
+
+  it('selects the previous session with a button', async () => {
+    await pressControl('Previous session');
+    expect(screen.getByText('Monday 28 December')).toBeOnTheScreen();
+  });
+
+  it('selects the previous session with a screen reader adjustment', async () => {
+    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+      text: /^Monday 28 December 2026/,
+    });
+  });
+});
+
+describe('History', () => {
+  it('reads only the months on screen out of ten years', async () => {
+    const { services } = await openSegment('Exercises', 'ten-years');
+    const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+    await pressControl('History', 'radio');
+    await pressControl('Previous month');
+    await screen.findByRole('button', { name: /^Monday 7 December, trained/ });
+    expect(getItem.mock.calls.flat().sort()).toEqual([
+      'improvements:2026-12',
+      'improvements:2027-01',
+      'sessions:2026-12',
+      'sessions:2027-01',
+    ]);
+  });
+
+  describe('with a damaged month', () => {
+    beforeEach(async () => {
+      const { services } = await openSegment('History', 'trained');
+      services.keyValueStore.values.set('sessions:2026-12', '{');
+      await pressControl('Previous month');
+    });
+
+    it('offers recovery', async () => {
+      await pressControl('Review');
+      expect(await screen.findByText('Part of your log is damaged')).toBeOnTheScreen();
+    });
+
+    it('shows the month before it', async () => {
+      await pressControl('Previous month');
+      expect(
+        await screen.findByRole('button', { name: /^Monday 2 November, trained/ }),
+      ).toBeOnTheScreen();
+    });
+  });
+
+  it('logs a past workout on a tapped day', async () => {
+    await openSegment('History');
+    await pressControl('Saturday 2 January');
+    await pressControl(/^Upper B\s*\d+ exercises/);
+    await pressControl('Save workout');
+    expect(
+      await screen.findByRole('button', { name: /^Saturday 2 January, trained/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('refuses a past workout that lacks a weight', async () => {
+    await openSegment('History', 'first-workout');
+    await pressControl('Log a past workout');
+    await pressControl(/^Upper A/);
+    await pressControl('Save workout');
+    expect(
+      await screen.findByText(/^Enter a weight for every set of Bench Press/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Session detail', () => {
+  it('names the target that an edit changed', async () => {
+    await openSession();
+    await pressControl(/^Bench Press, Set 1/);
+    await pressControl('Remove set');
+    expect(await screen.findByText(/Next Bench Press: \d+ → \d+ reps/)).toBeOnTheScreen();
+  });
+
+  it('starts no workout or rest timer when a set is added', async () => {
+    const { store } = await openSession();
+    await pressControl('Add set to Bench Press');
+    await pressControl('Save');
+    await screen.findByText(/^Set saved/);
+    expect(selectActiveWorkout(store.getState())).toBeNull();
+  });
+
+  it('saves an added exercise with its first set', async () => {
+    const app = await openSession();
+    await pressControl('Add exercise');
+    await fireEvent.changeText(await screen.findByRole('searchbox'), 'side plank');
+    await pressControl(/^Side Plank/);
+    await pressControl('Save');
+    await screen.findByText(/^Set saved/);
+    expect((await readSessionOn(app, '2027-01-07')).exercises.at(-1)).toMatchObject({
+      name: 'Side Plank',
+      sets: [{ done: true }],
+    });
+  });
+
+  it('keeps the note in the form when the save fails', async () => {
+    const { services } = await openSession();
+    await pressControl('Edit date and note');
+    await fireEvent.changeText(await screen.findByLabelText('Note'), 'Slept badly');
+    services.keyValueStore.remainingWriteCount = 0;
+    await pressControl('Save');
+    await screen.findByText(/^Couldn’t save/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept badly');
+  });
+
+  it.each([
+    ['Workout options', 'Delete workout'],
+    ['Bench Press options', 'Remove exercise'],
+  ])('restores the session with Undo after %s, %s', async (menuLabel, actionLabel) => {
+    const app = await openSession();
+    const original = await readSessionOn(app, '2027-01-07');
+    await pressControl(menuLabel);
+    await pressControl(actionLabel);
+    await pressControl('Undo');
+    await waitFor(async () =>
+      expect(await readSessionOn(app, '2027-01-07')).toEqual({
+        ...original,
+        updatedAt: original.updatedAt + 2,
+      }),
+    );
+  });
+
+  it('repeats the workout', async () => {
+    const { store } = await openSession();
+    await pressControl('Workout options');
+    await pressControl(/^Repeat workout/);
+    await waitFor(() =>
+      expect(selectActiveWorkout(store.getState())?.session.name).toBe('Upper B'),
+    );
+  });
+});
+
+describe('Body weight', () => {
+  beforeEach(() => openSegment('Overview', 'no-plan'));
+
+  it('shows an out-of-range weight as an error at the field', async () => {
+    await logWeight('784');
+    expect(await screen.findByText(/^Enter a weight from 20 to 500 kg/)).toBeOnTheScreen();
+  });
+
+  it('restores a deleted weigh-in with Undo', async () => {
+    await logWeight('78.4');
+    await pressControl(/^Mon 11 Jan/);
+    await pressControl('Delete weigh-in');
+    await screen.findByText('No weigh-ins yet');
+    await pressControl('Undo');
+    expect(await screen.findByRole('button', { name: /^Mon 11 Jan\s*78\.4/ })).toBeOnTheScreen();
+  });
+});

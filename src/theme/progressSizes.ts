@@ -1,0 +1,9 @@
+export const progressSizes = {
+  /** The window width from which the detail pane has room for two cards side by side. */
+  twoColumnDetailBreakpoint: 1080,
+  muscleLabelWidth: 66,
+  muscleCountWidth: 20,
+  recordBadge: 18,
+  recordBadgeIcon: 9,
+  legendMark: 10,
+} as const;
