@@ -14,9 +14,10 @@ interface ImportRecordOptions {
   createId(): string;
 }
 
-export interface ImportRecords {
+interface ImportRecords {
   sessions: Session[];
   movements: Array<Unsaved<MovementRecord>>;
+  movementIdsByLift: Record<string, string>;
 }
 
 type MovementsByLift = Map<string, MovementDefinition & { id: string }>;
@@ -97,5 +98,6 @@ export function buildImportRecords(
       exercises: buildExercises(workout, movements),
     };
   });
-  return { sessions, movements: [...recordsByName.values()] };
+  const movementIdsByLift = Object.fromEntries([...movements].map(([key, { id }]) => [key, id]));
+  return { sessions, movements: [...recordsByName.values()], movementIdsByLift };
 }

@@ -74,10 +74,23 @@ function matchLift(
   };
 }
 
-/** Matches each lift of `workouts` against `library`, most sets first. */
-export function matchLifts(workouts: ImportedWorkout[], library: MovementLibrary): LiftMatch[] {
+/**
+ * Matches each lift of `workouts` against `library`, most sets first. `earlierMovementIds`, keyed by
+ * lift, repeats the choices of earlier imports.
+ */
+export function matchLifts(
+  workouts: ImportedWorkout[],
+  library: MovementLibrary,
+  earlierMovementIds: Record<string, string> = {},
+): LiftMatch[] {
   const exercises = workouts.flatMap(workout => workout.exercises);
   return Object.values(groupBy(exercises, exercise => exercise.liftKey))
     .flatMap(occurrences => (occurrences[0] ? matchLift(occurrences[0], occurrences, library) : []))
+    .map(lift => {
+      const movement = library.get(earlierMovementIds[lift.liftKey] ?? '');
+      return movement && isCompatibleMovement(lift, movement)
+        ? { ...lift, movementId: movement.id }
+        : lift;
+    })
     .sort((a, b) => b.setCount - a.setCount);
 }

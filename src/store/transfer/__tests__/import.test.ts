@@ -1,0 +1,121 @@
+import { buildExercise, buildSession } from '../../../../test/builders/recordBuilders';
+import { createTestStore } from '../../../../test/support/createTestStore';
+import { buildStrongCsv, importCsv, readSample, reviewCsv } from '../../../../test/support/transfer';
+import { correctLift } from '../../../domain/import/importReview';
+import { collections } from '../../../storage/records/collections';
+import { saveRecords } from '../../../storage/records/writeRecords';
+import { readLogRecords } from '../../../storage/transfer/backupRepository';
+import { selectFreeWorkoutsUsed } from '../../log/logSelectors';
+import { pickLogFile, reviewLogFile, saveImport, undoImport } from '../importThunks';
+
+let app;
+
+beforeEach(async () => {
+  app = await createTestStore();
+});
+
+function readLog() {
+  return readLogRecords(app.database);
+}
+
+function commitRecord(collection, record) {
+  return app.database.transact(transaction => saveRecords(transaction, collection, [record]));
+}
+
+describe('saving', () => {
+  it('saves a file in one write and uses no free workout', async () => {
+    const review = await reviewCsv(app, readSample('hevy-english'));
+    await app.store.dispatch(saveImport(review));
+    const writes = app.services.keyValueStore.writes.filter(write => 'sessions:2026-06' in write);
+    expect(writes).toEqual([expect.objectContaining({ 'sessions:2026-07': expect.any(String) })]);
+    expect(selectFreeWorkoutsUsed(app.store.getState())).toBe(0);
+  });
+
+  it('pairs Hevy superset 0 and keeps assistance positive', async () => {
+    await importCsv(app, readSample('hevy-english'));
+    const [bench, pullUp] = (await readLog()).sessions[0].exercises;
+    expect(bench).toMatchObject({ movementId: 'bench-press', pairId: pullUp.id });
+    expect(pullUp).toMatchObject({ loadType: 'assisted', pairId: bench.id, sets: [{ weight: { value: '15' } }] });
+  });
+
+  it('refuses a file over 50 MB without reading it', async () => {
+    const readText = jest.fn();
+    app.services.documentPicker.selectDocument('', { byteCount: 60_000_000, readText });
+    expect((await app.store.dispatch(pickLogFile(jest.fn()))).message).toContain('50 MB');
+    expect(readText).not.toHaveBeenCalled();
+  });
+
+  it('refuses a month that is too large to store', async () => {
+    const result = await app.store.dispatch(reviewLogFile(buildStrongCsv(...Array(5000).fill({}))));
+    expect(result.message).toContain('June 2026');
+  });
+});
+
+describe('movements', () => {
+  it.each(['Flat Barbell Bench Press', 'Press de Banca (Barra)', 'Bankdrücken (Langhantel)', 'Développé Couché (Barre)', 'Supino (Barra)'])(
+    'matches %s to the bench press',
+    async exercise => {
+      expect((await reviewCsv(app, buildStrongCsv({ exercise }))).lifts[0].movementId).toBe('bench-press');
+    },
+  );
+
+  it('creates one custom movement for the spellings of an unknown name', async () => {
+    await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull (Cable)' }, { exercise: 'cable viking pull' }));
+    expect((await readLog()).movements).toMatchObject([{ definition: { name: 'Viking Pull (Cable)', equipment: 'cable', loadType: 'external' } }]);
+  });
+
+  it('keeps timed sets out of a movement that counts reps', async () => {
+    await importCsv(app, buildStrongCsv({ exercise: 'Pull Up', reps: 0, seconds: 30 }));
+    expect((await readLog()).sessions[0].exercises).toMatchObject([{ name: 'Pull Up (Timed)', loadType: 'timed' }]);
+  });
+
+  it('repeats a correction in the next import', async () => {
+    const review = await reviewCsv(app, buildStrongCsv({ exercise: 'Heavy pull' }));
+    await app.store.dispatch(saveImport(correctLift(review, { ...review.lifts[0], movementId: 'deadlift' })));
+    const nextReview = await reviewCsv(app, buildStrongCsv({ exercise: 'Heavy pull', date: '2026-08-01' }));
+    expect(nextReview.lifts[0].movementId).toBe('deadlift');
+  });
+});
+
+describe('importing again', () => {
+  it.each(['hevy-english', 'hevy-shifted-time-zone', 'strong-ios-german', 'fitnotes-unquoted-comma'])(
+    'adds nothing from %s after hevy-english',
+    async name => {
+      await importCsv(app, readSample('hevy-english'));
+      expect((await reviewCsv(app, readSample(name))).newWorkouts).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['a copy shifted into the next month', { date: '2026-07-01 02:00:00' }, 0],
+    ['a copy with an edited set', { date: '2026-06-30 21:00:00', reps: 9 }, 0],
+    ['another workout on the same day', { date: '2026-06-30 07:00:00', reps: 5 }, 1],
+    ['the same workout on the next day', { date: '2026-07-01 21:00:00' }, 1],
+  ])('counts %s (%j) as %d new', async (_name, row, expectedCount) => {
+    await importCsv(app, buildStrongCsv({ date: '2026-06-30 21:00:00' }));
+    expect((await reviewCsv(app, buildStrongCsv(row))).newWorkouts).toHaveLength(expectedCount);
+  });
+
+  it('adds the second of two equal workouts on one day', async () => {
+    await importCsv(app, buildStrongCsv({}));
+    await importCsv(app, buildStrongCsv({ date: '2026-06-03 07:05:00' }, {}));
+    const hours = (await readLog()).sessions.map(session => new Date(session.startedAt).getHours());
+    expect(hours).toEqual([18, 7]);
+  });
+});
+
+describe('undo', () => {
+  it('removes only the import’s sessions and movements', async () => {
+    await commitRecord(collections.sessions, buildSession({ date: '2026-06-10' }));
+    const expectedLog = await readLog();
+    await app.store.dispatch(undoImport(await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull' }))));
+    expect(await readLog()).toEqual(expectedLog);
+  });
+
+  it('keeps a custom movement that a plan uses', async () => {
+    const receipt = await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull' }));
+    await commitRecord(collections.exercises, buildExercise({ movementId: receipt.createdMovementIds[0] }));
+    await app.store.dispatch(undoImport(receipt));
+    expect((await readLog()).movements).toHaveLength(1);
+  });
+});
