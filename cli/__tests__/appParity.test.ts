@@ -30,7 +30,11 @@ beforeAll(async () => {
 function listAppTargets({ store }) {
   return sortByWeekday(selectActiveProgram(store.getState()).days)
     .flatMap(day => listDayTargets(selectTrainingContext(store.getState()), day, TODAY))
-    .map(({ name, plan }) => ({ exercise: name, target: formatTarget(plan), reason: formatReason(plan).text }));
+    .map(({ name, plan }) => ({
+      exercise: name,
+      target: formatTarget(plan),
+      reason: formatReason(plan).text,
+    }));
 }
 
 it('prints the app’s targets and reasons from a backup', async () => {
@@ -43,7 +47,11 @@ it('prints the targets of the plan that the app builds from a CSV', async () => 
   const importer = await createTestStore();
   await importCsv(importer, csv);
   const { movements, preferences } = selectTrainingContext(importer.store.getState());
-  const outline = buildHistoryOutline((await readLogRecords(importer.database)).sessions, movements, preferences);
+  const outline = buildHistoryOutline(
+    (await readLogRecords(importer.database)).sessions,
+    movements,
+    preferences,
+  );
   await importer.store.dispatch(createProgram(outline, { source: 'manual', active: true }));
   const { targets } = await queryLog(writeLogFile('sets.csv', csv), 'targets', '--date', TODAY);
   expect(targets).toMatchObject(listAppTargets(importer));
@@ -52,7 +60,9 @@ it('prints the targets of the plan that the app builds from a CSV', async () => 
 it('prints the app’s weekly sets and volume', async () => {
   const overview = buildOverview(context.summary, context.movements, TODAY);
   const { weeks } = await queryLog(backupPath, 'volume', '--from', overview.startDate);
-  expect(weeks.reverse().map(week => [week.weekStart, week.setCount, formatNumber(week.volume)])).toEqual(
+  expect(
+    weeks.reverse().map(week => [week.weekStart, week.setCount, formatNumber(week.volume)]),
+  ).toEqual(
     overview.weeks
       .filter(week => week.workoutCount > 0)
       .map(week => [week.startDate, week.setCount, formatVolumeValue(week.volume, 'kg')]),
@@ -61,8 +71,12 @@ it('prints the app’s weekly sets and volume', async () => {
 
 it('prints the app’s best estimated 1RM', async () => {
   const { records } = await queryLog(backupPath, 'records');
-  const record = records.find(({ exercise, kind }) => exercise === 'Bench Press' && kind === 'oneRepMax');
-  expect(record.text).toBe(formatMilligrams(context.summary.movements['bench-press'].bests.oneRepMax, 'kg'));
+  const record = records.find(
+    ({ exercise, kind }) => exercise === 'Bench Press' && kind === 'oneRepMax',
+  );
+  expect(record.text).toBe(
+    formatMilligrams(context.summary.movements['bench-press'].bests.oneRepMax, 'kg'),
+  );
 });
 
 it('prints the app’s calories for a day', async () => {

@@ -6,7 +6,13 @@ const HEVY_PATH = getSamplePath('hevy-english');
 
 it('prints the counts of a CSV as JSON', async () => {
   expect(await queryLog(HEVY_PATH, 'summary')).toMatchObject({
-    workoutCount: 2, repSetCount: 6, warmupSetCount: 1, totalReps: 45, firstDate: '2026-06-03', lastDate: '2026-07-04', skippedRowCount: 0,
+    workoutCount: 2,
+    repSetCount: 6,
+    warmupSetCount: 1,
+    totalReps: 45,
+    firstDate: '2026-06-03',
+    lastDate: '2026-07-04',
+    skippedRowCount: 0,
   });
 });
 
@@ -20,7 +26,11 @@ it.each([
   [['food'], /No results/],
   [['--help'], /summary[^]*mcp/],
 ])('prints text for %j', async (args, pattern) => {
-  expect(await runCommand('--log-file', HEVY_PATH, ...args)).toEqual({ stdout: expect.stringMatching(pattern), stderr: '', exitCode: 0 });
+  expect(await runCommand('--log-file', HEVY_PATH, ...args)).toEqual({
+    stdout: expect.stringMatching(pattern),
+    stderr: '',
+    exitCode: 0,
+  });
 });
 
 it.each([
@@ -45,7 +55,10 @@ it('prints no control character from the file', async () => {
 describe('errors', () => {
   const largePath = writeLogFile('large.csv', '');
   truncateSync(largePath, 50_000_001);
-  const rowsPath = writeLogFile('rows.csv', buildStrongCsv({ exercise: 'Viking Pull' }, { exercise: 'Viking Push' }));
+  const rowsPath = writeLogFile(
+    'rows.csv',
+    buildStrongCsv({ exercise: 'Viking Pull' }, { exercise: 'Viking Push' }),
+  );
 
   it.each([
     ['--unit kg', getSamplePath('strong-ios-german'), ['summary']],
@@ -61,6 +74,10 @@ describe('errors', () => {
     ['Viking Pull; Viking Push', rowsPath, ['exercise', 'viking']],
     ['unknown command', HEVY_PATH, ['delete']],
   ])('exits with 1 and names "%s" on stderr', async (cause, path, args) => {
-    expect(await runCommand(...args, '--log-file', path)).toEqual({ stdout: '', stderr: expect.stringContaining(cause), exitCode: 1 });
+    expect(await runCommand(...args, '--log-file', path)).toEqual({
+      stdout: '',
+      stderr: expect.stringContaining(cause),
+      exitCode: 1,
+    });
   });
 });

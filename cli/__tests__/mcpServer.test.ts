@@ -21,7 +21,11 @@ beforeAll(async () => {
   const paths = { '/path/to/ironsage': join(__dirname, '../..'), '/path/to/backup.json': LOG_NAME };
   writeLogFile(LOG_NAME, readSample('hevy-english'));
   await client.connect(
-    new StdioClientTransport({ command, args: args.map(argument => paths[argument] ?? argument), cwd: TEMPORARY_DIRECTORY }),
+    new StdioClientTransport({
+      command,
+      args: args.map(argument => paths[argument] ?? argument),
+      cwd: TEMPORARY_DIRECTORY,
+    }),
   );
 }, 60_000);
 
@@ -47,14 +51,18 @@ it.each([
   ['list_weekly_volume', {}, ['volume']],
   ['list_food_days', {}, ['food']],
 ])('returns the command’s JSON from %s', async (name, input, args) => {
-  expect((await callTool(name, input)).structuredContent).toMatchObject(await queryLog(logPath, ...args));
+  expect((await callTool(name, input)).structuredContent).toMatchObject(
+    await queryLog(logPath, ...args),
+  );
 });
 
 it('reports the age of the export to a call without arguments', async () => {
   const modifiedAt = new Date();
   modifiedAt.setDate(modifiedAt.getDate() - 3);
   utimesSync(logPath, modifiedAt, modifiedAt);
-  expect(await client.callTool({ name: 'get_summary' })).toMatchObject({ structuredContent: { exportAgeDays: 3 } });
+  expect(await client.callTool({ name: 'get_summary' })).toMatchObject({
+    structuredContent: { exportAgeDays: 3 },
+  });
 });
 
 it('returns 20 results by default from a replaced file', async () => {
@@ -65,7 +73,10 @@ it('returns 20 results by default from a replaced file', async () => {
 
 it('returns an error in place of an oversized result', async () => {
   writeLogFile(LOG_NAME, buildStrongCsv({ note: 'x'.repeat(100_000) }));
-  expect(await callTool('list_sessions')).toMatchObject({ isError: true, content: [{ text: expect.stringContaining('lower limit') }] });
+  expect(await callTool('list_sessions')).toMatchObject({
+    isError: true,
+    content: [{ text: expect.stringContaining('lower limit') }],
+  });
 });
 
 it.each([
@@ -73,5 +84,8 @@ it.each([
   ['get_summary', { from: 'June' }, 'YYYY-MM-DD'],
   ['get_exercise_history', { name: 'snatch' }, 'snatch'],
 ])('returns an error from %s for %j', async (name, input, cause) => {
-  expect(await callTool(name, input)).toMatchObject({ isError: true, content: [{ text: expect.stringContaining(cause) }] });
+  expect(await callTool(name, input)).toMatchObject({
+    isError: true,
+    content: [{ text: expect.stringContaining(cause) }],
+  });
 });

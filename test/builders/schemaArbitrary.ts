@@ -51,5 +51,7 @@ function createNodeArbitrary(node) {
 
 /** Generates values of a zod `schema`, so that a field added later is covered too. */
 export function createSchemaArbitrary(schema) {
-  return createNodeArbitrary(z.toJSONSchema(schema)).filter(value => schema.safeParse(value).success);
+  return createNodeArbitrary(z.toJSONSchema(schema)).filter(
+    value => schema.safeParse(value).success,
+  );
 }

@@ -16,10 +16,21 @@ export function readSample(name) {
 /** Builds a Strong export with one set per entry of `rows`. Cells are written as given. */
 export function buildStrongCsv(...rows) {
   const lines = rows.map(
-    ({ date = '2026-06-03 18:05:00', workout = 'Upper', duration = '1h', exercise = 'Bench Press (Barbell)', order = 1, weight = 60, reps = 8, distance = 0, seconds = 0, note = '' }) =>
-      [date, workout, duration, exercise, order, weight, reps, distance, seconds, note].join(),
+    ({
+      date = '2026-06-03 18:05:00',
+      workout = 'Upper',
+      duration = '1h',
+      exercise = 'Bench Press (Barbell)',
+      order = 1,
+      weight = 60,
+      reps = 8,
+      distance = 0,
+      seconds = 0,
+      note = '',
+    }) => [date, workout, duration, exercise, order, weight, reps, distance, seconds, note].join(),
   );
-  const header = 'Date,Workout Name,Duration,Exercise Name,Set Order,Weight (kg),Reps,Distance,Seconds,Notes';
+  const header =
+    'Date,Workout Name,Duration,Exercise Name,Set Order,Weight (kg),Reps,Distance,Seconds,Notes';
   return [header, ...lines].join('\n');
 }
 

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { toTimeOfDay } from '../calendar/timeOfDay';
 import type { MovementLibrary } from '../movement/movementLibrary';
 import { compareSessions, type Session } from '../session/session';
+import { getSetWeight } from '../statistics/setMeasures';
 
 type Cell = string | number | null;
 
@@ -40,8 +41,7 @@ function listRows(session: Session, library: MovementLibrary): Cell[][] {
       supersetNumber,
       index + 1,
       set.kind,
-      set.weight?.value ?? null,
-      set.weight?.unit ?? null,
+      ...(set.weight && getSetWeight(set) > 0 ? [set.weight.value, set.weight.unit] : [null, null]),
       set.seconds === null ? set.reps : null,
       set.seconds,
       set.rpe,

@@ -27,10 +27,10 @@ function isZoneShifted(workout: ImportedWorkout, session: Session): boolean {
 /** Omits the lifts' names, which the lifter may have matched differently in an earlier import. */
 function buildSetFingerprint({ exercises }: ImportedWorkout | Session): string {
   return exercises
-    .flatMap(({ sets }) =>
-      sets.map(
-        set => `${Math.round(getSetWeight(set) / WEIGHT_STEP_MILLIGRAMS)}x${getRepsOrSeconds(set)}`,
-      ),
+    .flatMap(({ sets }) => sets)
+    .filter(set => getRepsOrSeconds(set) > 0)
+    .map(
+      set => `${Math.round(getSetWeight(set) / WEIGHT_STEP_MILLIGRAMS)}x${getRepsOrSeconds(set)}`,
     )
     .sort()
     .join();

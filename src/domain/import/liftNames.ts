@@ -35,7 +35,7 @@ const MUSCLE_GROUPS_BY_CATEGORY = new Map<string, MuscleGroup>([
 
 /** Replaces the known foreign words of `name` with English ones, and lowercases the rest. */
 export function translateLiftName(name: string): string {
-  return splitWords(name)
+  return splitWords(name.normalize('NFKC'))
     .join(' ')
     .replace(PHRASE_PATTERN, phrase => ENGLISH_BY_PHRASE.get(phrase) ?? phrase);
 }

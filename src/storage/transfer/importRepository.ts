@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { addMonths, getMonth, type LocalMonth } from '../../domain/calendar/localDate';
 import { buildImportRecords } from '../../domain/import/buildImportRecords';
@@ -74,11 +74,11 @@ export async function buildImportReview(
 
 export async function saveImportRecords(
   transaction: Transaction,
-  { source, newWorkouts, lifts }: ImportReview,
+  { source, workouts: fileWorkouts, newWorkouts, lifts }: ImportReview,
   createId: () => string,
 ): Promise<ImportReceipt> {
   // Sync can add sessions between the review and the save.
-  const workouts = await filterNewWorkouts(transaction, newWorkouts);
+  const workouts = intersection(newWorkouts, await filterNewWorkouts(transaction, fileWorkouts));
   const library = await readLibrary(transaction);
   const importId = createId();
   const records = buildImportRecords(workouts, { lifts, library, importId, createId });

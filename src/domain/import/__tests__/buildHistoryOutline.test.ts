@@ -1,4 +1,9 @@
-import { buildSession, buildSessionExercise, buildSet, buildWeight } from '../../../../test/builders/recordBuilders';
+import {
+  buildSession,
+  buildSessionExercise,
+  buildSet,
+  buildWeight,
+} from '../../../../test/builders/recordBuilders';
 import { addDays } from '../../calendar/localDate';
 import { buildMovementLibrary } from '../../movement/movementLibrary';
 import { DEFAULT_PREFERENCES } from '../../preferences/preferences';
@@ -28,7 +33,11 @@ it('puts each routine on its usual weekday', () => {
   );
   expect(days).toMatchObject([
     { name: 'Push', weekday: 1, exercises: [{ movementId: 'bench-press' }] },
-    { name: 'Pull', weekday: 4, exercises: [{ movementId: 'deadlift' }, { movementId: 'pull-up' }] },
+    {
+      name: 'Pull',
+      weekday: 4,
+      exercises: [{ movementId: 'deadlift' }, { movementId: 'pull-up' }],
+    },
   ]);
 });
 
@@ -41,7 +50,9 @@ it('separates and renames routines that share a default name', () => {
 });
 
 it('repeats a routine that is done twice a week', () => {
-  const days = buildDays(...[MONDAY, THURSDAY].map(date => buildWeeklySessions(date, 'Full', ['deadlift'])));
+  const days = buildDays(
+    ...[MONDAY, THURSDAY].map(date => buildWeeklySessions(date, 'Full', ['deadlift'])),
+  );
   expect(days.map(day => day.weekday)).toEqual([1, 4]);
 });
 
@@ -60,8 +71,16 @@ it('takes the rep range from the heaviest working sets', () => {
     buildSet({ reps: 6 }),
     buildSet({ kind: 'drop', weight: buildWeight(40), reps: 20 }),
   ];
-  const [day] = buildDays(buildWeeklySessions(MONDAY, 'Push', ['bench-press'], { sets, restSec: 150 }));
-  expect(day.exercises[0]).toMatchObject({ setCount: 2, repMin: 6, repMax: 10, restSec: 150, startingWeight: null });
+  const [day] = buildDays(
+    buildWeeklySessions(MONDAY, 'Push', ['bench-press'], { sets, restSec: 150 }),
+  );
+  expect(day.exercises[0]).toMatchObject({
+    setCount: 2,
+    repMin: 6,
+    repMax: 10,
+    restSec: 150,
+    startingWeight: null,
+  });
 });
 
 it('clamps reps and rest to the limits of a plan', () => {

@@ -20,7 +20,11 @@ it.each([
   '2026年3月9日 下午6:05',
   '46090.753472222',
 ])('parses %s as 9 March 2026 at 18:05', cell => {
-  expect(parseDateTime(cell, 'mdy')).toEqual({ date: '2026-03-09', timestamp: toTimestamp('2026-03-09', '18:05'), hasTime: true });
+  expect(parseDateTime(cell, 'mdy')).toEqual({
+    date: '2026-03-09',
+    timestamp: toTimestamp('2026-03-09', '18:05'),
+    hasTime: true,
+  });
 });
 
 it.each(['en-GB', 'es', 'pt-BR', 'fr', 'de', 'it', 'nl', 'sv', 'da', 'nb', 'pl', 'ru', 'tr', 'ca'])(
@@ -32,9 +36,12 @@ it.each(['en-GB', 'es', 'pt-BR', 'fr', 'de', 'it', 'nl', 'sv', 'da', 'nb', 'pl',
   },
 );
 
-it.each(['', 'yesterday', '9 jui 2026', '2026-13-01', '2026-03-09 25:00', '0026-03-09x1'])('parses no date from "%s"', cell => {
-  expect(parseDateTime(cell, 'dmy')).toBeNull();
-});
+it.each(['', 'yesterday', '9 jui 2026', '2026-13-01', '2026-03-09 25:00', '0026-03-09x1'])(
+  'parses no date from "%s"',
+  cell => {
+    expect(parseDateTime(cell, 'dmy')).toBeNull();
+  },
+);
 
 it.each([
   ['62,5', true, 62.5],
@@ -47,6 +54,9 @@ it.each([
   expect(parseNumber(cell, usesDecimalComma)).toBe(expected);
 });
 
-it.each(['3900', '1:05:00', '65:00', '1h 5m', '1 Std. 5 Min.', '1u 5min', '1 ч 5 мин'])('parses the duration %s as 3900 seconds', cell => {
-  expect(parseDuration(cell)).toBe(3900);
-});
+it.each(['3900', '1:05:00', '65:00', '1h 5m', '1 Std. 5 Min.', '1u 5min', '1 ч 5 мин'])(
+  'parses the duration %s as 3900 seconds',
+  cell => {
+    expect(parseDuration(cell)).toBe(3900);
+  },
+);

@@ -4,7 +4,11 @@ import { formatWeight } from '../../weight/formatWeight';
 import { checkFileSize, parseLogFile } from '../parseLogFile';
 
 const SAMPLES = readdirSync(SAMPLE_DIRECTORY).flatMap(name => /(.+)\.csv$/.exec(name)?.[1] ?? []);
-const UNTYPED_SAMPLES = ['strong-ios-unit-header', 'strong-android-mixed-units', 'fitnotes-unquoted-comma'];
+const UNTYPED_SAMPLES = [
+  'strong-ios-unit-header',
+  'strong-android-mixed-units',
+  'fitnotes-unquoted-comma',
+];
 
 async function parseHistory(text, options = { unit: 'kg' }) {
   const { history } = await parseLogFile(text, options);
@@ -47,7 +51,11 @@ describe('samples', () => {
   });
 
   it('asks for the unit when the file states none', async () => {
-    expect(await parseLogFile(readSample('strong-ios-french'))).toMatchObject({ status: 'ambiguous', option: 'unit', lineNumber: 2 });
+    expect(await parseLogFile(readSample('strong-ios-french'))).toMatchObject({
+      status: 'ambiguous',
+      option: 'unit',
+      lineNumber: 2,
+    });
   });
 });
 
@@ -72,7 +80,10 @@ describe('a file saved by a spreadsheet', () => {
 
   it('asks for the date order when every date reads both ways', async () => {
     expect(await parseLogFile(buildStrongCsv({ date: '03/06/2026 18:05' }))).toEqual({
-      status: 'ambiguous', option: 'dateOrder', lineNumber: 2, example: '“03/06/2026 18:05”',
+      status: 'ambiguous',
+      option: 'dateOrder',
+      lineNumber: 2,
+      example: '“03/06/2026 18:05”',
     });
   });
 
@@ -104,7 +115,9 @@ describe('faulty rows', () => {
   });
 
   it('keeps the rows after a note with a stray quote', async () => {
-    const { sets } = await parseHistory(buildStrongCsv({ note: '"box 12""' }, {}, { note: '"ok"' }));
+    const { sets } = await parseHistory(
+      buildStrongCsv({ note: '"box 12""' }, {}, { note: '"ok"' }),
+    );
     expect(sets).toHaveLength(3);
   });
 
@@ -115,7 +128,10 @@ describe('faulty rows', () => {
 
   it('reads a negative weight as assistance', async () => {
     const { exercises } = await parseHistory(buildStrongCsv({ exercise: 'Pull Up', weight: -20 }));
-    expect(exercises[0]).toMatchObject({ name: 'Pull Up (Assisted)', sets: [{ weight: { value: '20' } }] });
+    expect(exercises[0]).toMatchObject({
+      name: 'Pull Up (Assisted)',
+      sets: [{ weight: { value: '20' } }],
+    });
   });
 });
 
@@ -124,23 +140,35 @@ describe('refusals', () => {
     ['an empty file', ' \n', 'empty'],
     ['a binary file', 'PK\u0003\u0004\0\0', 'UTF-8'],
     ['a bank statement', 'Date,Payee,Amount\n2026-06-03,Gym,30', 'Exercise Name, Weight, Reps'],
-    ['an export without reps', readSample('hevy-english').replace('"reps"', '"x"'), 'columns: reps.'],
+    [
+      'an export without reps',
+      readSample('hevy-english').replace('"reps"', '"x"'),
+      'columns: reps.',
+    ],
     ['an export without rows', buildStrongCsv(), 'no sets'],
     ['other JSON', '{"name":"x"}', 'isn’t an Ironsage backup'],
     ['a truncated backup', '{"format":"ironsage-backup","vers', 'cut short'],
     ['a backup without records', '{"format":"ironsage-backup","version":1}', 'damaged: exportedAt'],
     ['a newer backup', '{"format":"ironsage-backup","version":2}', 'newer version'],
   ])('refuses %s with the cause', async (_name, text, cause) => {
-    expect(await parseLogFile(text)).toEqual({ status: 'refused', message: expect.stringContaining(cause) });
+    expect(await parseLogFile(text)).toEqual({
+      status: 'refused',
+      message: expect.stringContaining(cause),
+    });
   });
 
   it('refuses a file only above 50 MB', () => {
-    expect([50_000_000, 50_000_001].map(size => checkFileSize(size)?.status)).toEqual([undefined, 'refused']);
+    expect([50_000_000, 50_000_001].map(size => checkFileSize(size)?.status)).toEqual([
+      undefined,
+      'refused',
+    ]);
   });
 });
 
 it('reports rising progress on a long file', async () => {
   const fractions = [];
-  await parseLogFile(buildStrongCsv(...Array(5000).fill({})), {}, async fraction => fractions.push(fraction));
+  await parseLogFile(buildStrongCsv(...Array(5000).fill({})), {}, async fraction =>
+    fractions.push(fraction),
+  );
   expect(fractions).toEqual([expect.closeTo(0.4), expect.closeTo(0.8)]);
 });

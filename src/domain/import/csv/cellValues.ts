@@ -12,6 +12,8 @@ const DURATION_UNITS: Array<[pattern: RegExp, seconds: number]> = [
   [/^(s|с|秒|초)/, 1],
 ];
 
+const UNIT_SUFFIX_PATTERN = /^([\d.,-]{1,30})\s?((?:kg|lb)s?)$/i;
+
 const SET_KINDS = new Map<string, SetKind>([
   ['w', 'warmup'],
   ['warmup', 'warmup'],
@@ -36,7 +38,7 @@ export function parseNumber(cell: string, usesDecimalComma: boolean): number {
   }
   const isGrouped = (usesDecimalComma ? POINT_GROUPED_PATTERN : COMMA_GROUPED_PATTERN).test(cell);
   const ungrouped = isGrouped ? cell.replace(usesDecimalComma ? /[^\d,]/g : /[^\d.]/g, '') : cell;
-  const text = ungrouped.replace(',', '.');
+  const text = ungrouped.normalize('NFKC').replace(',', '.');
   return NUMBER_PATTERN.test(text) ? Number(text) : NaN;
 }
 
@@ -46,6 +48,12 @@ export function parseUnit(text: string): WeightUnit | undefined {
     return 'kg';
   }
   return /(^|[^a-z]|weight)(lb|pound)/i.test(text) ? 'lb' : undefined;
+}
+
+/** Splits a weight such as `100 kg` into its number and its unit. */
+export function splitWeightCell(cell: string): { weight: string; weightUnit: string } | null {
+  const [, weight, weightUnit] = UNIT_SUFFIX_PATTERN.exec(cell.trim()) ?? [];
+  return weight && weightUnit ? { weight, weightUnit } : null;
 }
 
 /** Parses `3900`, `1:05:00` or `1h 5min` as seconds. Returns null for any other text. */

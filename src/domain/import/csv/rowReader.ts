@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+import { splitWeightCell } from './cellValues';
 import type { Field } from './columns';
 import type { Layout } from './detectLayout';
 import type { CsvRow } from './splitRows';
@@ -18,12 +20,16 @@ export function createRowReader({ source, fields }: Layout): (row: CsvRow) => Na
   const exerciseIndex = fields.indexOf('exercise');
   const weightIndex = fields.indexOf('weight');
   const minCellCount = Math.max(exerciseIndex, weightIndex, fields.indexOf('reps')) + 1;
+  const columnCount = (columns.at(-1)?.index ?? 0) + 1;
+  const splitWeight = memoize(splitWeightCell);
   const canSplitNames = source === 'FitNotes' && weightIndex === exerciseIndex + 2;
 
   /** FitNotes leaves a comma in a name unquoted, which moves the category to the weight's column. */
   function joinSplitName(cells: string[]): string[] {
-    const extraCount = cells.slice(weightIndex).findIndex(cell => /^[\d\s.,-]*$/.test(cell));
-    if (extraCount <= 0 || /^\s*\d[\d.,]*\s*(kg|lb)s?\s*$/i.test(cells[weightIndex] ?? '')) {
+    const extraCount = cells
+      .slice(weightIndex)
+      .findIndex(cell => /^[\d\s.,-]*$/.test(cell) || splitWeight(cell));
+    if (extraCount <= 0 || cells.length - extraCount < columnCount) {
       return cells;
     }
     const endIndex = exerciseIndex + extraCount + 1;
@@ -40,6 +46,6 @@ export function createRowReader({ source, fields }: Layout): (row: CsvRow) => Na
     for (const { field, index } of columns) {
       namedRow[field] = cells[index]?.trim() || undefined;
     }
-    return namedRow;
+    return Object.assign(namedRow, splitWeight(namedRow.weight ?? ''));
   };
 }

@@ -1,5 +1,6 @@
 import { compact, memoize, uniq } from 'es-toolkit';
 import { unescapeFormula } from '../../export/setsCsv';
+import { splitWords } from '../../movement/nameTokens';
 import { MAX_NAME_LENGTH } from '../../program/programValidation';
 import type { ImportedExercise, ImportedWorkout } from '../importedHistory';
 import { isAssistedName } from '../liftNames';
@@ -51,6 +52,7 @@ export function createWorkoutCollector(
 ): WorkoutCollector {
   const drafts = new Map<string, WorkoutDraft>();
   const readName = memoize(normalizeName);
+  const getNameKey = memoize((name: string) => splitWords(name.normalize('NFKC')).join(' '));
 
   function createDraft(row: NamedRow, start: DateTime, name: string): WorkoutDraft {
     const durationSec = readDurationSec(row, start) ?? 0;
@@ -68,7 +70,7 @@ export function createWorkoutCollector(
 
   function addRow(row: NamedRow, start: DateTime, setRow: SetRow): void {
     const workoutName = readName(row.workoutName ?? '');
-    const workoutKey = `${start.timestamp} ${row.workoutNumber} ${workoutName}`;
+    const workoutKey = `${start.timestamp} ${row.workoutNumber} ${getNameKey(workoutName)}`;
     const draft = getOrCreate(drafts, workoutKey, () => createDraft(row, start, workoutName));
     const writtenName = readName(row.exercise ?? '');
     const notes = getOrCreate(draft.notesByName, writtenName, () => new Set<string>());

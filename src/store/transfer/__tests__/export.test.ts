@@ -19,23 +19,31 @@ function restoreRecords({ database }, records) {
 
 describe('backup', () => {
   it('restores any log to an equal one', async () => {
-    const property = fc.asyncProperty(createSchemaArbitrary(backupSchema.shape.records), async records => {
-      const [source, target] = [createTestDatabase(), createTestDatabase()];
-      for (const [name, collection] of Object.entries(collections)) {
-        await source.commitSave(collection, ...records[name]);
-      }
-      const expectedLog = await readLogRecords(source.database);
-      target.clock.advanceTime(60_000);
-      await restoreRecords(target, (await parseLogFile(serializeBackup(expectedLog, 0))).backup.records);
-      expect(await readLogRecords(target.database)).toEqual(expectedLog);
-    });
+    const property = fc.asyncProperty(
+      createSchemaArbitrary(backupSchema.shape.records),
+      async records => {
+        const [source, target] = [createTestDatabase(), createTestDatabase()];
+        for (const [name, collection] of Object.entries(collections)) {
+          await source.commitSave(collection, ...records[name]);
+        }
+        const expectedLog = await readLogRecords(source.database);
+        target.clock.advanceTime(60_000);
+        await restoreRecords(
+          target,
+          (await parseLogFile(serializeBackup(expectedLog, 0))).backup.records,
+        );
+        expect(await readLogRecords(target.database)).toEqual(expectedLog);
+      },
+    );
     await fc.assert(property, { seed: 9, numRuns: 60 });
   });
 
   it('gives a new phone the same plans and statistics', async () => {
     const source = await createTestStore({ scenario: 'comeback' });
     const target = await createTestStore();
-    await target.store.dispatch(restoreBackup((await parseLogFile(await exportFile(source))).backup));
+    await target.store.dispatch(
+      restoreBackup((await parseLogFile(await exportFile(source))).backup),
+    );
     expect(target.store.getState().log).toEqual(source.store.getState().log);
   });
 
@@ -59,7 +67,11 @@ describe('restoring over a log', () => {
   });
 
   it('keeps records that were edited or added since', async () => {
-    await device.commitSave(collections.sessions, { ...session, date: '2026-12-01' }, buildSession());
+    await device.commitSave(
+      collections.sessions,
+      { ...session, date: '2026-12-01' },
+      buildSession(),
+    );
     const expectedLog = await readLogRecords(device.database);
     await restoreRecords(device, backupRecords);
     expect(await readLogRecords(device.database)).toEqual(expectedLog);
@@ -68,7 +80,9 @@ describe('restoring over a log', () => {
   it('restores a deleted workout with a version above its tombstone', async () => {
     await device.commitDelete(collections.sessions, session);
     await restoreRecords(device, backupRecords);
-    expect((await readLogRecords(device.database)).sessions).toEqual([{ ...session, updatedAt: device.clock.now() + 1 }]);
+    expect((await readLogRecords(device.database)).sessions).toEqual([
+      { ...session, updatedAt: device.clock.now() + 1 },
+    ]);
   });
 
   it('leaves the newer of two active programs active', async () => {
@@ -82,10 +96,15 @@ describe('restoring over a log', () => {
 });
 
 describe('CSV of sets', () => {
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n+2'])('escapes the formula %j', note => {
-    const [, row] = Papa.parse(serializeSetsCsv([buildSession({ name: note, note })], new Map())).data;
-    expect([row[1], row.at(-1)]).toEqual([`'${note}`, `'${note}`]);
-  });
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n+2'])(
+    'escapes the formula %j',
+    note => {
+      const [, row] = Papa.parse(
+        serializeSetsCsv([buildSession({ name: note, note })], new Map()),
+      ).data;
+      expect([row[1], row.at(-1)]).toEqual([`'${note}`, `'${note}`]);
+    },
+  );
 
   it('imports into an empty log and exports again unchanged', async () => {
     const text = await exportFile(await createTestStore({ scenario: 'comeback' }), shareSetsCsv);
@@ -96,6 +115,9 @@ describe('CSV of sets', () => {
 
   it('adds nothing to the log that it came from', async () => {
     const app = await createTestStore({ scenario: 'two-workouts' });
-    expect(await reviewCsv(app, await exportFile(app, shareSetsCsv))).toMatchObject({ source: 'Ironsage', newWorkouts: [] });
+    expect(await reviewCsv(app, await exportFile(app, shareSetsCsv))).toMatchObject({
+      source: 'Ironsage',
+      newWorkouts: [],
+    });
   });
 });

@@ -1,6 +1,11 @@
 import { buildExercise, buildSession } from '../../../../test/builders/recordBuilders';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { buildStrongCsv, importCsv, readSample, reviewCsv } from '../../../../test/support/transfer';
+import {
+  buildStrongCsv,
+  importCsv,
+  readSample,
+  reviewCsv,
+} from '../../../../test/support/transfer';
 import { correctLift } from '../../../domain/import/importReview';
 import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';
@@ -35,7 +40,11 @@ describe('saving', () => {
     await importCsv(app, readSample('hevy-english'));
     const [bench, pullUp] = (await readLog()).sessions[0].exercises;
     expect(bench).toMatchObject({ movementId: 'bench-press', pairId: pullUp.id });
-    expect(pullUp).toMatchObject({ loadType: 'assisted', pairId: bench.id, sets: [{ weight: { value: '15' } }] });
+    expect(pullUp).toMatchObject({
+      loadType: 'assisted',
+      pairId: bench.id,
+      sets: [{ weight: { value: '15' } }],
+    });
   });
 
   it('refuses a file over 50 MB without reading it', async () => {
@@ -52,39 +61,58 @@ describe('saving', () => {
 });
 
 describe('movements', () => {
-  it.each(['Flat Barbell Bench Press', 'Press de Banca (Barra)', 'Bankdrücken (Langhantel)', 'Développé Couché (Barre)', 'Supino (Barra)'])(
-    'matches %s to the bench press',
-    async exercise => {
-      expect((await reviewCsv(app, buildStrongCsv({ exercise }))).lifts[0].movementId).toBe('bench-press');
-    },
-  );
+  it.each([
+    'Flat Barbell Bench Press',
+    'Press de Banca (Barra)',
+    'Bankdrücken (Langhantel)',
+    'Développé Couché (Barre)',
+    'Supino (Barra)',
+  ])('matches %s to the bench press', async exercise => {
+    expect((await reviewCsv(app, buildStrongCsv({ exercise }))).lifts[0].movementId).toBe(
+      'bench-press',
+    );
+  });
 
   it('creates one custom movement for the spellings of an unknown name', async () => {
-    await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull (Cable)' }, { exercise: 'cable viking pull' }));
-    expect((await readLog()).movements).toMatchObject([{ definition: { name: 'Viking Pull (Cable)', equipment: 'cable', loadType: 'external' } }]);
+    await importCsv(
+      app,
+      buildStrongCsv({ exercise: 'Viking Pull (Cable)' }, { exercise: 'cable viking pull' }),
+    );
+    expect((await readLog()).movements).toMatchObject([
+      { definition: { name: 'Viking Pull (Cable)', equipment: 'cable', loadType: 'external' } },
+    ]);
   });
 
   it('keeps timed sets out of a movement that counts reps', async () => {
     await importCsv(app, buildStrongCsv({ exercise: 'Pull Up', reps: 0, seconds: 30 }));
-    expect((await readLog()).sessions[0].exercises).toMatchObject([{ name: 'Pull Up (Timed)', loadType: 'timed' }]);
+    expect((await readLog()).sessions[0].exercises).toMatchObject([
+      { name: 'Pull Up (Timed)', loadType: 'timed' },
+    ]);
   });
 
   it('repeats a correction in the next import', async () => {
     const review = await reviewCsv(app, buildStrongCsv({ exercise: 'Heavy pull' }));
-    await app.store.dispatch(saveImport(correctLift(review, { ...review.lifts[0], movementId: 'deadlift' })));
-    const nextReview = await reviewCsv(app, buildStrongCsv({ exercise: 'Heavy pull', date: '2026-08-01' }));
+    await app.store.dispatch(
+      saveImport(correctLift(review, { ...review.lifts[0], movementId: 'deadlift' })),
+    );
+    const nextReview = await reviewCsv(
+      app,
+      buildStrongCsv({ exercise: 'Heavy pull', date: '2026-08-01' }),
+    );
     expect(nextReview.lifts[0].movementId).toBe('deadlift');
   });
 });
 
 describe('importing again', () => {
-  it.each(['hevy-english', 'hevy-shifted-time-zone', 'strong-ios-german', 'fitnotes-unquoted-comma'])(
-    'adds nothing from %s after hevy-english',
-    async name => {
-      await importCsv(app, readSample('hevy-english'));
-      expect((await reviewCsv(app, readSample(name))).newWorkouts).toEqual([]);
-    },
-  );
+  it.each([
+    'hevy-english',
+    'hevy-shifted-time-zone',
+    'strong-ios-german',
+    'fitnotes-unquoted-comma',
+  ])('adds nothing from %s after hevy-english', async name => {
+    await importCsv(app, readSample('hevy-english'));
+    expect((await reviewCsv(app, readSample(name))).newWorkouts).toEqual([]);
+  });
 
   it.each([
     ['a copy shifted into the next month', { date: '2026-07-01 02:00:00' }, 0],
@@ -108,13 +136,18 @@ describe('undo', () => {
   it('removes only the import’s sessions and movements', async () => {
     await commitRecord(collections.sessions, buildSession({ date: '2026-06-10' }));
     const expectedLog = await readLog();
-    await app.store.dispatch(undoImport(await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull' }))));
+    await app.store.dispatch(
+      undoImport(await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull' }))),
+    );
     expect(await readLog()).toEqual(expectedLog);
   });
 
   it('keeps a custom movement that a plan uses', async () => {
     const receipt = await importCsv(app, buildStrongCsv({ exercise: 'Viking Pull' }));
-    await commitRecord(collections.exercises, buildExercise({ movementId: receipt.createdMovementIds[0] }));
+    await commitRecord(
+      collections.exercises,
+      buildExercise({ movementId: receipt.createdMovementIds[0] }),
+    );
     await app.store.dispatch(undoImport(receipt));
     expect((await readLog()).movements).toHaveLength(1);
   });
