@@ -8,7 +8,7 @@ test('food day and its sheets', async ({ page }) => {
   await food.captureSheet(/^Water/, 'food-water');
   await food.captureSheet(/kcal left/, 'food-goals');
   await food.captureSheet(/^Today ·/, 'food-choose-day');
-  await food.captureSheet(/g protein/, 'food-edit-entry');
+  await food.captureSheet(/^Porridge/, 'food-edit-entry');
   await food.press('Breakfast options');
   await captureScreen(page, 'food-meal-menu');
   await food.captureSheet(/^Copy a meal/, 'food-copy-meal');

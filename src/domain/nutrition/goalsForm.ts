@@ -35,7 +35,7 @@ export function createGoalsFormValues(
     protein: formatAmountInput(goals.protein),
     carbs: formatAmountInput(goals.carbs),
     fat: formatAmountInput(goals.fat),
-    waterMl: formatAmountInput(goals.waterMl && goals.waterMl / waterUnit.mlPerUnit),
+    waterMl: formatAmountInput(goals.waterMl && Math.round(goals.waterMl / waterUnit.mlPerUnit)),
   };
 }
 

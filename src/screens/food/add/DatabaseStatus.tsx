@@ -31,7 +31,7 @@ const FAILURE_TEXTS: Record<
   timeout: {
     icon: Clock,
     title: 'The search took too long',
-    message: 'The food database didn’t answer in time.',
+    message: 'The food database didn’t answer.',
   },
   busy: {
     icon: Hourglass,

@@ -42,7 +42,8 @@ export function FoodResults({
 }: FoodResultsProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const query = search.query.trim();
-  const newFoodName = parseBarcode(query) === null ? upperFirst(query) : '';
+  const isTextQuery = parseBarcode(query) === null;
+const newFoodName = isTextQuery ? upperFirst(query) : '';
   const createFoodRow = {
     key: 'create',
     content: (
@@ -87,7 +88,7 @@ export function FoodResults({
     const portions = foods.map(food => getLastPortion(food, library.recents));
     const footer = <DatabaseStatus search={search} />;
     return isOnline || foods.length > 0
-      ? { title: 'Open Food Facts', rows: createRows(portions, true), footer }
+      ? { title: 'Open Food Facts', rows: createRows(portions, isTextQuery), footer }
       : null;
   }
 

@@ -9,7 +9,7 @@ export interface DatabaseSearch {
   state: DatabaseSearchState;
   /** Discards the last result and any reply that is still on its way. */
   changeQuery(query: string): void;
-  submitQuery(): Promise<void>;
+  submitQuery(): void;
 }
 
 /** Searches on submit only, because the database forbids search-as-you-type. */
@@ -25,15 +25,16 @@ export function useDatabaseSearch(isOnline: boolean): DatabaseSearch {
       setQuery(nextQuery);
       setState({ status: 'idle' });
     },
-    async submitQuery() {
+    submitQuery() {
       if (!isOnline || query.trim() === '' || state.status === 'searching') {
         return;
       }
       const pendingState: DatabaseSearchState = { status: 'searching' };
       setState(pendingState);
-      const result = await foodSearch.search(query.trim());
+      void foodSearch.search(query.trim()).then(result => {
       // Each search has its own state object, so a late reply finds that it was replaced.
       setState(currentState => (currentState === pendingState ? result : currentState));
+});
     },
   };
 }

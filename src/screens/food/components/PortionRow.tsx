@@ -43,7 +43,7 @@ export function PortionRow({ portion, onPress }: PortionRowProps): ReactElement 
   );
   return (
     <ListRow
-      aria-label={onPress && [portion.name, amountText, kcalText, ...spokenMacros].join(', ')}
+      accessibilityHint={spokenMacros.join(', ')}
       label={portion.name}
       caption={caption}
       trailing={<Figure variant="button" value={kcalText} />}

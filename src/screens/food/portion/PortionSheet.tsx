@@ -26,7 +26,8 @@ export function PortionSheet({
 }: PortionSheetProps): ReactElement {
   const { portion, slot, scale } = draft;
   const { servingQuantity, servings, amountMode } = portion;
-  const { day } = useFoodDay(slot.date);
+  const { day, failure } = useFoodDay(slot.date);
+const otherEntries = day?.entries.filter(entry => entry.id !== entryId) ?? [];
   const validPortion = draft.isValid ? portion : null;
   const equivalentAmount =
     servingQuantity && amountMode === 'servings'
@@ -65,9 +66,9 @@ export function PortionSheet({
       )}
       <MealPicker meal={slot.meal} onChange={meal => draft.setSlot({ ...slot, meal })} />
       {children}
-      {day && (
+      {!failure && (
         <DayPreview
-          otherEntries={day.entries.filter(entry => entry.id !== entryId)}
+          otherEntries={otherEntries}
           portion={validPortion}
         />
       )}

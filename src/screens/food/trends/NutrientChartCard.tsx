@@ -43,7 +43,7 @@ export function NutrientChartCard({
     : 'Not logged';
   const bars = days.map(day => ({
     value: day[nutrient],
-    label: formatDate(day.date, range === 'week' ? 'shortWeekday' : 'short'),
+    label: formatDate(day.date, range === 'week' ? 'shortWeekday' : 'day'),
     isPartial: day.date === today,
   }));
 
