@@ -21,6 +21,8 @@ describe('acceptance check 10', () => {
     await pressControl('Increase servings');
     await pressControl('Add to dinner');
 
-    expect(await findButton(/^540 ?kcal eaten.*Protein ?42 +g ?Carbs ?48 +g ?Fat ?20 +g/)).toBeOnTheScreen();
+    expect(
+      await findButton(/^540 ?kcal eaten.*Protein ?42 +g ?Carbs ?48 +g ?Fat ?20 +g/),
+    ).toBeOnTheScreen();
   });
 });

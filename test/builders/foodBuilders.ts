@@ -34,7 +34,12 @@ export function buildProduct(overrides = {}) {
   return {
     code: '20000011',
     product_name: 'Oat bar',
-    nutriments: { 'energy-kcal_100g': 400, proteins_100g: 10, carbohydrates_100g: 60, fat_100g: 12 },
+    nutriments: {
+      'energy-kcal_100g': 400,
+      proteins_100g: 10,
+      carbohydrates_100g: 60,
+      fat_100g: 12,
+    },
     ...overrides,
   };
 }

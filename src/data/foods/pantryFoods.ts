@@ -22,7 +22,7 @@ export const PANTRY_FOODS: FoodRow[] = [
   ['Jam', '1 tbsp', 20, 250, 0.4, 62, 0.1],
   ['Sugar', '1 tsp', 4, 387, 0, 100, 0],
   ['Chocolate, dark', '1 square', 10, 598, 7.8, 45.9, 42.6],
-  ['Chocolate, milk', '1 bar', 44, 535, 7.7, 59.4, 29.7],
+  ['Chocolate bar, milk', '1 bar', 44, 535, 7.7, 59.4, 29.7],
   ['Crisps (potato chips)', '1 bag', 28, 532, 6.4, 53.8, 34],
   ['Popcorn, plain', '1 bowl', 24, 387, 12.9, 77.8, 4.5],
   ['French fries (chips)', '1 portion', 117, 312, 3.4, 41.4, 14.7],

@@ -28,7 +28,10 @@ test('counts a food as frequent only at the meal where it repeats', () => {
 });
 
 test('gives a recent custom food its edited values', () => {
-  const { recents } = createLibrary([{ foodId: 'custom:stew', servings: 2 }], [buildFood({ id: 'stew', kcal: 400 })]);
+  const { recents } = createLibrary(
+    [{ foodId: 'custom:stew', servings: 2 }],
+    [buildFood({ id: 'stew', kcal: 400 })],
+  );
   expect(recents).toMatchObject([{ kcal: 400, servings: 2 }]);
 });
 

@@ -12,11 +12,15 @@ describe('an amount field', () => {
   });
 
   test.each(['', '0', '-1', '51', '1e1', 'two', '1.2.3'])('rejects %p with the range', text => {
-    expect(schema.safeParse(text).error.issues).toMatchObject([{ message: 'Enter a number from 0.01 to 50.' }]);
+    expect(schema.safeParse(text).error.issues).toMatchObject([
+      { message: 'Enter a number from 0.01 to 50.' },
+    ]);
   });
 
   test('rejects a comma that could separate thousands', () => {
-    expect(schema.safeParse('1,200').error.issues).toMatchObject([{ message: 'Leave out the thousands comma.' }]);
+    expect(schema.safeParse('1,200').error.issues).toMatchObject([
+      { message: 'Leave out the thousands comma.' },
+    ]);
   });
 });
 
@@ -34,7 +38,9 @@ describe('the food form', () => {
 
   test('renames such a serving when its quantity is edited', () => {
     const storedValues = createFoodFormValues(buildFood({ servingLabel: '250 g' }));
-    expect(foodFormSchema.parse({ ...storedValues, servingAmount: '80' }).servingLabel).toBe('80 g');
+    expect(foodFormSchema.parse({ ...storedValues, servingAmount: '80' }).servingLabel).toBe(
+      '80 g',
+    );
   });
 
   test.each([
@@ -53,7 +59,10 @@ describe('the goals form', () => {
   const values = { kcal: '', protein: '160', carbs: '310', fat: '80', waterMl: '100' };
 
   test('stores no goal for a blank field, and fluid ounces as millilitres', () => {
-    expect(createGoalsFormSchema(WATER_UNITS.lb).parse(values)).toMatchObject({ kcal: null, waterMl: 2957 });
+    expect(createGoalsFormSchema(WATER_UNITS.lb).parse(values)).toMatchObject({
+      kcal: null,
+      waterMl: 2957,
+    });
   });
 
   test('calculates the energy of the macro goals', () => {

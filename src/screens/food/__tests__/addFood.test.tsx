@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildFood } from '../../../../test/builders/foodBuilders';
-import { fillField, findButton, openFoodTab, submitSearch } from '../../../../test/support/foodActions';
+import {
+  fillField,
+  findButton,
+  openFoodTab,
+  submitSearch,
+} from '../../../../test/support/foodActions';
 import { pressControl } from '../../../../test/support/renderApp';
 
 async function openAddFood(...entryOverrides) {
@@ -112,7 +117,11 @@ describe('the database search', () => {
 
   test('a result without a serving offers the serving of its product record', async () => {
     const { foodSearch } = await openAddFood();
-    const food = buildFood({ servingLabel: '100 g', servingQuantity: { amount: 100, unit: 'g' }, kcal: 108 });
+    const food = buildFood({
+      servingLabel: '100 g',
+      servingQuantity: { amount: 100, unit: 'g' },
+      kcal: 108,
+    });
     foodSearch.queuedResults.push({ status: 'completed', foods: [food] });
     await submitSearch('chilli');
     await pressControl(/^Chilli con carne/);

@@ -43,7 +43,7 @@ export function FoodResults({
   const [isExpanded, setIsExpanded] = useState(false);
   const query = search.query.trim();
   const isTextQuery = parseBarcode(query) === null;
-const newFoodName = isTextQuery ? upperFirst(query) : '';
+  const newFoodName = isTextQuery ? upperFirst(query) : '';
   const createFoodRow = {
     key: 'create',
     content: (

@@ -32,9 +32,9 @@ export function useDatabaseSearch(isOnline: boolean): DatabaseSearch {
       const pendingState: DatabaseSearchState = { status: 'searching' };
       setState(pendingState);
       void foodSearch.search(query.trim()).then(result => {
-      // Each search has its own state object, so a late reply finds that it was replaced.
-      setState(currentState => (currentState === pendingState ? result : currentState));
-});
+        // Each search has its own state object, so a late reply finds that it was replaced.
+        setState(currentState => (currentState === pendingState ? result : currentState));
+      });
     },
   };
 }

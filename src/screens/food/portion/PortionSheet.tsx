@@ -27,7 +27,7 @@ export function PortionSheet({
   const { portion, slot, scale } = draft;
   const { servingQuantity, servings, amountMode } = portion;
   const { day, failure } = useFoodDay(slot.date);
-const otherEntries = day?.entries.filter(entry => entry.id !== entryId) ?? [];
+  const otherEntries = day?.entries.filter(entry => entry.id !== entryId) ?? [];
   const validPortion = draft.isValid ? portion : null;
   const equivalentAmount =
     servingQuantity && amountMode === 'servings'
@@ -66,12 +66,7 @@ const otherEntries = day?.entries.filter(entry => entry.id !== entryId) ?? [];
       )}
       <MealPicker meal={slot.meal} onChange={meal => draft.setSlot({ ...slot, meal })} />
       {children}
-      {!failure && (
-        <DayPreview
-          otherEntries={otherEntries}
-          portion={validPortion}
-        />
-      )}
+      {!failure && <DayPreview otherEntries={otherEntries} portion={validPortion} />}
     </FormSheet>
   );
 }

@@ -70,7 +70,10 @@ test.each([
   ['malformed JSON', sendMalformedJson],
   ['a dropped connection', dropConnection],
 ])('falls back to the legacy search after %s', async (_name, handler) => {
-  const { search } = await startDatabase({ [SEARCH_PATH]: handler, [FALLBACK_PATH]: sendJson({ products: [buildProduct()] }) });
+  const { search } = await startDatabase({
+    [SEARCH_PATH]: handler,
+    [FALLBACK_PATH]: sendJson({ products: [buildProduct()] }),
+  });
   expect(await search('oat')).toMatchObject(OAT_BAR_RESULT);
 });
 

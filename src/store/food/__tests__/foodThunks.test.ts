@@ -16,7 +16,9 @@ test('moves an entry to another month under a new id', async () => {
   const { store, readEntries } = await createFoodLog(['2027-01-01']);
   const [entry] = await readEntries();
   await store.dispatch(updateFoodEntry(entry, { date: '2026-12-31' }));
-  expect(await readEntries()).toMatchObject([{ date: '2026-12-31', id: expect.not.stringMatching(entry.id) }]);
+  expect(await readEntries()).toMatchObject([
+    { date: '2026-12-31', id: expect.not.stringMatching(entry.id) },
+  ]);
 });
 
 test('undoing a move to another month restores the one original entry', async () => {
@@ -34,7 +36,12 @@ test('opening a day reads only its month', async () => {
 });
 
 test('recents read only the last three months that have entries', async () => {
-  const { database, services } = await createFoodLog(['2025-01-01', '2025-02-01', '2025-03-01', '2026-06-01']);
+  const { database, services } = await createFoodLog([
+    '2025-01-01',
+    '2025-02-01',
+    '2025-03-01',
+    '2026-06-01',
+  ]);
   await readFoodHistory(database, 'dinner');
   expect(services.keyValueStore.readKeys).toEqual(['food:2025-02', 'food:2025-03', 'food:2026-06']);
 });
