@@ -13,7 +13,7 @@ import { QUESTIONS } from './questions/questions';
 import { useOnboarding } from './useOnboarding';
 
 export function OnboardingScreen(): ReactElement {
-  const { step, answers, changeAnswers, goToStep } = useOnboarding();
+  const { step, answers, hasActiveProgram, changeAnswers, goToStep } = useOnboarding();
   const questionId = QUESTION_IDS[step - 1];
   if (step === WELCOME_STEP) {
     return <WelcomePage onContinue={goToStep} />;
@@ -33,7 +33,9 @@ export function OnboardingScreen(): ReactElement {
       {...heading}
     >
       <Fields answers={answers} onChange={changeAnswers} />
-      {questionId === 'gymDays' && isValid && <SplitPreview answers={answers} />}
+      {questionId === 'gymDays' && isValid && !hasActiveProgram && (
+        <SplitPreview answers={answers} />
+      )}
     </StepPage>
   );
 }

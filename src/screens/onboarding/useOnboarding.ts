@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { WELCOME_STEP, type Answers } from '../../domain/onboarding/onboardingDraft';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { selectActiveProgram } from '../../store/log/logSelectors';
 import { selectAnswers } from '../../store/onboarding/onboardingSelectors';
 import { selectOnboardingStep } from '../../store/onboarding/onboardingSlice';
 import { saveDraft } from '../../store/onboarding/onboardingThunks';
@@ -10,6 +11,7 @@ import { saveDraft } from '../../store/onboarding/onboardingThunks';
 interface OnboardingModel {
   step: number;
   answers: Answers;
+  hasActiveProgram: boolean;
   changeAnswers(changes: Partial<Answers>): void;
   goToStep(step: number): void;
 }
@@ -18,6 +20,7 @@ export function useOnboarding(): OnboardingModel {
   const dispatch = useAppDispatch();
   const step = useAppSelector(selectOnboardingStep);
   const answers = useAppSelector(selectAnswers);
+  const hasActiveProgram = useAppSelector(selectActiveProgram) !== undefined;
   const goToStep = useCallback(
     (nextStep: number) => dispatch(saveDraft({ step: nextStep })),
     [dispatch],
@@ -39,6 +42,7 @@ export function useOnboarding(): OnboardingModel {
   return {
     step,
     answers,
+    hasActiveProgram,
     changeAnswers: changes => dispatch(saveDraft({ answers: changes })),
     goToStep,
   };

@@ -10,6 +10,7 @@ import { AiProviderRow } from '../planner/components/AiProviderRow';
 import { ProRow } from '../pro/components/ProRow';
 import { CliRow } from '../transfer/CliRow';
 import { TransferRows } from '../transfer/TransferRows';
+import { BarbellSettingsRow } from '../workout/barbell/BarbellSettingsRow';
 import { ProfileRow } from './components/ProfileRow';
 import { TrainingRows } from './components/TrainingRows';
 import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
       </ListGroup>
       <ListGroup title="During a workout">
         <WorkoutSwitchRows />
+        <BarbellSettingsRow />
       </ListGroup>
       <ListGroup title="Your data">
         <TransferRows />

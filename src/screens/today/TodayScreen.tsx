@@ -7,6 +7,7 @@ import { TwoColumns } from '../../components/layout/TwoColumns';
 import { formatDate } from '../../domain/calendar/formatDate';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { NutritionCard } from '../food/today/NutritionCard';
+import { TrendCards } from '../progress/TrendCards';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkoutSection } from './components/WorkoutSection';
 import { useOnboardingDestination } from './useOnboardingDestination';
@@ -35,7 +36,12 @@ export function TodayScreen(): ReactElement {
             <WorkoutSection today={today} />
           </>
         }
-        right={<NutritionCard />}
+        right={
+          <>
+            <TrendCards />
+            <NutritionCard />
+          </>
+        }
       />
     </TabScreen>
   );

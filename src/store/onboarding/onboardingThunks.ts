@@ -4,12 +4,8 @@ import { selectActiveProgram } from '../log/logSelectors';
 import { flushSettings } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 import { saveAnswers } from './answerThunks';
-import {
-  destinationChanged,
-  draftChanged,
-  selectDraftAnswers,
-  type OnboardingDestination,
-} from './onboardingSlice';
+import { selectAnswers } from './onboardingSelectors';
+import { destinationChanged, draftChanged, type OnboardingDestination } from './onboardingSlice';
 
 export interface CompletionOptions {
   isPlanSkipped?: boolean;
@@ -30,7 +26,7 @@ export function completeOnboarding({
 }: CompletionOptions = {}): AppThunk {
   return async (dispatch, getState) => {
     const planAction = isPlanSkipped || selectActiveProgram(getState()) ? 'keep' : 'create';
-    await dispatch(saveAnswers(selectDraftAnswers(getState()), planAction));
+    await dispatch(saveAnswers(selectAnswers(getState()), planAction));
     dispatch(destinationChanged(destination ?? null));
     await dispatch(saveDeviceSettings({ hasCompletedOnboarding: true }));
   };

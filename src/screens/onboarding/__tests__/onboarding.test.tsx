@@ -7,6 +7,7 @@ import {
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { buildStarterPlan } from '../../../data/templates/starterPlan';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
+import { selectPreferences, selectPrograms } from '../../../store/log/logSelectors';
 import { createProgram } from '../../../store/plan/programThunks';
 import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
 
@@ -77,15 +78,22 @@ describe('onboarding', () => {
     expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
   });
 
-  it('shows an imported program in place of the starter plan', async () => {
+  it('keeps an imported program and takes its gym days', async () => {
     const { store } = await renderApp();
-    const outline = { ...buildStarterPlan(DEFAULT_PREFERENCES), name: 'Imported plan' };
+    const outline = {
+      ...buildStarterPlan({ ...DEFAULT_PREFERENCES, gymDays: [2, 4] }),
+      name: 'Imported plan',
+    };
     await act(() => store.dispatch(createProgram(outline, { source: 'manual', active: true })));
-
     await acceptDefaultAnswers();
+    await screen.findByText('Imported plan');
 
-    expect(screen.getByText('Imported plan')).toBeOnTheScreen();
-    expect(screen.queryByText('Starter plan')).not.toBeOnTheScreen();
+    await pressControl('Go to Today');
+
+    expect(selectPrograms(store.getState())).toMatchObject([
+      { name: 'Imported plan', active: true },
+    ]);
+    expect(selectPreferences(store.getState()).gymDays).toEqual([2, 4]);
   });
 
   it('finishes on Retry after a failed save', async () => {

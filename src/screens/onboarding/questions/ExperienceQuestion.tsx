@@ -11,14 +11,14 @@ const OPTIONS: Option<Experience>[] = [
   {
     value: 'novice',
     title: EXPERIENCE_LABELS.novice,
-    caption: 'Learning the lifts, adding weight often',
+    caption: 'Sets of 5 on the main barbell lifts',
     detail: 'Under a year',
     icon: Sprout,
   },
   {
     value: 'intermediate',
     title: EXPERIENCE_LABELS.intermediate,
-    caption: 'Solid form, gains come by the week',
+    caption: 'Build reps, then add weight',
     detail: '1–3 years',
     icon: TrendingUp,
   },

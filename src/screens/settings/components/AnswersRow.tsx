@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
-import type { QuestionId } from '../../../domain/onboarding/onboardingDraft';
-import { AnswersSheet } from './AnswersSheet';
+import { AnswersSheet, type AnswersSheetProps } from './AnswersSheet';
 
 interface AnswersRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'caption' | 'value'> {
-  questionIds: readonly QuestionId[];
+  fields: AnswersSheetProps['fields'];
 }
 
-export function AnswersRow({ questionIds, ...rowProps }: AnswersRowProps): ReactElement {
+export function AnswersRow({ fields, ...rowProps }: AnswersRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -15,7 +14,7 @@ export function AnswersRow({ questionIds, ...rowProps }: AnswersRowProps): React
       <AnswersSheet
         isVisible={isEditing}
         title={rowProps.label}
-        questionIds={questionIds}
+        fields={fields}
         onClose={() => setIsEditing(false)}
       />
     </>

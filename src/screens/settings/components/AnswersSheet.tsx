@@ -1,29 +1,25 @@
 import { xor } from 'es-toolkit';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { FieldError } from '../../../components/forms/FieldError';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Banner } from '../../../components/states/Banner';
-import {
-  getGymDaysError,
-  type Answers,
-  type QuestionId,
-} from '../../../domain/onboarding/onboardingDraft';
+import { getGymDaysError, type Answers } from '../../../domain/onboarding/onboardingDraft';
 import { describeReschedule } from '../../../domain/schedule/formatSchedule';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { selectActiveProgram, selectPreferences } from '../../../store/log/logSelectors';
 import { saveAnswers } from '../../../store/onboarding/answerThunks';
-import { QUESTIONS } from '../../onboarding/questions/questions';
+import type { QuestionProps } from '../../onboarding/questions/QuestionProps';
 
-interface AnswersSheetProps {
+export interface AnswersSheetProps {
   isVisible: boolean;
   title: string;
-  questionIds: readonly QuestionId[];
+  fields: readonly ComponentType<QuestionProps>[];
   onClose: () => void;
 }
 
@@ -31,7 +27,7 @@ interface AnswersSheetProps {
 export function AnswersSheet({
   isVisible,
   title,
-  questionIds,
+  fields,
   onClose,
 }: AnswersSheetProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -72,16 +68,13 @@ export function AnswersSheet({
   );
   return (
     <Sheet isVisible={isVisible} title={title} footer={footer} onClose={closeSheet}>
-      {questionIds.map(id => {
-        const { Fields } = QUESTIONS[id];
-        return (
-          <Fields
-            key={id}
-            answers={answers}
-            onChange={change => setChanges(current => ({ ...current, ...change }))}
-          />
-        );
-      })}
+      {fields.map((Field, index) => (
+        <Field
+          key={index}
+          answers={answers}
+          onChange={change => setChanges(current => ({ ...current, ...change }))}
+        />
+      ))}
       {program && isValid && planAction === 'reschedule' && (
         <Banner
           icon={CalendarSync}

@@ -9,6 +9,11 @@ import { formatGymHours } from '../../../domain/schedule/formatSchedule';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
 import { selectPreferences } from '../../../store/log/logSelectors';
+import { EquipmentQuestion } from '../../onboarding/questions/EquipmentQuestion';
+import { ExperienceQuestion } from '../../onboarding/questions/ExperienceQuestion';
+import { GoalQuestion } from '../../onboarding/questions/GoalQuestion';
+import { GymDaysQuestion } from '../../onboarding/questions/GymDaysQuestion';
+import { GymHoursFields } from '../../onboarding/questions/GymHoursFields';
 import { AnswersRow } from './AnswersRow';
 import { MorningBriefRows } from './MorningBriefRows';
 import { UnitsRow } from './UnitsRow';
@@ -23,7 +28,7 @@ export function TrainingRows(): ReactElement {
         icon={CalendarDays}
         label="Gym days and hours"
         caption={formatGymHours(preferences)}
-        questionIds={['gymDays', 'gymHours']}
+        fields={[GymDaysQuestion, GymHoursFields]}
       />
       <MorningBriefRows
         isDenialAlwaysVisible
@@ -34,19 +39,19 @@ export function TrainingRows(): ReactElement {
         icon={Target}
         label="Goal"
         value={GOAL_LABELS[preferences.goal]}
-        questionIds={['goal']}
+        fields={[GoalQuestion]}
       />
       <AnswersRow
         icon={Sprout}
         label="Experience"
         value={EXPERIENCE_LABELS[preferences.experience]}
-        questionIds={['experience']}
+        fields={[ExperienceQuestion]}
       />
       <AnswersRow
         icon={Dumbbell}
         label="Equipment"
         value={formatEquipmentSet(preferences.equipment)}
-        questionIds={['equipment']}
+        fields={[EquipmentQuestion]}
       />
     </>
   );

@@ -28,7 +28,7 @@ export function LastSets({ result, unit }: LastSetsProps): ReactElement | null {
       <View style={styles.sets}>
         {sets.map((set, index) => (
           <Card key={set.id} accessible variant="well" style={styles.set}>
-            <Figure value={formatSet(set, result.exercise.loadType, unit)} />
+            <Figure variant="bodyStrong" value={formatSet(set, result.exercise.loadType, unit)} />
             <AppText variant="footnote">
               {compact([`Set ${index + 1}`, set.rpe && `RPE ${set.rpe}`]).join(' · ')}
             </AppText>

@@ -90,8 +90,8 @@ describe('Today', () => {
 });
 
 describe('reason sheet', () => {
-  async function openTargetEditor(date) {
-    const app = await renderToday(date);
+  async function openTargetEditor(date, scenario) {
+    const app = await renderToday(date, scenario);
     await pressControl(/^Bench Press/);
     await pressControl('Change target');
     return app;
@@ -134,7 +134,7 @@ describe('reason sheet', () => {
   });
 
   it('rejects a target without a required weight', async () => {
-    await openTargetEditor();
+    await openTargetEditor('2027-01-11', 'first-workout');
 
     await pressControl('Save target');
 

@@ -44,7 +44,7 @@ function getHeroText({ overview, today }: PlannedHeroProps): HeroText {
     case 'missed':
       return {
         ...text,
-        overline: `Missed ${formatDate(date, 'shortWeekday')}`,
+        overline: `Missed ${formatDate(date, 'weekday')}`,
         startLabel: 'Do it today',
       };
     case 'notStarted':
