@@ -3,6 +3,7 @@ export const workoutSizes = {
   restBar: 100,
   effortColumn: 40,
   effortPill: 30,
+  narrowBodyMap: 84,
   sleeveHeight: 9,
   shaftHeight: 5,
   minShaftWidth: 64,

@@ -11,7 +11,7 @@ import type { WeightUnit } from '../weight/weight';
 const WARMUP_STEPS = [
   { fraction: 0, reps: 10, minBarRatio: 1 },
   { fraction: 0.4, reps: 8, minBarRatio: 5 },
-  { fraction: 0.62, reps: 5, minBarRatio: 2 },
+  { fraction: 0.65, reps: 5, minBarRatio: 2 },
   { fraction: 0.8, reps: 3, minBarRatio: 3.5 },
 ];
 

@@ -1,7 +1,8 @@
 import type { Movement } from '../../domain/movement/movement';
 import { createReplacementExercise } from '../../domain/program/editing/createExercise';
 import { createSessionExercise } from '../../domain/session/createSession';
-import { planExercise } from '../../domain/session/plannedExercise';
+import { planExercise, type PlannedExercise } from '../../domain/session/plannedExercise';
+import type { Session } from '../../domain/session/session';
 import { findExercise } from '../../domain/workout/activeWorkout';
 import { addExercise, replaceExercise } from '../../domain/workout/editExercises';
 import { createUnplannedExercise } from '../../domain/workout/unplannedExercises';
@@ -9,27 +10,39 @@ import { replaceDayExercise } from '../../storage/plan/exerciseRepository';
 import { readLatestMovementResult } from '../../storage/records/sessionRepository';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
 import { selectPreferences, selectTrainingContext } from '../log/logSelectors';
-import type { AppThunk } from '../types';
-import { selectPlanEntry } from './workoutSelectors';
+import type { AppThunk, RootState } from '../types';
+import { selectDayExercises, selectPlanEntry } from './workoutSelectors';
 import { runWorkoutTransaction } from './workoutThunks';
 
+/** Finds the day's plan entry for `movementId` if it was swapped out, so that it regains its target. */
+function selectAbsentExercise(
+  state: RootState,
+  session: Session,
+  movementId: string,
+): PlannedExercise | null {
+  const exercise = selectDayExercises(state)
+    .filter(({ id }) => !session.exercises.some(({ exerciseId }) => exerciseId === id))
+    .find(entry => entry.movementId === movementId);
+  return exercise ? planExercise(selectTrainingContext(state), exercise, session.date) : null;
+}
+
 /** Puts `movement` into this workout only: in place of the exercise `replacedId`, or at the end. */
-export function addUnplannedMovement(
-  movement: Movement,
-  replacedId: string | null = null,
-): AppThunk {
+export function addMovement(movement: Movement, replacedId: string | null = null): AppThunk {
   return (dispatch, getState, { services: { createId } }) =>
     dispatch(
       runWorkoutTransaction(async (transaction, workout) => {
         if (!workout) {
           return;
         }
-        const exercise = createUnplannedExercise(movement, {
-          preferences: selectPreferences(getState()),
-          lastExercise: (await readLatestMovementResult(transaction, movement.id))?.exercise,
-          replacedExercise: findExercise(workout.session, replacedId),
-          createId,
-        });
+        const planned = selectAbsentExercise(getState(), workout.session, movement.id);
+        const exercise = planned
+          ? createSessionExercise(planned, createId)
+          : createUnplannedExercise(movement, {
+              preferences: selectPreferences(getState()),
+              lastExercise: (await readLatestMovementResult(transaction, movement.id))?.exercise,
+              replacedExercise: findExercise(workout.session, replacedId),
+              createId,
+            });
         transaction.write(
           activeSessionDocument,
           replacedId

@@ -42,13 +42,19 @@ export function selectExerciseBarbell(state: RootState, exercise: SessionExercis
   return isBarbellLift ? selectBarbells(state)[selectExerciseUnit(state, exercise)] : null;
 }
 
-/** Returns the plan entry `exerciseId` while the program day of the workout still lists it. */
+/** Lists the plan entries that the workout's program day has now. */
+export const selectDayExercises = createSelector(
+  [
+    (state: RootState) => selectActiveWorkout(state)?.session.programDayId,
+    selectPrograms,
+    selectExercisesById,
+  ],
+  (dayId, programs, exercises): Exercise[] => {
+    const day = programs.flatMap(({ days }) => days).find(({ id }) => id === dayId);
+    return day?.exerciseIds.flatMap(id => exercises.get(id) ?? []) ?? [];
+  },
+);
+
 export function selectPlanEntry(state: RootState, exerciseId: string | null): Exercise | undefined {
-  const dayId = selectActiveWorkout(state)?.session.programDayId;
-  const day = selectPrograms(state)
-    .flatMap(({ days }) => days)
-    .find(({ id }) => id === dayId);
-  return exerciseId && day?.exerciseIds.includes(exerciseId)
-    ? selectExercisesById(state).get(exerciseId)
-    : undefined;
+  return selectDayExercises(state).find(({ id }) => id === exerciseId);
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { BodyMap } from '../../../components/graphics/BodyMap';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
 import { TrendLabel } from '../../../components/text/TrendLabel';
@@ -12,7 +13,8 @@ import type { Session } from '../../../domain/session/session';
 import { getVolumeChange, type VolumeChange } from '../../../domain/session/sessionOutcome';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
+import { workoutSizes } from '../../../theme/workoutSizes';
 
 interface SummaryHeroProps {
   session: Session;
@@ -28,6 +30,7 @@ function describeVolumeChange({ percentage, previousDate }: VolumeChange): strin
 }
 
 export function SummaryHero({ session }: SummaryHeroProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const library = useAppSelector(selectMovementLibrary);
   const change = getVolumeChange(session, useAppSelector(selectTrainingSummary).recentSessions);
   const movements = session.exercises.flatMap(({ movementId }) => library.get(movementId) ?? []);
@@ -41,7 +44,10 @@ export function SummaryHero({ session }: SummaryHeroProps): ReactElement {
         <AppText variant="caption">{formatDate(session.date, 'long')}</AppText>
         {change && <TrendLabel change={change.percentage} text={describeVolumeChange(change)} />}
       </View>
-      <BodyMap {...getTrainedMuscles(movements)} />
+      <BodyMap
+        size={isNarrow ? workoutSizes.narrowBodyMap : sizes.bodyMapSmall}
+        {...getTrainedMuscles(movements)}
+      />
     </Card>
   );
 }

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
+    minHeight: spacing.md,
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.md,
   },

@@ -25,10 +25,14 @@ export function useWorkoutScreen(): WorkoutScreenModel {
   const [loggedSetId, setLoggedSetId] = useState<string | null>(null);
   const sheet = useSheet<SheetRequest>();
   const group = workout ? findGroup(workout.session, workout.currentExerciseId) : [];
-  const { scrollProps, scrollIntoView } = useWorkoutScroll(group[0]?.id);
+  const { scrollProps, scrollIntoView } = useWorkoutScroll(workout?.currentExerciseId);
 
   const isIdle = useIdleEndTime(workout) !== null;
-  const offerToFinish = useEffectEvent(() => sheet.open({ name: 'finish' }));
+  const offerToFinish = useEffectEvent(() => {
+    if (!sheet.props.isVisible) {
+      sheet.open({ name: 'finish' });
+    }
+  });
   useEffect(() => {
     if (isIdle) {
       offerToFinish();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentProps } from 'react';
+import { useLayoutEffect, useRef, type ComponentProps } from 'react';
 import { useWindowDimensions, type ScrollViewInstance, type ViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,35 +13,47 @@ export interface WorkoutScroll {
 
 const SCROLL_THROTTLE_MS = 16;
 
-/** Keeps the content clear of the rest bar, and scrolls to the top when `groupId` changes. */
-export function useWorkoutScroll(groupId: string | undefined): WorkoutScroll {
+/** Keeps the content clear of the rest bar, and scrolls to the top when `exerciseId` changes. */
+export function useWorkoutScroll(exerciseId: string | null | undefined): WorkoutScroll {
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const scrollOffset = useRef(0);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const viewport = useRef({ offset: 0, height: Infinity });
+  const { fontScale } = useWindowDimensions();
   const animated = !useReducedMotion();
   // The space is reserved while the bar is hidden too, so that the end of a rest moves no row.
   const restBarHeight = workoutSizes.restBar * Math.min(fontScale, maxFontScales.display);
   const paddingBottom = restBarHeight + useSafeAreaInsets().bottom + spacing.sm;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    viewport.current.offset = 0;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [groupId]);
+  }, [exerciseId]);
+
+  function scrollIntoView(view: ViewInstance | null): void {
+    const content = scrollRef.current?.getInnerViewRef();
+    if (!view || !content) {
+      return;
+    }
+    view.measureLayout(content, (_left, top, _width, height) => {
+      const { offset, height: viewportHeight } = viewport.current;
+      const y = Math.max(Math.min(offset, top), top + height + paddingBottom - viewportHeight);
+      if (y !== offset) {
+        scrollRef.current?.scrollTo({ y, animated });
+      }
+    });
+  }
 
   return {
+    scrollIntoView,
     scrollProps: {
       ref: scrollRef,
       contentContainerStyle: { paddingBottom },
       scrollEventThrottle: SCROLL_THROTTLE_MS,
+      onLayout: event => {
+        viewport.current.height = event.nativeEvent.layout.height;
+      },
       onScroll: event => {
-        scrollOffset.current = event.nativeEvent.contentOffset.y;
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
       },
     },
-    scrollIntoView: view =>
-      view?.measureInWindow((_x, y, _width, height) => {
-        const hiddenHeight = y + height + paddingBottom - windowHeight;
-        if (hiddenHeight > 0) {
-          scrollRef.current?.scrollTo({ y: scrollOffset.current + hiddenHeight, animated });
-        }
-      }),
   };
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import type { SessionExercise } from '../../../domain/session/session';
 import {
   findMatchingSet,
@@ -19,11 +19,16 @@ interface SetTableProps {
 }
 
 export function SetTable({ exercise }: SetTableProps): ReactElement {
-  const { selectedSetId, loggedSetId, selectSet } = useWorkoutControls();
+  const { selectedSetId, loggedSetId, selectSet, scrollIntoView } = useWorkoutControls();
   const { unit } = useExerciseDetails(exercise);
   const lastSets = useLastResult(exercise)?.exercise.sets ?? [];
   const { sets, loadType } = exercise;
   const nextSet = sets.find(set => !set.done);
+
+  const nextRowRef = useRef<ViewInstance>(null);
+  const showNextRow = useEffectEvent(() => scrollIntoView(nextRowRef.current));
+  useEffect(() => showNextRow(), [nextSet?.id]);
+
   return (
     <View>
       {sets.length > 0 && <SetTableHeader loadType={loadType} />}
@@ -34,6 +39,7 @@ export function SetTable({ exercise }: SetTableProps): ReactElement {
         return (
           <View
             key={set.id}
+            ref={set === nextSet ? nextRowRef : undefined}
             style={[styles.frame, isSelected && styles.selected, isJustLogged && styles.justLogged]}
           >
             <SetRow

@@ -4,7 +4,7 @@ import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import type { Movement } from '../../../domain/movement/movement';
 import type { SessionExercise } from '../../../domain/session/session';
 import { useAppSelector } from '../../../hooks/storeHooks';
-import { addUnplannedMovement, swapPlannedMovement } from '../../../store/workout/exerciseThunks';
+import { addMovement, swapPlannedMovement } from '../../../store/workout/exerciseThunks';
 import { selectPlanEntry } from '../../../store/workout/workoutSelectors';
 import { MovementPickerSheet } from '../../library/MovementPickerSheet';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
@@ -34,7 +34,7 @@ export function ExercisePickerSheet({
     const thunk =
       replacedExercise && planEntry && scope === 'plan'
         ? swapPlannedMovement(movement, replacedExercise.id)
-        : addUnplannedMovement(movement, replacedExercise?.id);
+        : addMovement(movement, replacedExercise?.id);
     return saveThunk(thunk, sheetProps.onClose);
   }
 

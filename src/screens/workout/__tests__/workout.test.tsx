@@ -1,0 +1,174 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
+import { buildWeight } from '../../../../test/builders/recordBuilders';
+import { pressControl, relaunchApp } from '../../../../test/support/renderApp';
+import { completeWorkout, createStoreWithPlan } from '../../../../test/support/workoutActions';
+import { logSets, pressControls, renderWorkout } from '../../../../test/support/workoutScreen';
+import { deviceSettingsChanged } from '../../../store/device/deviceSettingsSlice';
+
+async function expectButton(name) {
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+}
+
+async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+async function renderPlan(...exerciseOverrides) {
+  return renderWorkout(await createStoreWithPlan(exerciseOverrides));
+}
+
+async function resumeAfter({ clock, lifecycle }, durationMs) {
+  clock.advanceTime(durationMs);
+  await act(() => lifecycle.emit('active'));
+}
+
+describe('sets', () => {
+  it('asks for a first weight and carries 233 lb down unchanged', async () => {
+    await renderPlan({ startingWeight: null, unit: 'lb' });
+    await pressControls(/^Set 1,/, 'Done', '2', '3', '3', 'Log set');
+    await expectButton('Set 3, 233 lb × 8');
+  });
+
+  it.each([
+    [/^Weight,/, 'Enter a weight from 0 to 1,000 kg.'],
+    [/^Reps,/, 'Enter 0 to 200 reps.'],
+  ])('refuses 1001 in the field %s', async (field, expectedMessage) => {
+    await renderWorkout();
+    await pressControls(/^Set 1,/, 'Edit', field, '1', '0', '0', '1', 'Confirm');
+    await expectText(expectedMessage);
+  });
+
+  it('logs the set on Retry after a failed save', async () => {
+    const { keyValueStore } = (await renderWorkout()).services;
+    keyValueStore.remainingWriteCount = 0;
+    await logSets(1);
+    keyValueStore.remainingWriteCount = Infinity;
+
+    await pressControl('Retry');
+
+    await expectButton(/^Set 1,.*logged/);
+  });
+
+  it('returns to the previous exercise on Undo', async () => {
+    await renderPlan({ setCount: 1 }, { movementId: 'barbell-row' });
+    await logSets(1);
+    await pressControl('Undo');
+    await expectButton('Options for Bench Press');
+  });
+
+  it('rates a set with a half step', async () => {
+    await renderWorkout();
+    await logSets(1);
+    await pressControl('RPE 9', 'radio');
+    await pressControl('+0.5 RPE', 'checkbox');
+    await expectButton(/^Set 1,.*RPE 9\.5/);
+  });
+
+  it('shows no effort keys when the prompt is off', async () => {
+    const { store } = await renderWorkout();
+    await act(() => store.dispatch(deviceSettingsChanged({ effortPrompt: false })));
+    await logSets(1);
+    expect(screen.queryByRole('radio', { name: 'RPE 8' })).toBeNull();
+  });
+
+  it('logs the time on the stopwatch', async () => {
+    const { services } = await renderPlan({ movementId: 'plank', startingWeight: null });
+    await pressControls(/^Set 1,/, 'Start stopwatch');
+    await resumeAfter(services, 47_000);
+    await pressControl('Done');
+    await expectButton('Set 1, 47 s, logged');
+  });
+
+  it('shows the nearest load after a plate is removed in Bar and plates', async () => {
+    await renderPlan({ startingWeight: buildWeight(62.5) });
+    await pressControls(
+      /^Options for/,
+      /Bar and plates/,
+      'Fewer 1.25 kg plates',
+      'Back',
+      /^Set 1,/,
+    );
+    await expectText('Nearest you can load: 60 kg');
+  });
+});
+
+describe('the workout', () => {
+  it('counts an extended rest down from its timestamp', async () => {
+    const { services } = await renderWorkout();
+    await logSets(1);
+    await pressControl('+15 seconds');
+    await resumeAfter(services, 30_000);
+    await expectText('1:15 of 1:45');
+  });
+
+  it('keeps the screen awake except while it is minimised', async () => {
+    const { wakeLock } = (await renderWorkout()).services;
+    await pressControl('Minimise workout');
+    const wasHeldWhileMinimised = wakeLock.isHeld;
+    await pressControl('Return to Upper A');
+    expect([wasHeldWhileMinimised, wakeLock.isHeld]).toEqual([false, true]);
+  });
+
+  it('is discarded when it finishes without a set', async () => {
+    await renderWorkout();
+    await pressControls('Finish', 'Discard workout');
+    await expectButton('Start');
+  });
+
+  it('finishes at its last set after being left open', async () => {
+    const app = await renderWorkout();
+    await resumeAfter(app.services, millisecondsInHour / 2);
+    await logSets(1);
+    app.services.clock.advanceTime(5 * millisecondsInHour);
+    await relaunchApp(app);
+
+    await pressControl('Finish at 18:12');
+
+    await expectText('Next time');
+    await expectText('30 min');
+  });
+});
+
+describe('the Summary', () => {
+  it('shows a record and the workout note', async () => {
+    const device = await createStoreWithPlan();
+    await completeWorkout(device, { reps: 12 });
+    device.services.clock.advanceTime(millisecondsInWeek);
+    await renderWorkout(device);
+    await pressControls('Overview', /Workout note/);
+    await fireEvent.changeText(await screen.findByLabelText('Note'), 'Felt strong');
+    await pressControl('Save note');
+    await logSets(1);
+
+    await pressControls('Finish', 'Finish anyway');
+
+    await expectText('Record · heaviest weight');
+    await expectText('Felt strong');
+  });
+
+  it('holds the target of an exercise marked Just today', async () => {
+    await renderPlan({ setCount: 1 });
+    await logSets(1);
+    await pressControls('Finish', /^Just today/);
+    await pressControl(/Bench Press/, 'switch');
+    await expectText('Next time 1 × 8 · 60 kg');
+  });
+
+  it('continues from a lighter weight when its offer is accepted', async () => {
+    await renderPlan({ setCount: 1 });
+    await pressControls(
+      /^Set 1,/,
+      'Edit',
+      /^Weight,/,
+      '4',
+      '0',
+      'Confirm',
+      'Save',
+      'Done',
+      'Finish',
+    );
+    await pressControl('Continue from 40 kg');
+    await expectText('1 × 8 · 40 kg');
+  });
+});
