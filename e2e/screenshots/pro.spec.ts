@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { getButton, openProPage } from '../support/plannerPages';
-import { test } from '../support/test';
+import { openApp, test } from '../support/test';
 
 const FREE_LIFTER = { scenario: 'two-workouts', planner: 'draft' };
 
@@ -9,6 +9,17 @@ test('before the first workout', async ({ page }) => {
   await captureScreen(page, 'pro-no-workout');
   await getButton(page, 'Restore purchases').click();
   await captureScreen(page, 'pro-nothing-to-restore');
+});
+
+test('after the third workout', async ({ page }) => {
+  await openApp(page, FREE_LIFTER);
+  await getButton(page, 'Start').click();
+  await getButton(page, /^Set 1,/).click();
+  for (const name of ['Done', 'Finish', 'Finish anyway', 'Done']) {
+    await getButton(page, name).click();
+  }
+  await getButton(page, 'Not now').waitFor();
+  await captureScreen(page, 'pro-intro');
 });
 
 test('prices, trial, unverified and ended', async ({ page }) => {

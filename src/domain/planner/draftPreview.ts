@@ -11,7 +11,7 @@ export interface DraftPreview {
   isAdjustment: boolean;
   days: DayChange[];
   newMovementNames: string[];
-  replacedProgramName: string | undefined;
+  replacesProgram: boolean;
 }
 
 /** Returns null when `draft` breaks a plan rule. */
@@ -35,6 +35,6 @@ export function buildDraftPreview(
       ? comparePlans(days, listPlannedDays(context, activeProgram, today))
       : days.map(day => createDayChange(day, 'unchanged')),
     newMovementNames: resolved.newMovements.flatMap(({ definition }) => definition?.name ?? []),
-    replacedProgramName: activeProgram?.name,
+    replacesProgram: activeProgram !== undefined,
   };
 }

@@ -6,8 +6,6 @@ export interface PlannedDay extends ProgramDay {
   exercises: PlannedExercise[];
 }
 
-type DayIdentity = Pick<ProgramDay, 'name' | 'weekday'>;
-
 /** Lists the days of `program` from Monday, with their targets for `date`. */
 export function listPlannedDays(
   context: TrainingContext,
@@ -41,10 +39,10 @@ export function matchItems<Item, Candidate>(
 }
 
 /** Maps each draft day to the current day that it continues, even when moved or renamed. */
-export function matchDays<Day extends DayIdentity>(
+export function matchDays<Day extends ProgramDay, CurrentDay extends ProgramDay>(
   draftDays: readonly Day[],
-  currentDays: readonly PlannedDay[],
-): Map<Day, PlannedDay> {
+  currentDays: readonly CurrentDay[],
+): Map<Day, CurrentDay> {
   return matchItems(draftDays, currentDays, [
     (a, b) => a.name === b.name && a.weekday === b.weekday,
     (a, b) => a.name === b.name,

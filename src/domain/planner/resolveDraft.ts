@@ -7,6 +7,7 @@ import { buildProgramRecords, type ProgramRecords } from '../program/programOutl
 import type { Unsaved } from '../record/storedRecord';
 import type { PlannedExercise, TrainingContext } from '../session/plannedExercise';
 import type { WeightUnit } from '../weight/weight';
+import { getDistinctName } from './adjustedProgram';
 import { buildDraftOutline } from './buildDraftOutline';
 import { getCarriedWeight, isUnchanged } from './carryOver';
 import type { PlanDraft } from './planDraft';
@@ -72,8 +73,8 @@ export function resolveDraft(
     })),
   }));
   const records = buildProgramRecords(
-    { ...outline, days: outlineDays },
-    { createId, source: 'ai', active: false, startsOn: today },
+    { name: getDistinctName(outline.name, activeProgram?.name), days: outlineDays },
+    { createId, source: 'ai', active: true, startsOn: today },
   );
 
   const dayMatches = matchDays(records.program.days, currentDays);

@@ -12,6 +12,9 @@ import type { Session } from '../session/session';
 /** How far back the planner's results, stalls and missed days go. */
 export const RECENT_DAY_COUNT = 28;
 
+/** One failed session is not a stall. */
+export const MIN_STALL_FAIL_STREAK = 2;
+
 export function isStallReset({ code }: Reason): boolean {
   return code === 'stallReset' || code === 'stallRepReset';
 }

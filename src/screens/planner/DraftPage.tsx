@@ -8,14 +8,15 @@ import type { DraftPreview } from '../../domain/planner/draftPreview';
 import { colors, spacing } from '../../theme';
 import { DraftDayCard } from './components/DraftDayCard';
 import { DraftHero } from './components/DraftHero';
-import { useDraftActions } from './useDraftActions';
+import type { DraftActions } from './useDraftReview';
 
 interface DraftPageProps {
   preview: DraftPreview;
+  actions: DraftActions;
 }
 
-export function DraftPage({ preview }: DraftPageProps): ReactElement {
-  const { accept, discard, goBack, isSaving, errorMessage } = useDraftActions(preview.name);
+export function DraftPage({ preview, actions }: DraftPageProps): ReactElement {
+  const { accept, discard, goBack, isSaving, errorMessage } = actions;
   const footer = (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}

@@ -1,19 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useCurrentDate } from '../../hooks/useClockValue';
-import { selectDraftPreview } from '../../store/planner/plannerSelectors';
+import { DoubleTapGuard } from '../../components/layout/DoubleTapGuard';
 import { DraftPage } from './DraftPage';
 import { RequestPage } from './RequestPage';
+import { useDraftReview } from './useDraftReview';
 
 type PlannerScreenProps = StaticScreenProps<{ mode?: 'adjust' } | undefined>;
 
 export function PlannerScreen({ route }: PlannerScreenProps): ReactElement {
-  const today = useCurrentDate();
-  const preview = useAppSelector(state => selectDraftPreview(state, today));
-  return preview ? (
-    <DraftPage preview={preview} />
-  ) : (
-    <RequestPage isAdjustment={route.params?.mode === 'adjust'} />
+  const { preview, ...actions } = useDraftReview();
+  return (
+    <>
+      {preview ? (
+        <DraftPage preview={preview} actions={actions} />
+      ) : (
+        <RequestPage isAdjustment={route.params?.mode === 'adjust'} />
+      )}
+      {/* Generate appears where Discard was, and a double tap must not send a request. */}
+      <DoubleTapGuard key={preview ? 'draft' : 'request'} />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../components/buttons/Button';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Banner } from '../../components/states/Banner';
 import { SkeletonList } from '../../components/states/SkeletonList';
+import { colors } from '../../theme';
 import { ContextPreview } from './components/ContextPreview';
 import { ProviderChoice } from './components/ProviderChoice';
 import { RequestField } from './components/RequestField';
@@ -21,6 +22,7 @@ export function RequestPage({ isAdjustment }: RequestPageProps): ReactElement {
     <Button
       isCompact
       variant="tertiary"
+      color={colors.action}
       label={isAdjustment ? 'New plan' : 'Adjust'}
       aria-label={isAdjustment ? 'New plan' : 'Adjust my plan'}
       onPress={model.toggleMode}

@@ -78,9 +78,9 @@ export function listRequestRows(request: PlanRequest): RequestRow[] {
   ];
 }
 
-/** Splits the body's JSON before each section and movement. Joined, the blocks are the text that is sent. */
+/** Splits the body's JSON before each section, movement and result. Joined, the blocks are the text that is sent. */
 export function listBodyBlocks({ body }: PlanRequest): string[] {
   return JSON.stringify(body).split(
-    /(?=\{"(?:movementName|weekday)":|"(?:context|profile|schedule|lifts|currentPlan|stalls|missedDays|freeWorkoutsUsed)":|"equipment":\[)/,
+    /(?=\{"(?:movementName|weekday|date)":|"(?:context|profile|schedule|lifts|currentPlan|stalls|missedDays|freeWorkoutsUsed)":|"equipment":\[)/,
   );
 }

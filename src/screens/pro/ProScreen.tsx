@@ -15,9 +15,8 @@ import { useProOffer } from './useProOffer';
 
 /** Explains Pro. It never shows a price. */
 export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): ReactElement {
-  const { heading, isPro, canOpenPlans, actions, openPlans, goBack } = useProOffer(
-    route.params.source,
-  );
+  const { heading, isPro, canOpenPlans, hasFinishedWorkout, actions, openPlans, goBack } =
+    useProOffer(route.params.source);
   const isIntro = route.params.source === 'summary';
   const secondaryAction = isIntro ? { label: 'Not now', onPress: goBack } : actions.restoreAction;
   const footer = (
@@ -27,7 +26,9 @@ export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): 
       {canOpenPlans && <Button label="See plans" onPress={openPlans} />}
       {!isPro && !canOpenPlans && (
         <AppText variant="footnote" align="center">
-          Once you’ve finished a workout, the plans are under Ironsage Pro in Settings.
+          {hasFinishedWorkout
+            ? 'To subscribe, open Ironsage Pro in Settings.'
+            : 'Train first. You can subscribe after your first workout.'}
         </AppText>
       )}
       <Button isCompact variant="tertiary" color={colors.textData} {...secondaryAction} />

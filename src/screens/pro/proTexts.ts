@@ -6,7 +6,7 @@ import { FREE_WORKOUT_LIMIT } from '../../domain/entitlement/freeWorkouts';
 import type { PlanPrice, ProSource } from '../../domain/entitlement/proOffer';
 import { formatCount } from '../../utils/formatNumber';
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 export const PLAN_TEXTS = {
   yearly: { title: 'Yearly', period: 'a year' },

@@ -69,7 +69,7 @@ export function generatePlan(
     );
     if (outcome.status === 'proRequired') {
       // The subscription has ended, or the server has not seen this install's receipt.
-      await dispatch(refreshEntitlement());
+      void dispatch(refreshEntitlement());
     }
     if (outcome.status === 'unusableDraft') {
       dispatch(draftReceived(null));

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../../domain/calendar/localDate';
+import { transferSchedule } from '../../domain/planner/adjustedProgram';
 import type { ProviderConnection } from '../../domain/planner/ownProvider';
 import { resolveDraft } from '../../domain/planner/resolveDraft';
 import { deleteApiKey, saveApiKey } from '../../services/planner/apiKey';
@@ -19,9 +20,16 @@ export function acceptDraft(): AppThunk {
       throw new Error(`savedDraft must be a usable draft; received ${saved?.draft.name ?? null}`);
     }
     const { program, exercises, newMovements } = resolved;
+    const transfer =
+      saved.isAdjustment && training.activeProgram
+        ? transferSchedule(program, training.activeProgram, services.createId)
+        : null;
     await database.transact(async transaction => {
       await saveRecords(transaction, collections.movements, newMovements);
-      await saveProgramRecords(transaction, { program: { ...program, active: true }, exercises });
+      if (transfer) {
+        await saveRecords(transaction, collections.programs, [transfer.replaced]);
+      }
+      await saveProgramRecords(transaction, { program: transfer?.adjusted ?? program, exercises });
     });
     dispatch(draftAccepted());
   };

@@ -38,11 +38,11 @@ export function DraftHero({ preview }: DraftHeroProps): ReactElement {
         <Figure variant="setValue" value={formatCount(setCount, 'set')} unit="a week" />
       </View>
       <AppText color={colors.textData}>{preview.rationale}</AppText>
-      {preview.replacedProgramName !== undefined && (
+      {preview.replacesProgram && (
         <>
           <Divider />
           <AppText variant="footnote">
-            {`Your working weights carry over, and the current ${preview.replacedProgramName} stays in your programs.`}
+            Your working weights carry over, and your current plan stays under Other programs.
           </AppText>
         </>
       )}

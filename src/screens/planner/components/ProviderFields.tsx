@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
-import { Chip } from '../../../components/chips/Chip';
-import { ChipRow } from '../../../components/chips/ChipRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { CheckDisc } from '../../../components/graphics/CheckDisc';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { waitForSheetDismissal } from '../../../components/sheets/modalQueue';
-import { SectionHeader } from '../../../components/text/SectionHeader';
 import { presetIdSchema, PROVIDER_PRESETS } from '../../../domain/planner/ownProvider';
 import { useSheet } from '../../../hooks/useSheet';
 import { colors } from '../../../theme';
@@ -36,18 +36,20 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
 
   return (
     <>
-      <SectionHeader title="Your provider" />
-      <ChipRow>
+      <ListGroup>
         {presetIdSchema.options.map(presetId => (
-          <Chip
+          <ListRow
             key={presetId}
             role="radio"
+            aria-checked={presetId === form.presetId}
             label={PROVIDER_PRESETS[presetId].label}
-            isSelected={presetId === form.presetId}
+            caption={PROVIDER_PRESETS[presetId].baseUrl || 'Any OpenAI-compatible HTTPS endpoint'}
+            trailing={<CheckDisc isChecked={presetId === form.presetId} />}
+            hasChevron={false}
             onPress={() => form.selectPreset(presetId)}
           />
         ))}
-      </ChipRow>
+      </ListGroup>
       {isCustom && (
         <FormTextField
           {...fieldProps}
@@ -55,7 +57,6 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
           label="Endpoint"
           inputMode="url"
           placeholder="https://example.com/v1"
-          hint="An HTTPS address with an OpenAI-compatible API."
         />
       )}
       <FormTextField {...fieldProps} name="model" label="Model" />

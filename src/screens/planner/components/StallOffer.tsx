@@ -10,12 +10,10 @@ import { colors } from '../../../theme';
 interface StallOfferProps {
   /** The reasons of the targets on screen. */
   reasons: readonly Reason[];
-  /** Called before navigating, so that a sheet can close. */
-  onOpen?: () => void;
 }
 
 /** Offers "Adjust my plan" when one of `reasons` is a stall reset. */
-export function StallOffer({ reasons, onOpen }: StallOfferProps): ReactElement | null {
+export function StallOffer({ reasons }: StallOfferProps): ReactElement | null {
   const navigation = useNavigation();
   if (!reasons.some(isStallReset)) {
     return null;
@@ -27,10 +25,7 @@ export function StallOffer({ reasons, onOpen }: StallOfferProps): ReactElement |
         labelColor={colors.action}
         caption="A lift has stalled. The planner can suggest a change."
         icon={Sparkles}
-        onPress={() => {
-          onOpen?.();
-          navigation.navigate('Planner', { mode: 'adjust' });
-        }}
+        onPress={() => navigation.navigate('Planner', { mode: 'adjust' })}
       />
     </ListGroup>
   );

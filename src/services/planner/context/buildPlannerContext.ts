@@ -3,7 +3,11 @@ import { WEEKDAYS } from '../../../domain/calendar/localDate';
 import type { ContextPart } from '../../../domain/planner/contextParts';
 import { listPlannedDays, type PlannedDay } from '../../../domain/planner/plannedDays';
 import type { TrainingState } from '../../../domain/planner/resolveDraft';
-import { hasStallReset, listMissedDates } from '../../../domain/planner/setbacks';
+import {
+  hasStallReset,
+  listMissedDates,
+  MIN_STALL_FAIL_STREAK,
+} from '../../../domain/planner/setbacks';
 import type { PlannedExercise } from '../../../domain/session/plannedExercise';
 import type { Session } from '../../../domain/session/session';
 import type { SessionDigest } from '../../../domain/statistics/sessionDigest';
@@ -59,7 +63,7 @@ function listStalls(
       failStreak: planned.plan.state.failStreak,
       wasReset: hasStallReset(planned, sessions),
     }))
-    .filter(({ failStreak, wasReset }) => failStreak > 0 || wasReset);
+    .filter(({ failStreak, wasReset }) => failStreak >= MIN_STALL_FAIL_STREAK || wasReset);
 }
 
 /** Copies named fields only, so that notes, ids and anything added to a record later stay on the phone. */

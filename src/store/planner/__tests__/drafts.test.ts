@@ -77,6 +77,32 @@ describe('accepting', () => {
     ]);
   });
 
+  it('moves the day ids and the start date to the next version of an adjusted plan', async () => {
+    const app = await createPlannerStore();
+    const [{ days, startsOn }] = selectPrograms(app.store.getState());
+    await app.generatePlan({ isAdjustment: true });
+
+    await app.store.dispatch(acceptDraft());
+
+    expect(selectPrograms(app.store.getState())).toMatchObject([
+      {
+        name: 'Upper / Lower',
+        active: false,
+        days: days.map(day => ({ ...day, id: expect.not.stringMatching(day.id) })),
+      },
+      { name: 'Upper / Lower v2', active: true, startsOn, days: days.map(({ id }) => ({ id })) },
+    ]);
+  });
+
+  it('starts an adjusted plan today when a day moves', async () => {
+    const app = await createPlannerStore();
+    await receiveAdjustment(app, days => (days[3].weekday = 6));
+
+    await app.store.dispatch(acceptDraft());
+
+    expect(selectPrograms(app.store.getState())[1].startsOn).toBe('2027-01-11');
+  });
+
   it('keeps the draft when the save fails', async () => {
     const app = await createPlannerStore();
     await app.generatePlan();
