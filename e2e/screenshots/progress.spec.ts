@@ -47,7 +47,7 @@ test('history and session detail', async ({ page }) => {
   await captureScreen(page, 'progress-history');
   await progress.pressButton('January 2027');
   await captureScreen(page, 'history-month-picker');
-  await progress.pressSheetButton(/^January 2027/);
+  await progress.pressSheetButton(/^Jan/);
   await progress.pressButton(/^Thursday 7 January/);
   await captureScreen(page, 'session-detail');
   await progress.pressButton(/^Bench Press, Set 1/);

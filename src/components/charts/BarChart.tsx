@@ -72,7 +72,7 @@ export function BarChart({
                 height={barHeight}
                 rx={Math.min(radii.bar, barHeight / 2)}
                 fill={index === selectedIndex ? colors.action : fill}
-                stroke={isPartial ? colors.action : undefined}
+                stroke={isPartial && value > 0 ? colors.action : undefined}
                 strokeDasharray={chartSizes.outlineDash}
               />
             );

@@ -4,7 +4,7 @@ import { getScheduledFor, type Schedule } from '../schedule/plannedWorkouts';
 import { createEmptySession, createPlannedSession } from '../session/createSession';
 import { planExercise, type TrainingContext } from '../session/plannedExercise';
 import { compareSessions, type Session, type SessionExercise } from '../session/session';
-import { isWeightMissing } from '../session/setInput';
+import { isMainSet, isWeightMissing } from '../session/setInput';
 import { listSets } from '../workout/activeWorkout';
 
 interface PastSessionOptions {
@@ -30,6 +30,18 @@ export function createPastSession(
   return { ...session, status: 'completed', exercises };
 }
 
+/** Copies the first weight of each exercise to its sets that require one and have none. */
+export function fillMissingWeights(draft: Session): Session {
+  const exercises = draft.exercises.map(exercise => {
+    const weight = exercise.sets.find(set => set.weight && isMainSet(set))?.weight ?? null;
+    const sets = exercise.sets.map(set =>
+      isWeightMissing(set, exercise.loadType) ? { ...set, weight } : set,
+    );
+    return { ...exercise, sets };
+  });
+  return { ...draft, exercises };
+}
+
 /** Returns what the lifter must correct before `draft` can be saved, or null. */
 export function findPastSessionError(draft: Session): string | null {
   if (draft.exercises.length === 0) {
@@ -38,7 +50,7 @@ export function findPastSessionError(draft: Session): string | null {
   const entry = listSets(draft).find(({ exercise, set }) =>
     isWeightMissing(set, exercise.loadType),
   );
-  return entry ? `Enter a weight for every set of ${entry.exercise.name}, or remove it.` : null;
+  return entry ? `Enter a weight for ${entry.exercise.name}, or remove it.` : null;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Scale from 'lucide-react-native/icons/scale';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { StatStrip } from '../../components/cards/StatStrip';
@@ -97,7 +97,7 @@ export function BodyWeightScreen(): ReactElement {
       )}
       {!latest && !isLoading && !error && (
         <StateMessage
-          icon={Scale}
+          icon={Weight}
           title="No weigh-ins yet"
           message="Weigh in a few mornings a week. The seven-day average smooths out the daily swings."
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { SkeletonList } from '../../components/states/SkeletonList';
@@ -16,13 +17,15 @@ interface SessionDetailProps {
 
 export function SessionDetail({ sessionId, onBack, onDeleted }: SessionDetailProps): ReactElement {
   const { currentData: session, error } = useGetSessionQuery(sessionId);
+  // A screen that slides out after its own deletion has lost focus, and shows no message.
+  const isFocused = useIsFocused();
   if (session) {
     return <SavedSession session={session} onBack={onBack} onDeleted={onDeleted} />;
   }
   return (
     <DetailScreen overline="Training log" title="Workout" onBack={onBack}>
       {error && <ReadFailureBanner title="This workout couldn’t be read" error={error} />}
-      {session === null && (
+      {session === null && isFocused && (
         <StateMessage
           icon={CalendarX}
           title="Workout not found"

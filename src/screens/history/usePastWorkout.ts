@@ -3,7 +3,11 @@ import type { DiscardChangesSheetProps } from '../../components/sheets/DiscardCh
 import { showToast } from '../../components/states/showToast';
 import { formatDate } from '../../domain/calendar/formatDate';
 import type { LocalDate } from '../../domain/calendar/localDate';
-import { createPastSession, findPastSessionError } from '../../domain/history/pastSession';
+import {
+  createPastSession,
+  fillMissingWeights,
+  findPastSessionError,
+} from '../../domain/history/pastSession';
 import type { Session } from '../../domain/session/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -61,7 +65,7 @@ export function usePastWorkout({ date, programDayId }: PastWorkoutParams): PastW
     errorMessage: isSubmitted ? (draftError ?? errorMessage) : null,
     isSaving,
     discardSheetProps: guard.sheetProps,
-    applyEdit: async (_heading, update) => setDraft(update),
+    applyEdit: async (_heading, update) => setDraft(current => fillMissingWeights(update(current))),
     saveDraft,
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
-import Scale from 'lucide-react-native/icons/scale';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
@@ -102,7 +102,7 @@ export function ProgressScreen({
           />
         ) : (
           <IconButton
-            icon={Scale}
+            icon={Weight}
             label="Body weight"
             onPress={() => navigation.navigate('BodyWeight')}
           />

@@ -55,8 +55,18 @@ const operationArbitrary = fc.oneof(
   { weight: 1, arbitrary: programArbitrary.map(record => ['commitSave', 'programs', record]) },
 );
 
+const DERIVED_KEY_PATTERN = /^(trainingSummary|sessionMonths|movementHistory:|improvements:)/;
+
+/** Omits empty lists, because a transaction empties a key where a rebuild never creates it. */
 function parseStoredValues(keyValueStore) {
-  return new Map([...keyValueStore.values].map(([key, text]) => [key, JSON.parse(text)]));
+  const entries = [...keyValueStore.values].map(([key, text]) => [key, JSON.parse(text)]);
+  return new Map(entries.filter(([, { data }]) => data.length !== 0));
+}
+
+function deleteDerivedKeys({ values }) {
+  [...values.keys()]
+    .filter(key => DERIVED_KEY_PATTERN.test(key))
+    .forEach(key => values.delete(key));
 }
 
 it('keeps the derived keys equal to a full rebuild after any sequence of writes', async () => {
@@ -71,6 +81,7 @@ it('keeps the derived keys equal to a full rebuild after any sequence of writes'
       }
       const incrementalValues = parseStoredValues(storage.keyValueStore);
 
+      deleteDerivedKeys(storage.keyValueStore);
       await storage.database.transact(rebuildDerivedData);
 
       expect(incrementalValues).toEqual(parseStoredValues(storage.keyValueStore));

@@ -36,9 +36,9 @@ export function ChartScrubber({
     onSelect(findNearestIndex(positions, x));
   }
 
-  const tap = useTapGesture({ runOnJS: true, onActivate: selectNearest });
+  const tap = useTapGesture({ disableReanimated: true, onActivate: selectNearest });
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE],
     failOffsetY: [-2 * DRAG_ACTIVATION_DISTANCE, 2 * DRAG_ACTIVATION_DISTANCE],
     onUpdate: selectNearest,

@@ -21,6 +21,8 @@ interface MonthCalendarProps {
   children: ReactNode;
 }
 
+const MIN_GRID_WIDTH = WEEKDAYS.length * sizes.touchTarget;
+
 const LEGEND_ITEMS = [
   { label: 'Trained', Icon: Circle, color: colors.action, fill: colors.action },
   { label: 'Record', Icon: Star, color: colors.personalRecord, fill: colors.personalRecord },
@@ -68,11 +70,11 @@ const styles = StyleSheet.create({
   // Where seven full-size targets do not fit, the card extends into the gutters.
   card: {
     width: '100%',
-    minWidth: WEEKDAYS.length * sizes.touchTarget + 2 * borderWidths.thin,
+    minWidth: MIN_GRID_WIDTH + 2 * borderWidths.thin,
     alignSelf: 'center',
     paddingTop: spacing.iconGap,
   },
-  week: { flexDirection: 'row' },
+  week: { width: '96%', minWidth: MIN_GRID_WIDTH, alignSelf: 'center', flexDirection: 'row' },
   weekdays: { paddingVertical: spacing.xs },
   cell: { flex: 1 },
   legend: {

@@ -35,12 +35,10 @@ export function MonthPickerSheet({
 
   function renderMonth(month: LocalMonth): ReactElement {
     const workoutCount = workoutDatesByMonth[month]?.length ?? 0;
-    const countText = formatCount(workoutCount, 'workout');
     return (
       <Card
         key={month}
         variant="raised"
-        aria-label={`${formatDate(`${month}-01`, 'monthAndYear')}, ${countText}`}
         isPadded={false}
         isDisabled={month > lastMonth}
         onPress={() => {
@@ -51,7 +49,7 @@ export function MonthPickerSheet({
       >
         <AppText variant="bodyStrong">{formatDate(`${month}-01`, 'month')}</AppText>
         <AppText variant="footnote" align="center">
-          {workoutCount > 0 ? countText : '–'}
+          {workoutCount > 0 ? formatCount(workoutCount, 'workout') : '–'}
         </AppText>
       </Card>
     );

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { StatStrip } from '../../../components/cards/StatStrip';
 import { SetEditorSheet } from '../../../components/sets/SetEditorSheet';
@@ -24,8 +24,6 @@ interface SessionEditorProps {
   session: Session;
   recordResults?: readonly RecordResult[];
   onEdit: ApplySessionEdit;
-  /** Cards shown between the totals and the exercises. */
-  children?: ReactNode;
 }
 
 /** A completed session, saved or not, whose details, exercises and sets can all be edited. */
@@ -33,7 +31,6 @@ export function SessionEditor({
   session,
   recordResults = [],
   onEdit,
-  children,
 }: SessionEditorProps): ReactElement {
   const unit = useAppSelector(selectUnits);
   const exercisesById = useAppSelector(selectExercisesById);
@@ -57,7 +54,6 @@ export function SessionEditor({
           { label: 'Sets', value: setCount },
         ]}
       />
-      {children}
       {session.exercises.map(exercise => (
         <SessionExerciseCard
           key={exercise.id}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { Sparkline } from '../../../components/charts/Sparkline';
 import { MuscleStripe } from '../../../components/graphics/MuscleStripe';
-import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { TrendLabel } from '../../../components/text/TrendLabel';
 import type { LocalDate } from '../../../domain/calendar/localDate';
@@ -13,6 +12,7 @@ import type { MovementTrend } from '../../../domain/statistics/movementTrends';
 import { formatTopSet } from '../../../domain/statistics/personalRecords';
 import type { WeightUnit } from '../../../domain/weight/weight';
 import { colors, getMuscleGroupColor, getTint, sizes, spacing } from '../../../theme';
+import { useIsListNarrow } from '../useIsListNarrow';
 
 interface ExerciseTrendRowProps {
   trend: MovementTrend;
@@ -30,7 +30,7 @@ export function ExerciseTrendRow({
   onPress,
 }: ExerciseTrendRowProps): ReactElement {
   const { movement, summary, latestEntry, values, percentChange } = trend;
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsListNarrow();
   return (
     <Card onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       <MuscleStripe muscleGroup={movement.muscleGroup} />

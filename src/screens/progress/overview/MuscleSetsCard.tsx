@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { ProgressBar } from '../../../components/charts/ProgressBar';
 import { BodyMap } from '../../../components/graphics/BodyMap';
-import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import { MUSCLE_GROUP_LABELS } from '../../../domain/movement/movementLabels';
 import type { MuscleSets } from '../../../domain/statistics/muscleSets';
 import { colors, getMuscleGroupColor, sizes, spacing } from '../../../theme';
 import { progressSizes } from '../../../theme/progressSizes';
+import { useIsListNarrow } from '../useIsListNarrow';
 
 interface MuscleSetsCardProps {
   muscleSets: MuscleSets;
@@ -18,7 +18,7 @@ interface MuscleSetsCardProps {
 export function MuscleSetsCard({
   muscleSets: { groups, muscles },
 }: MuscleSetsCardProps): ReactElement {
-  const isStacked = useIsNarrowLayout();
+  const isStacked = useIsListNarrow();
   const maxSetCount = Math.max(1, ...groups.map(group => group.setCount));
   return (
     <Card style={[styles.card, !isStacked && styles.sideBySide]}>
