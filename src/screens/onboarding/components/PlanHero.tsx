@@ -8,6 +8,7 @@ import { Card } from '../../../components/cards/Card';
 import { BodyMap } from '../../../components/graphics/BodyMap';
 import { IconTile } from '../../../components/graphics/IconTile';
 import { Divider } from '../../../components/layout/Divider';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
 import { formatDate } from '../../../domain/calendar/formatDate';
@@ -27,6 +28,7 @@ interface PlanHeroProps {
 }
 
 export function PlanHero({ plan, answers, isStarterPlan }: PlanHeroProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const { day, date } = plan.nextWorkout;
   const facts = [
     { Icon: GOAL_DETAILS[answers.goal].icon, text: GOAL_LABELS[answers.goal] },
@@ -54,7 +56,7 @@ export function PlanHero({ plan, answers, isStarterPlan }: PlanHeroProps): React
       <PlanDayTiles days={plan.days} highlightedDayId={day.id} />
       <Divider />
       <View accessible style={styles.row}>
-        <IconTile icon={CalendarCheck} size="medium" />
+        {!isNarrow && <IconTile icon={CalendarCheck} size="medium" />}
         <View style={styles.text}>
           <Overline text={`${isStarterPlan ? 'Workout one' : 'Next workout'} · ${day.name}`} />
           <AppText variant="title">{formatDate(date, 'long')}</AppText>

@@ -5,8 +5,8 @@ import { OptionGroup, type Option } from './OptionGroup';
 import type { QuestionProps } from './QuestionProps';
 
 const OPTIONS: Option<WeightUnit>[] = [
-  { value: 'kg', title: 'Kilograms', caption: '20 kg bar, jumps of 2.5 kg', icon: Weight },
-  { value: 'lb', title: 'Pounds', caption: '45 lb bar, jumps of 5 lb', icon: Weight },
+  { value: 'kg', title: 'Kilograms', caption: '20 kg bar, 2.5 kg steps', icon: Weight },
+  { value: 'lb', title: 'Pounds', caption: '45 lb bar, 5 lb steps', icon: Weight },
 ];
 
 export function UnitsQuestion({ answers, onChange }: QuestionProps): ReactElement {

@@ -48,7 +48,7 @@ export const QUESTIONS: Record<QuestionId, Question> = {
   },
   units: {
     overline: 'Your units',
-    title: 'What do your plates say?',
+    title: 'Kilograms or pounds?',
     caption: 'Any exercise can have its own unit, and switching never changes what you logged.',
     Fields: UnitsQuestion,
   },

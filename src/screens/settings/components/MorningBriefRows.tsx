@@ -51,7 +51,7 @@ export function MorningBriefRows({
       {settings.morningBrief && (
         <TimeRow
           icon={Clock}
-          label="Remind me at"
+          label="Time"
           value={settings.morningTime}
           onChange={morningTime => dispatch(saveDeviceSettings({ morningTime }))}
         />

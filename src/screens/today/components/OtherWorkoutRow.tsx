@@ -57,7 +57,7 @@ export function OtherWorkoutRow({ dueWorkout }: OtherWorkoutRowProps): ReactElem
           icon={Shuffle}
           iconColor={colors.textChart}
           label="Do another workout"
-          caption="Any day of your plan, or an empty one"
+          caption="Any day, or an empty one"
           onPress={() => setIsMenuVisible(true)}
         />
       </ListGroup>

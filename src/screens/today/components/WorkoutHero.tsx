@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   main: { flex: 1 },
   text: { flexGrow: 1, gap: spacing.xxs, paddingBottom: spacing.md },
-  bodyMap: { marginRight: -spacing.xs },
+  bodyMap: { marginLeft: -spacing.xs, marginRight: -spacing.sm },
   actions: { paddingTop: spacing.md },
 });
