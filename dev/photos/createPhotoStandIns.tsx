@@ -41,7 +41,11 @@ export function createPhotoStandIns(
   { biometrics = '', camera }: DevContext['parameters'],
   resolveAssetUri: (asset: string) => string,
 ): PhotoStandIns {
-  async function loadSamplePhoto(pose: Pose, frameIndex: FrameIndex, lens: Lens = 'front'): Promise<CapturedPhoto> {
+  async function loadSamplePhoto(
+    pose: Pose,
+    frameIndex: FrameIndex,
+    lens: Lens = 'front',
+  ): Promise<CapturedPhoto> {
     const response = await fetch(resolveAssetUri(SAMPLE_FRAMES[pose][frameIndex]));
     const jpeg = new Uint8Array(await response.arrayBuffer());
     const images = { full: jpeg, thumbnail: jpeg };
@@ -56,7 +60,7 @@ export function createPhotoStandIns(
           : loadSamplePhoto(pose, LIVE_FRAME_INDEX, lens),
     }));
     const uri = resolveAssetUri(SAMPLE_FRAMES[pose][LIVE_FRAME_INDEX]);
-    return <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
+    return <Image source={{ uri }} style={[StyleSheet.absoluteFill, styles.preview]} />;
   }
 
   return {
@@ -67,3 +71,8 @@ export function createPhotoStandIns(
     motionSensor: createMotionSensor(camera === 'shaking'),
   };
 }
+
+const styles = StyleSheet.create({
+  // Off centre, so that the ghost is distinct from the preview.
+  preview: { left: '-5%' },
+});

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { openPhotos, pressButton, skipCountdown, unlockPhotos } from '../support/photos';
+import { openPhotos, pressButton, captureThreePoses, unlockPhotos } from '../support/photos';
 import { test } from '../support/test';
 
 test('vault, viewer and settings', async ({ page, context }) => {
@@ -57,10 +57,7 @@ test('first capture', async ({ page }) => {
   await captureScreen(page, 'photos-empty');
   await pressButton(page, 'New photos');
   await captureScreen(page, 'photos-capture-outline');
-  await pressButton(page, 'Start hands-free');
-  for (const poseLabel of ['Front', 'Side', 'Back']) {
-    await skipCountdown(page, poseLabel);
-  }
+  await captureThreePoses(page);
   await page.getByRole('radio', { name: 'New side photo' }).click();
   await captureScreen(page, 'photos-review');
   await pressButton(page, 'Retake side');

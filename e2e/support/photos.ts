@@ -14,9 +14,12 @@ export async function unlockPhotos(page, parameters) {
   await pressButton(page, 'Unlock');
 }
 
-/** Skips the rest of the armed shutter's countdown. The test installs `page.clock` first. */
-export async function skipCountdown(page, poseLabel) {
-  await page.getByRole('img', { name: `${poseLabel}, pose` }).waitFor();
-  await page.getByText('Steady', { exact: true }).waitFor();
-  await page.clock.fastForward(5000);
+/** Arms the shutter and skips its countdowns. The test installs `page.clock` first. */
+export async function captureThreePoses(page) {
+  await pressButton(page, 'Start hands-free');
+  for (const poseLabel of ['Front', 'Side', 'Back']) {
+    await page.getByRole('img', { name: `${poseLabel}, pose` }).waitFor();
+    await page.getByText('Steady', { exact: true }).waitFor();
+    await page.clock.fastForward(5000);
+  }
 }

@@ -6,23 +6,23 @@ import type { CameraPermissionStatus, CameraViewProps } from '../../../src/servi
 /** Repeats through every fake image, so that a scan finds any fragment of plaintext. */
 export const PLAINTEXT_MARKER = 'JFIF-plain-pixels';
 
-function createFakeJpeg(name: string, repeatCount: number): Bytes {
-  return new Uint8Array(new TextEncoder().encode(`${PLAINTEXT_MARKER} ${name};`.repeat(repeatCount)));
+function createFakeJpeg(name: string): Bytes {
+  return new Uint8Array(new TextEncoder().encode(`${PLAINTEXT_MARKER} ${name};`.repeat(8)));
 }
 
-export function createFakePhoto(pose: Pose, lens: Lens = 'front', repeatCount = 8): CapturedPhoto {
+export function createFakePhoto(pose: Pose, lens: Lens = 'front'): CapturedPhoto {
   const images = {
-    full: createFakeJpeg(`${pose} full`, repeatCount),
-    thumbnail: createFakeJpeg(`${pose} thumbnail`, repeatCount),
+    full: createFakeJpeg(`${pose} full`),
+    thumbnail: createFakeJpeg(`${pose} thumbnail`),
   };
   return { lens, isMirrored: isLensMirrored(lens), width: 1536, height: 2048, images };
 }
 
-export function createFakePhotos(lens?: Lens, repeatCount?: number): Record<Pose, CapturedPhoto> {
+export function createFakePhotos(lens?: Lens): Record<Pose, CapturedPhoto> {
   return {
-    front: createFakePhoto('front', lens, repeatCount),
-    side: createFakePhoto('side', lens, repeatCount),
-    back: createFakePhoto('back', lens, repeatCount),
+    front: createFakePhoto('front', lens),
+    side: createFakePhoto('side', lens),
+    back: createFakePhoto('back', lens),
   };
 }
 

@@ -1,6 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { StateMessage } from '../../../components/states/StateMessage';
 import type { CapturedPhoto } from '../../../domain/photos/photoFile';
@@ -8,9 +8,10 @@ import type { Lens, Pose } from '../../../domain/photos/photoSet';
 import { useServices } from '../../../hooks/useServices';
 import type { CameraHandle } from '../../../services/photos/Camera';
 import { useGetLatestPhotoSetQuery } from '../../../store/photos/photoApi';
-import { colors, spacing } from '../../../theme';
-import { AlignmentOverlay } from './AlignmentOverlay';
+import { colors } from '../../../theme';
+import { AlignmentOverlay } from './overlay/AlignmentOverlay';
 import { CameraHeader } from './CameraHeader';
+import { PortraitFrame } from './PortraitFrame';
 import { ShutterPanel } from './ShutterPanel';
 import { useCameraPermission } from './useCameraPermission';
 import { useHandsFreeShutter } from './useHandsFreeShutter';
@@ -68,17 +69,17 @@ export function CameraStep({
       footer={<ShutterPanel pose={pose} shutter={shutter} isDisabled={!isCameraReady} />}
     >
       {isCameraReady ? (
-        <View style={styles.viewfinder}>
+        <PortraitFrame isFullBleed>
           <CameraView ref={camera} lens={lens} pose={pose} onError={handleFailure} />
           <AlignmentOverlay pose={pose} lens={lens} latestSet={latestSet} />
-        </View>
+        </PortraitFrame>
       ) : (
         <ScrollView contentContainerStyle={styles.message}>
           {permission === 'denied' && (
             <StateMessage
               icon={CameraOff}
               title="Camera access is off"
-              message="Ironsage needs the camera to take your progress photos. They are encrypted and stay out of your photo library."
+              message="Ironsage needs the camera to take your progress photos. They are encrypted before they are saved."
               action={{ label: 'Open Settings', onPress: () => systemLinks.openSettings() }}
             />
           )}
@@ -98,6 +99,5 @@ export function CameraStep({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1, overflow: 'hidden', marginHorizontal: -spacing.gutter },
   message: { flexGrow: 1 },
 });

@@ -8,8 +8,9 @@ import { Banner } from '../../../components/states/Banner';
 import type { CapturedPhoto } from '../../../domain/photos/photoFile';
 import type { Pose } from '../../../domain/photos/photoSet';
 import { useSaveAction } from '../../../hooks/useSaveAction';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { PoseTiles } from '../components/PoseTiles';
+import { PortraitFrame } from './PortraitFrame';
 import { UnsavedPhoto } from './UnsavedPhoto';
 
 interface ReviewStepProps {
@@ -55,9 +56,9 @@ export function ReviewStep({
   );
   return (
     <PushedScreen title="Review" isScrollable={false} onBack={onBack} footer={footer}>
-      <View style={styles.preview}>
+      <PortraitFrame>
         <UnsavedPhoto photo={photos[pose]} pose={pose} size="full" />
-      </View>
+      </PortraitFrame>
       <View style={styles.tiles}>
         <PoseTiles
           selectedPose={pose}
@@ -72,8 +73,7 @@ export function ReviewStep({
 }
 
 const styles = StyleSheet.create({
-  preview: { flex: 1, overflow: 'hidden', borderRadius: radii.hero, backgroundColor: colors.card },
-  tiles: { width: '100%', maxWidth: sizes.listPane, alignSelf: 'center' },
+  tiles: { width: '75%', alignSelf: 'center' },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

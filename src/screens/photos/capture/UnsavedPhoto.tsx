@@ -10,11 +10,5 @@ interface UnsavedPhotoProps extends PhotoFile {
 
 export function UnsavedPhoto({ photo, pose, size }: UnsavedPhotoProps): ReactElement {
   const result = useImageResult(useMemo(() => loadCapturedImage(photo, size), [photo, size]));
-  return (
-    <PhotoImage
-      result={result}
-      label={`New ${pose} photo`}
-      resizeMode={size === 'full' ? 'contain' : 'cover'}
-    />
-  );
+  return <PhotoImage result={result} label={`New ${pose} photo`} />;
 }

@@ -27,7 +27,7 @@ export function PhotoSettingsScreen(): ReactElement {
               icon={Smartphone}
               iconColor={colors.textChart}
               label="On this phone only"
-              caption="Photos aren’t in its backups, so they are lost with it"
+              caption="Photos aren’t in its backups. If you lose the phone, they are lost too."
             />
           </ListGroup>
         )}

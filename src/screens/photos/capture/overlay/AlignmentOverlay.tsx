@@ -1,12 +1,12 @@
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable } from '../../../components/buttons/AppPressable';
-import { AppText } from '../../../components/text/AppText';
-import type { Lens, Pose } from '../../../domain/photos/photoSet';
-import type { LatestPhotoSet } from '../../../store/photos/photoApi';
-import { colors, iconSizes, maxFontScales, radii, spacing } from '../../../theme';
-import { GHOST_OPACITY, PHOTO_LABEL_COLOR } from '../../../theme/photoTokens';
+import { AppPressable } from '../../../../components/buttons/AppPressable';
+import { AppText } from '../../../../components/text/AppText';
+import type { Lens, Pose } from '../../../../domain/photos/photoSet';
+import type { LatestPhotoSet } from '../../../../store/photos/photoApi';
+import { colors, iconSizes, maxFontScales, radii, spacing } from '../../../../theme';
+import { GHOST_OPACITY, PHOTO_LABEL_COLOR } from '../../../../theme/photoTokens';
 import { EdgeFade } from './EdgeFade';
 import { GhostPhoto } from './GhostPhoto';
 import { PoseGuide } from './PoseGuide';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describePhoto } from '../../../domain/photos/photoLabels';
+import { describePhoto } from '../../../../domain/photos/photoLabels';
 import {
   isLensMirrored,
   type Lens,
   type PhotoSetReference,
   type Pose,
-} from '../../../domain/photos/photoSet';
-import { GHOST_OPACITY } from '../../../theme/photoTokens';
-import { PhotoImage } from '../components/PhotoImage';
-import { useStoredImage } from '../components/useStoredImage';
+} from '../../../../domain/photos/photoSet';
+import { GHOST_OPACITY } from '../../../../theme/photoTokens';
+import { PhotoImage } from '../../components/PhotoImage';
+import { useStoredImage } from '../../components/useStoredImage';
 import { PoseGuide } from './PoseGuide';
 
 interface GhostPhotoProps {

@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../../theme';
+import { colors } from '../../../../theme';
 
 /** Fades the top and bottom edges of its parent into the page. */
 export function EdgeFade(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import type { Pose } from '../../../domain/photos/photoSet';
-import { colors, opacities } from '../../../theme';
+import type { Pose } from '../../../../domain/photos/photoSet';
+import { colors, opacities } from '../../../../theme';
 
 interface PoseGuideProps {
   /** Omit to draw only the floor mark. */
