@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { FoodPage } from '../support/FoodPage';
-import { test } from '../support/test';
+import { openApp, test } from '../support/test';
 
 test('food day and its sheets', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'trained' });
@@ -17,6 +17,14 @@ test('food day and its sheets', async ({ page }) => {
   await food.getButton('Daily goals').scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-day-scrolled');
 });
+
+for (const scenario of ['trained', 'first-workout']) {
+  test(`nutrition card for scenario=${scenario}`, async ({ page }) => {
+    await openApp(page, { scenario });
+    await page.getByRole('button', { name: /^Nutrition/ }).scrollIntoViewIfNeeded();
+    await captureScreen(page, `food-card-${scenario}`);
+  });
+}
 
 test('food trends', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'trained' });

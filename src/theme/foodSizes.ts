@@ -1,4 +1,6 @@
 export const foodSizes = {
+  /** Keeps the calorie ring beside the macro bars in the narrowest two-column window. */
+  overviewMinWidth: 360,
   summarySkeletonHeight: 190,
   waterSkeletonHeight: 64,
   barLabelWidth: 58,

@@ -132,6 +132,6 @@ test('an unreadable month leads to the recovery sheet', async () => {
   const { services } = await openFoodTab();
   services.keyValueStore.values.set('food:2027-01', '{');
   await pressControl('Previous day');
-  await pressControl('Fix');
+  await pressControl('Review');
   expect(await screen.findByText('Part of your log is damaged')).toBeOnTheScreen();
 });

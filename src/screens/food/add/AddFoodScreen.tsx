@@ -4,15 +4,17 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
 import { Chip } from '../../../components/chips/Chip';
 import { ChipRow } from '../../../components/chips/ChipRow';
 import { SearchField } from '../../../components/forms/SearchField';
 import { PushedScreen } from '../../../components/layout/PushedScreen';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Banner } from '../../../components/states/Banner';
 import { SkeletonList } from '../../../components/states/SkeletonList';
 import type { MealSlot } from '../../../domain/nutrition/meals';
-import { spacing } from '../../../theme';
-import { UnreadableBanner } from '../components/UnreadableBanner';
+import { colors, spacing } from '../../../theme';
+import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { AddFoodSheets } from './AddFoodSheets';
 import { OFFLINE_TITLE } from './DatabaseStatus';
 import { FoodResults } from './FoodResults';
@@ -22,14 +24,12 @@ import { useAddFoodScreen } from './useAddFoodScreen';
 export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElement {
   const state = useAddFoodScreen(route.params);
   const { search, library } = state;
-  const quickAddButton = (
-    <Button
-      isCompact
-      variant="secondary"
-      icon={Zap}
-      label="Quick add"
-      onPress={() => state.sheets.quickAdd.open()}
-    />
+  const isNarrow = useIsNarrowLayout();
+  const quickAdd = { icon: Zap, label: 'Quick add', onPress: () => state.sheets.quickAdd.open() };
+  const quickAddButton = isNarrow ? (
+    <IconButton color={colors.action} {...quickAdd} />
+  ) : (
+    <Button isCompact variant="secondary" {...quickAdd} />
   );
 
   return (
@@ -55,7 +55,7 @@ export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElem
         />
       )}
       {state.failure && (
-        <UnreadableBanner title="Some of your foods are missing" failure={state.failure} />
+        <ReadFailureBanner title="Some of your foods are missing" error={state.failure} />
       )}
       {search.query.trim() === '' && (
         <ChipRow isScrollable>

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
@@ -15,11 +16,12 @@ interface LibraryItemRowProps {
 }
 
 function describeItem(item: LibraryItem): string {
-  const facts =
-    'portions' in item
-      ? [formatCount(item.portions.length, 'food'), formatKcal(sumNutrients(item.portions).kcal)]
-      : [item.brand, formatPortionAmount(item), formatKcal(sumNutrients([item]).kcal)];
-  return facts.filter(Boolean).join(' · ');
+  const isMeal = 'portions' in item;
+  const amountText = isMeal ? formatCount(item.portions.length, 'food') : formatPortionAmount(item);
+  const kcalText = formatKcal(sumNutrients(isMeal ? item.portions : [item]).kcal);
+  // A no-break space keeps each number on the line of its unit.
+  const figures = [amountText, kcalText].map(text => text.replace(' ', '\u00a0'));
+  return compact([!isMeal && item.brand, ...figures]).join(' · ');
 }
 
 export function LibraryItemRow({ item, onOpen, onAdd }: LibraryItemRowProps): ReactElement {

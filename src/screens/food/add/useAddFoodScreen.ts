@@ -36,7 +36,8 @@ export interface AddFoodState extends FoodLibraryState {
 
 export function useAddFoodScreen(slot: MealSlot): AddFoodState {
   const navigation = useNavigation();
-  const dateText = slot.date === useCurrentDate() ? '' : ` · ${formatDate(slot.date, 'short')}`;
+  const today = useCurrentDate();
+  const dateText = slot.date === today ? '' : ` on ${formatDate(slot.date, 'medium')}`;
   const isOnline = useAppSelector(selectIsOnline);
   const libraryState = useFoodLibrary(slot.meal);
   const { logItem } = useLogItem('toast');

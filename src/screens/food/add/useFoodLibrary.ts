@@ -7,7 +7,7 @@ import {
   type SavedFoods,
 } from '../../../domain/nutrition/foodLibrary';
 import { useGetFoodHistoryQuery, useGetSavedFoodsQuery } from '../../../store/food/foodApi';
-import type { QueryFailure } from '../components/UnreadableBanner';
+import type { QueryFailure } from '../hooks/useFoodDay';
 
 export interface FoodLibraryState {
   /** Undefined while loading. An unreadable part is empty, so the rest stays usable. */

@@ -15,10 +15,10 @@ import { useCurrentDate } from '../../../hooks/useClockValue';
 import { addFoodEntries } from '../../../store/food/foodThunks';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
+import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { DateSwitcher } from '../components/DateSwitcher';
 import { MealPicker } from '../components/MealPicker';
 import type { SheetVisibility } from '../components/SheetVisibility';
-import { UnreadableBanner } from '../components/UnreadableBanner';
 import { useFoodDay } from '../hooks/useFoodDay';
 import { useUndoableAction } from '../hooks/useUndoableAction';
 
@@ -71,7 +71,7 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
   return (
     <Sheet title={meal ? 'Copy a meal' : 'Copy a day'} footer={footer} {...sheetProps}>
       {failure ? (
-        <UnreadableBanner title="That day didn’t open" failure={failure} />
+        <ReadFailureBanner title="That day didn’t open" error={failure} />
       ) : (
         <Card variant="raised" style={styles.preview}>
           <AppText variant="bodyStrong">{`${countText} · ${formatKcal(sumNutrients(entries).kcal)}`}</AppText>

@@ -4,6 +4,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import type { TabScrollProps } from '../../../components/layout/TabScreen';
 import { useIsWideLayout } from '../../../components/layout/useIsWideLayout';
 import { spacing } from '../../../theme';
+import { foodSizes } from '../../../theme/foodSizes';
 import { GroupedList, type RowGroup } from '../components/GroupedList';
 
 interface DayLayoutProps {
@@ -29,8 +30,8 @@ export function DayLayout({ overview, groups, tools, scrollProps }: DayLayoutPro
   }
   return (
     <View style={styles.columns}>
-      <View style={styles.column}>
-        <ScrollBody>
+      <View style={[styles.column, styles.overviewColumn]}>
+        <ScrollBody contentContainerStyle={styles.overviewContent}>
           {overview}
           {tools}
         </ScrollBody>
@@ -45,5 +46,7 @@ export function DayLayout({ overview, groups, tools, scrollProps }: DayLayoutPro
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
+  overviewColumn: { minWidth: foodSizes.overviewMinWidth },
+  overviewContent: { paddingRight: spacing.none },
   footer: { paddingTop: spacing.sectionGap },
 });

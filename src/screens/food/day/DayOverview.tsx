@@ -6,8 +6,8 @@ import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { NutritionGoals } from '../../../domain/nutrition/nutrients';
 import { radii, spacing } from '../../../theme';
 import { foodSizes } from '../../../theme/foodSizes';
+import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { DateSwitcher } from '../components/DateSwitcher';
-import { UnreadableBanner } from '../components/UnreadableBanner';
 import type { FoodDayState } from '../hooks/useFoodDay';
 import { WaterCard } from '../water/WaterCard';
 import { DaySummaryCard } from './DaySummaryCard';
@@ -30,7 +30,7 @@ export function DayOverview({
   return (
     <View style={styles.overview}>
       <DateSwitcher date={date} onChange={onChangeDate} />
-      {failure && <UnreadableBanner title="This day didn’t open" failure={failure} />}
+      {failure && <ReadFailureBanner title="This day didn’t open" error={failure} />}
       {!day && !failure && (
         <SkeletonGroup label="Loading the day">
           <Skeleton height={foodSizes.summarySkeletonHeight} radius={radii.hero} />

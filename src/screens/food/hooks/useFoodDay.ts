@@ -1,7 +1,10 @@
+import type { SerializedError } from '@reduxjs/toolkit';
 import type { LocalDate } from '../../../domain/calendar/localDate';
+import type { ReadFailure } from '../../../storage/database/storageErrors';
 import type { FoodDay } from '../../../storage/food/foodRepository';
 import { useGetFoodDayQuery } from '../../../store/food/foodApi';
-import type { QueryFailure } from '../components/UnreadableBanner';
+
+export type QueryFailure = ReadFailure | SerializedError;
 
 export interface FoodDayState {
   /** Undefined while `date` loads and when it cannot be read. */

@@ -12,9 +12,9 @@ import { selectNutritionGoals, selectWaterUnit } from '../../../store/food/foodS
 import { colors, radii, spacing } from '../../../theme';
 import { foodSizes } from '../../../theme/foodSizes';
 import { formatNumber } from '../../../utils/formatNumber';
+import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { GoalFigure } from '../components/GoalFigure';
 import { NUTRIENT_COLORS } from '../components/nutrientColors';
-import { UnreadableBanner } from '../components/UnreadableBanner';
 import { useFoodDay } from '../hooks/useFoodDay';
 import { NutritionRing } from './NutritionRing';
 
@@ -30,7 +30,7 @@ export function NutritionCard(): ReactElement {
   const { day, failure } = useFoodDay(useCurrentDate());
 
   if (failure) {
-    return <UnreadableBanner title="Today’s food didn’t open" failure={failure} />;
+    return <ReadFailureBanner title="Today’s food didn’t open" error={failure} />;
   }
   if (!day) {
     return <Skeleton height={foodSizes.summarySkeletonHeight} radius={radii.card} />;

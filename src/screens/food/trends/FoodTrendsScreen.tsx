@@ -7,8 +7,8 @@ import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { radii, sizes } from '../../../theme';
+import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { PeriodSwitcher } from '../components/PeriodSwitcher';
-import { UnreadableBanner } from '../components/UnreadableBanner';
 import { TrendCharts } from './TrendCharts';
 import { useFoodTrends } from './useFoodTrends';
 
@@ -38,7 +38,7 @@ export function FoodTrendsScreen({ route }: FoodTrendsScreenProps): ReactElement
         onNext={() => trends.shiftPeriod(1)}
       />
       {trends.failure && (
-        <UnreadableBanner title="These days didn’t open" failure={trends.failure} />
+        <ReadFailureBanner title="These days didn’t open" error={trends.failure} />
       )}
       {!days && !trends.failure && (
         <SkeletonGroup label="Loading the charts">

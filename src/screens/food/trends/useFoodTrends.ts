@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../hooks/storeHooks';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useGetDailyTotalsQuery } from '../../../store/food/foodApi';
 import { selectNutritionGoals } from '../../../store/food/foodSelectors';
-import type { QueryFailure } from '../components/UnreadableBanner';
+import type { QueryFailure } from '../hooks/useFoodDay';
 
 interface FoodTrendsState {
   range: TrendRange;
