@@ -25,6 +25,13 @@ test('Today after a break', async ({ page }) => {
   await captureScreen(page, 'reason-comeback');
 });
 
+test('Today in two columns at 768 wide', async ({ page }) => {
+  test.skip(page.viewportSize().width < 768);
+  await openApp(page, { scenario: 'trained' });
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await captureScreen(page, 'today');
+});
+
 test('Today without a plan', async ({ page }) => {
   await openApp(page, { scenario: 'no-plan' });
   await captureScreen(page, 'today-no-plan');

@@ -9,7 +9,7 @@ import { RuleCard } from './components/RuleCard';
 import { TargetActions } from './components/TargetActions';
 import { TargetCard } from './components/TargetCard';
 
-export interface ExplainedTarget {
+interface ExplainedTarget {
   name: string;
   plan: ExercisePlan;
   lastResult: ExerciseResult | null;

@@ -13,7 +13,7 @@ import { formatTarget } from '../../domain/progression/presentation/formatTarget
 import type { ExercisePlan } from '../../domain/progression/progression';
 import { colors, iconSizes, spacing } from '../../theme';
 
-interface TargetRowProps extends Pick<ListItemProps, 'onPress' | 'control'> {
+interface TargetRowProps extends Pick<ListItemProps, 'onPress'> {
   name: string;
   muscleGroup: MuscleGroup | null;
   plan: ExercisePlan;
@@ -29,10 +29,9 @@ export function TargetRow({
   previousTarget,
   supersetLetter,
   onPress,
-  control,
 }: TargetRowProps): ReactElement {
   return (
-    <ListItem onPress={onPress} control={control} style={styles.row}>
+    <ListItem onPress={onPress} style={styles.row}>
       <MuscleStripe muscleGroup={muscleGroup} />
       <View style={styles.content}>
         <View style={styles.heading}>

@@ -1,13 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
 import { BodyMap } from '../../../components/graphics/BodyMap';
 import { AppText } from '../../../components/text/AppText';
 import { getTrainedMuscles } from '../../../domain/movement/trainedMuscles';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary } from '../../../store/log/logSelectors';
-import { colors, spacing } from '../../../theme';
-import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
+import { breakpoints, colors, sizes, spacing } from '../../../theme';
 
 interface WorkoutHeroProps {
   overline: ReactNode;
@@ -20,6 +19,8 @@ interface WorkoutHeroProps {
   secondaryAction?: ReactNode;
 }
 
+const MIN_REGULAR_WIDTH = breakpoints.narrow - 2 * spacing.gutter;
+
 export function WorkoutHero({
   overline,
   title,
@@ -30,9 +31,13 @@ export function WorkoutHero({
   secondaryAction,
 }: WorkoutHeroProps): ReactElement {
   const library = useAppSelector(selectMovementLibrary);
-  const hasActionRow = useIsNarrowLayout() || Boolean(secondaryAction);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  // The card is measured because a tablet's column can be narrower than a phone.
+  const [cardWidth, setCardWidth] = useState(windowWidth - 2 * spacing.gutter);
+  const isNarrow = cardWidth < MIN_REGULAR_WIDTH * fontScale;
+  const hasActionRow = isNarrow || Boolean(secondaryAction);
   return (
-    <Card variant="hero">
+    <Card variant="hero" onLayout={event => setCardWidth(event.nativeEvent.layout.width)}>
       <View style={styles.row}>
         <View style={styles.main}>
           <View style={styles.text}>
@@ -52,7 +57,10 @@ export function WorkoutHero({
           {!hasActionRow && action}
         </View>
         <View style={styles.bodyMap}>
-          <BodyMap {...getTrainedMuscles(movementIds.flatMap(id => library.get(id) ?? []))} />
+          <BodyMap
+            size={isNarrow ? sizes.bodyMapSmall : sizes.bodyMapLarge}
+            {...getTrainedMuscles(movementIds.flatMap(id => library.get(id) ?? []))}
+          />
         </View>
       </View>
       {hasActionRow && (
