@@ -7,7 +7,6 @@ import {
 } from '../../../../test/support/photoActions';
 import { createDeviceWithSets } from '../../../../test/support/photoSupport';
 import { pressControl } from '../../../../test/support/renderApp';
-import { readPhotoIndex } from '../../../storage/photos/photoSetRepository';
 
 async function captureThreePoses() {
   const app = await openUnlockedVault();
@@ -33,7 +32,7 @@ test('one press takes front, side and back, with a cue after each', async () => 
 });
 
 test('a capture puts no image data or unwrapped key in a file, the database or the store', async () => {
-  const { services, store, database } = await openUnlockedVault();
+  const { services, store } = await openUnlockedVault();
   const writeFile = jest.spyOn(services.photoFileStore, 'writeFile');
 
   await startCapture();
@@ -41,9 +40,9 @@ test('a capture puts no image data or unwrapped key in a file, the database or t
   await pressControl('Save set');
   await screen.findByRole('button', { name: /^Back photo, 11 Jan 2027/ });
 
-  const [{ id }] = await readPhotoIndex(database);
-  const { envelope } = await store.dispatch((_dispatch, _getState, { photoVault }) =>
-    photoVault.exportSet(id),
+  const [[setId]] = writeFile.mock.calls;
+  const { envelope } = await act(() =>
+    store.dispatch((_dispatch, _getState, { photoVault }) => photoVault.exportSet(setId)),
   );
   const secrets = [
     Buffer.from(PLAINTEXT_MARKER),

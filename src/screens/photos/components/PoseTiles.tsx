@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { POSE_LABELS } from '../../../domain/photos/photoLabels';
 import { POSES, type Pose } from '../../../domain/photos/photoSet';
 import { borderWidths, colors, radii, spacing } from '../../../theme';
@@ -14,6 +15,8 @@ interface PoseTilesProps {
 }
 
 export function PoseTiles({ selectedPose, renderPhoto, onPress }: PoseTilesProps): ReactElement {
+  // On a small tile, a label at the top would cover the head.
+  const labelCorner = useIsNarrowLayout() || selectedPose ? 'bottomLeft' : 'topLeft';
   return (
     <View style={styles.row}>
       {POSES.map(pose => (
@@ -25,7 +28,7 @@ export function PoseTiles({ selectedPose, renderPhoto, onPress }: PoseTilesProps
           style={styles.tile}
         >
           {renderPhoto(pose)}
-          <PhotoLabel text={POSE_LABELS[pose]} corner="topLeft" />
+          <PhotoLabel text={POSE_LABELS[pose]} corner={labelCorner} />
           {pose === selectedPose && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
         </AppPressable>
       ))}
