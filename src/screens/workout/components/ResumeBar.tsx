@@ -42,7 +42,6 @@ export function ResumeBar(): ReactElement | null {
   const status = restSec > 0 ? `Rest ${formatClock(restSec)}` : 'Live';
   return (
     <AppPressable
-      aria-label={`Return to ${name}`}
       onPress={() => navigation.navigate('Workout')}
       style={[styles.bar, getTint(color), { paddingBottom }]}
     >
@@ -55,7 +54,9 @@ export function ResumeBar(): ReactElement | null {
         </AppText>
       </View>
       <ElapsedClock variant="smallFigure" startedAt={startedAt} />
-      <ChevronUp size={iconSizes.button} color={color} />
+      <View role="img" aria-label="Return to workout">
+        <ChevronUp size={iconSizes.button} color={color} />
+      </View>
     </AppPressable>
   );
 }

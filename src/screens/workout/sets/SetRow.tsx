@@ -1,11 +1,10 @@
-import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import type { LoadType } from '../../../domain/movement/movement';
-import { formatLoad, formatSet } from '../../../domain/session/formatSet';
+import { formatLoad, formatReps, formatSet } from '../../../domain/session/formatSet';
 import type { SetKind, SetLog } from '../../../domain/session/session';
 import { isWeightMissing } from '../../../domain/session/setInput';
 import { getRepsOrSeconds } from '../../../domain/statistics/setMeasures';
@@ -37,29 +36,30 @@ function UnmemoizedSetRow(props: SetRowProps): ReactElement {
   const { set, name, lastSet, loadType, unit, isSelected, onSelect } = props;
   const lastResult = lastSet && formatSet(lastSet, loadType, unit, { compact: true });
   const kindLabel = KIND_LABELS[set.kind];
-  const emptyLoad = isWeightMissing(set, loadType) ? '–' : 'BW';
+  const load = isWeightMissing(set, loadType)
+    ? null
+    : (formatLoad(set.weight, loadType, unit) ?? 'BW');
+  const amount = getRepsOrSeconds(set);
   const figureProps = {
     color: set.kind === 'warmup' ? colors.textSecondary : colors.textPrimary,
     maxFontSizeMultiplier: maxFontScales.display,
   };
-  const label = compact([
-    name,
-    formatSet(set, loadType, unit),
-    set.done && 'logged',
-    set.rpe && `RPE ${set.rpe}`,
-    lastResult && `last time ${lastResult}`,
-  ]).join(', ');
+  // A screen reader joins the labels of the cells into the row's name, hence their commas.
   return (
     <AppPressable
-      aria-label={label}
       aria-expanded={isSelected}
       onPress={() => onSelect(isSelected ? null : set.id)}
       style={[columnStyles.row, styles.row]}
     >
-      <View style={columnStyles.status}>
+      <View
+        role="img"
+        aria-label={set.done ? `${name}, logged,` : `${name},`}
+        style={columnStyles.status}
+      >
         <SetDisc set={set} setNumber={props.setNumber} isNext={props.isNext} />
       </View>
       <AppText
+        aria-label={kindLabel ? undefined : `last time ${lastResult ?? 'none'},`}
         variant="caption"
         color={kindLabel?.color}
         maxFontSizeMultiplier={maxFontScales.display}
@@ -68,18 +68,24 @@ function UnmemoizedSetRow(props: SetRowProps): ReactElement {
         {kindLabel?.text ?? lastResult ?? '–'}
       </AppText>
       <Figure
-        value={formatLoad(set.weight, loadType, unit) ?? emptyLoad}
+        aria-label={`${load ?? 'no weight'},`}
+        value={load ?? '–'}
         style={columnStyles.weight}
         {...figureProps}
       />
       <Figure
-        value={getRepsOrSeconds(set)}
+        aria-label={formatReps(amount, loadType)}
+        value={amount}
         unit={loadType === 'timed' ? 's' : undefined}
         style={columnStyles.amount}
         {...figureProps}
       />
-      <View style={[columnStyles.effort, styles.effort, set.rpe !== null && styles.rated]}>
+      <View
+        aria-hidden={set.rpe === null}
+        style={[columnStyles.effort, styles.effort, set.rpe !== null && styles.rated]}
+      >
         <AppText
+          aria-label={set.rpe === null ? undefined : `RPE ${set.rpe}`}
           variant={set.rpe === null ? 'caption' : 'captionStrong'}
           maxFontSizeMultiplier={maxFontScales.display}
         >
