@@ -14,6 +14,8 @@ interface ExerciseHeadingProps {
   trailing: ReactNode;
 }
 
+const MAX_TITLE_LENGTH = 40;
+
 export function ExerciseHeading({
   exercise,
   variant,
@@ -27,7 +29,10 @@ export function ExerciseHeading({
         <ExerciseStripe exercise={exercise} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
-            <AppText variant={variant} style={styles.name}>
+            <AppText
+              variant={exercise.name.length > MAX_TITLE_LENGTH ? 'exerciseName' : variant}
+              style={styles.name}
+            >
               {exercise.name}
             </AppText>
             {letter && <SupersetTag letter={letter} isActive={variant === 'title'} />}

@@ -25,7 +25,7 @@ export function useLogSet({ exercise, set }: WorkoutSet, errorDisplay?: 'inline'
     notifySetLogged(set.id);
     haptics.play(record ? 'success' : 'medium');
     if (record) {
-      const message = `Record · ${formatRecordValue(record, unit)}\n${RECORD_LABELS[record.kind]}`;
+      const message = `Record · ${RECORD_LABELS[record.kind]}, ${formatRecordValue(record, unit)}`;
       showToast({ tone: 'record', message });
     }
   }
