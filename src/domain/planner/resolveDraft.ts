@@ -21,7 +21,7 @@ export interface TrainingState {
 }
 
 /** The records that accepting a draft saves. `exercises` omits those kept from the active program. */
-export interface ResolvedDraft extends ProgramRecords {
+interface ResolvedDraft extends ProgramRecords {
   newMovements: Unsaved<MovementRecord>[];
   /** The training context once the records are saved. */
   context: TrainingContext;

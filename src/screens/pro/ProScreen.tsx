@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
+import { DoubleTapGuard } from '../../components/layout/DoubleTapGuard';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/text/AppText';
@@ -42,9 +43,12 @@ export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): 
     </>
   );
   return isIntro ? (
-    <Screen hasGlow header={<IntroHeader onClose={goBack} />} footer={footer}>
-      {content}
-    </Screen>
+    <>
+      <Screen hasGlow header={<IntroHeader onClose={goBack} />} footer={footer}>
+        {content}
+      </Screen>
+      <DoubleTapGuard />
+    </>
   ) : (
     <PushedScreen hasGlow title="Ironsage Pro" onBack={goBack} footer={footer}>
       {content}

@@ -54,7 +54,7 @@ export function useBillingActions(): BillingActions {
     isPurchasing: runningOperation === 'purchase',
     purchase: plan => runOperation('purchase', purchasePro(plan)),
     restoreAction: createAction('Restore purchases', 'restore', restorePro()),
-    verifyAction: createAction('Check again', 'verify', refreshEntitlement()),
+    verifyAction: createAction('Retry', 'verify', refreshEntitlement()),
     manageAction: createLinkAction('Manage subscription', billing.store.managementUrl),
     termsAction: createLinkAction('Terms', billing.store.termsUrl),
   };

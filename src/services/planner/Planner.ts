@@ -3,7 +3,7 @@ import type { ProviderConnection } from '../../domain/planner/ownProvider';
 import { planDraftSchema, type PlanDraft } from '../../domain/planner/planDraft';
 import type { ApiSchemas } from '../api/apiClient';
 
-export type HostedPlanBody = ApiSchemas['PlanRequest'];
+type HostedPlanBody = ApiSchemas['PlanRequest'];
 export type PlanBody = Omit<HostedPlanBody, 'freeWorkoutsUsed'>;
 
 /** `body` is both what the preview shows and what is sent. */

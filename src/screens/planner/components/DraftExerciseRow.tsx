@@ -28,7 +28,7 @@ export function DraftExerciseRow({
   const facts = compact([
     formatSetScheme(exercise, movement.loadType),
     formatLoad(plan.target.weight, movement.loadType, plan.prescription.unit),
-    `${exercise.restSec} s rest`,
+    `${exercise.restSec}\u00a0s\u00a0rest`,
   ]);
   return (
     <ListItem>

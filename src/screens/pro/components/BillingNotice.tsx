@@ -63,7 +63,7 @@ export function BillingNotice({
       <Banner
         isAnnounced
         tone="warning"
-        title="Couldn’t verify your subscription"
+        title="Couldn’t verify Pro"
         message={message}
         action={verifyAction}
       />
