@@ -13,7 +13,7 @@ import { buildLineChartLayout, type LineChartPoint } from './geometry/lineChartL
 import { LineChartSelection } from './parts/LineChartSelection';
 import { LineChartSeries } from './parts/LineChartSeries';
 
-export interface LineChartProps {
+interface LineChartProps {
   /** Read by screen readers. */
   label: string;
   /** Oldest first. Keep the array's identity while scrubbing, because the layout is cached on it. */

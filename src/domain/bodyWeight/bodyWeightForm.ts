@@ -6,7 +6,7 @@ import type { WeightUnit } from '../weight/weight';
 import { parseWeightInput } from '../weight/weightInput';
 import type { BodyWeight } from './bodyWeight';
 
-export interface BodyWeightFields {
+interface BodyWeightFields {
   weight: string;
   date: LocalDate;
 }

@@ -11,7 +11,7 @@ const MAX_NOTE_LENGTH = 1000;
 const MIN_DATE = '1970-01-01';
 
 /** The fields of the details form. */
-export interface SessionDetails {
+interface SessionDetails {
   name: string;
   date: LocalDate;
   startTime: TimeOfDay;

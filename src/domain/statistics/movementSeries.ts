@@ -5,7 +5,7 @@ import { getPercentChange, toAxisValue, WORKLOAD_METRICS, type Metric } from './
 import type { MovementHistoryEntry } from './movementHistory';
 
 /** `value` and `barValue` are in the units of the chart's axes. */
-export interface MovementSeriesPoint {
+interface MovementSeriesPoint {
   date: LocalDate;
   value: number;
   barValue?: number;

@@ -5,7 +5,7 @@ import type { SessionDigest } from './sessionDigest';
 
 const DAYS_PER_WEEK = WEEKDAYS.length;
 
-export interface PeriodTotals {
+interface PeriodTotals {
   workoutCount: number;
   setCount: number;
   volume: Milligrams;

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { showToast } from '../../components/states/showToast';
 import type { Session } from '../../domain/session/session';
@@ -7,9 +8,15 @@ import { deleteSession, editSession, saveSession } from '../../store/progress/se
 import type { ApplySessionEdit } from './editor/useSetEditor';
 import { formatChangeNotice } from './formatChangeNotice';
 
+interface EditNotice {
+  message: string;
+  editedSession: Session;
+  onUndo: () => void;
+}
+
 interface SavedSessionActions {
-  /** The outcome of the latest edit. */
-  notice: { message: string; onUndo: () => void } | null;
+  /** The outcome of the latest edit, until a change from elsewhere that Undo would overwrite. */
+  notice: EditNotice | null;
   dismissNotice(): void;
   applyEdit: ApplySessionEdit;
   deleteWithUndo(): void;
@@ -19,7 +26,11 @@ interface SavedSessionActions {
 export function useSavedSession(session: Session, onDeleted: () => void): SavedSessionActions {
   const dispatch = useAppDispatch();
   const { save } = useSaveAction();
-  const [notice, setNotice] = useState<SavedSessionActions['notice']>(null);
+  const [notice, setNotice] = useState<EditNotice | null>(null);
+  const isNoticeCurrent = isEqual(session, {
+    ...notice?.editedSession,
+    updatedAt: session.updatedAt,
+  });
 
   // The closure holds the session as it was before the edit or the deletion.
   function restoreSession(): Promise<boolean> {
@@ -39,15 +50,20 @@ export function useSavedSession(session: Session, onDeleted: () => void): SavedS
   }
 
   return {
-    notice,
+    notice: isNoticeCurrent ? notice : null,
     dismissNotice: () => setNotice(null),
     deleteWithUndo: () => save(removeSession),
     applyEdit: async (heading, update) => {
-      if (session.exercises.length > 0 && update(session).exercises.length === 0) {
+      const editedSession = update(session);
+      if (session.exercises.length > 0 && editedSession.exercises.length === 0) {
         return removeSession();
       }
       const targetChanges = await dispatch(editSession(session.id, update));
-      setNotice({ message: formatChangeNotice(heading, targetChanges), onUndo: restoreSession });
+      setNotice({
+        message: formatChangeNotice(heading, targetChanges),
+        editedSession,
+        onUndo: restoreSession,
+      });
     },
   };
 }

@@ -9,7 +9,7 @@ import { getKeyTags, storageApi } from '../persistence/storageApi';
 /** Covers a four-week trend and the seven days that its first average needs. */
 const RECENT_MONTH_COUNT = 3;
 
-export interface BodyWeightLog {
+interface BodyWeightLog {
   /** Oldest first. */
   entries: BodyWeight[];
   /** The months that are missing from `entries` because they could not be read. */

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { getMonth } from '../../../domain/calendar/localDate';
 import { collections } from '../../../storage/records/collections';
 import { readRecords } from '../../../storage/records/readRecords';
+import { saveSession } from '../../../store/progress/sessionThunks';
 import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
 
 async function openSegment(segment, scenario = 'two-workouts') {
@@ -171,6 +172,17 @@ describe('Session detail', () => {
         updatedAt: original.updatedAt + 2,
       }),
     );
+  });
+
+  it('withdraws Undo when the session changes elsewhere', async () => {
+    const app = await openSession();
+    await pressControl('Bench Press options');
+    await pressControl('Remove exercise');
+    await screen.findByRole('button', { name: 'Undo' });
+    const session = await readSessionOn(app, '2027-01-07');
+    await act(() => app.store.dispatch(saveSession({ ...session, note: 'From the tablet' })));
+    await screen.findByText('From the tablet');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('repeats the workout', async () => {
