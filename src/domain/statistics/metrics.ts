@@ -1,8 +1,8 @@
 import { formatNumber } from '../../utils/formatNumber';
 import type { LoadType } from '../movement/movement';
 import { formatReps } from '../session/formatSet';
-import { toUnitValue } from '../weight/convertWeight';
 import { formatMilligrams, formatVolume } from '../weight/formatWeight';
+import { MILLIGRAMS_PER_UNIT } from '../weight/milligrams';
 import type { WeightUnit } from '../weight/weight';
 import type { MovementHistoryEntry } from './movementHistory';
 import type { MovementSummary } from './movementSummary';
@@ -69,9 +69,9 @@ export function getPrimaryMetric(loadType: LoadType, { recentEntries }: Movement
   }
 }
 
-/** Converts `value` to the number that a chart's axis shows. */
-export function toAxisValue(value: number, { quantity }: Metric, unit: WeightUnit): number {
-  return quantity === 'weight' || quantity === 'volume' ? toUnitValue(value, unit) : value;
+/** Returns the value of a metric that is one unit on a chart's axis. */
+export function getAxisUnitSize({ quantity }: Metric, unit: WeightUnit): number {
+  return quantity === 'weight' || quantity === 'volume' ? MILLIGRAMS_PER_UNIT[unit] : 1;
 }
 
 /** Formats `Estimated 1RM, kg`, `Total time, s` or `Most reps`. */

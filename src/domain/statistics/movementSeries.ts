@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar/localDate';
 import type { LoadType } from '../movement/movement';
 import type { WeightUnit } from '../weight/weight';
-import { getPercentChange, toAxisValue, WORKLOAD_METRICS, type Metric } from './metrics';
+import { getAxisUnitSize, getPercentChange, WORKLOAD_METRICS, type Metric } from './metrics';
 import type { MovementHistoryEntry } from './movementHistory';
 
 /** `value` and `barValue` are in the units of the chart's axes. */
@@ -29,14 +29,16 @@ export function buildMovementSeries(
   unit: WeightUnit,
 ): MovementSeries {
   const barMetric = metric === WORKLOAD_METRICS[loadType] ? null : WORKLOAD_METRICS[loadType];
-  const points = entries
-    .filter(entry => entry[metric.field] !== null)
-    .map(entry => ({
-      date: entry.date,
-      value: toAxisValue(entry[metric.field] ?? 0, metric, unit),
-      barValue: barMetric ? toAxisValue(entry[barMetric.field] ?? 0, barMetric, unit) : undefined,
-      entry,
-    }));
+  const unitSize = getAxisUnitSize(metric, unit);
+  const barUnitSize = getAxisUnitSize(WORKLOAD_METRICS[loadType], unit);
+  const points: MovementSeriesPoint[] = [];
+  for (const entry of entries) {
+    const value = entry[metric.field];
+    if (value !== null) {
+      const barValue = barMetric ? (entry[barMetric.field] ?? 0) / barUnitSize : undefined;
+      points.push({ date: entry.date, value: value / unitSize, barValue, entry });
+    }
+  }
   const [first, last] = [points[0], points.at(-1)];
   const percentChange =
     first && last && first !== last ? getPercentChange(first.value, last.value) : null;

@@ -28,7 +28,7 @@ export const RECORD_LABELS: Record<RecordKind, string> = {
 };
 
 /** The records that each load type keeps, most significant first. */
-export const RECORD_KINDS: Record<LoadType, RecordKind[]> = {
+const RECORD_KINDS: Record<LoadType, RecordKind[]> = {
   external: ['heaviestWeight', 'oneRepMax', 'setVolume'],
   bodyweight: ['heaviestWeight', 'mostReps'],
   assisted: ['leastAssistance'],
