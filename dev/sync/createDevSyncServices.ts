@@ -1,6 +1,7 @@
 import type { SyncServices } from '../../src/services/sync/SyncServices';
+import { createFakeSyncServices } from '../../test/fakes/sync/createFakeSyncServices';
 import type { DevContext } from '../DevContext';
 
-export function createDevSyncServices(_context: DevContext): SyncServices {
-  return {};
+export function createDevSyncServices({ base }: DevContext): SyncServices {
+  return createFakeSyncServices(base);
 }

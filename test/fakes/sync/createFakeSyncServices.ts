@@ -1,5 +1,7 @@
-import type { FakeBaseServices } from '../device/createFakeBaseServices';
+import type { BaseServices } from '../../../src/services/Services';
+import { createFakeHealthSource } from '../health/fakeHealthSource';
+import { createFakeCloudStore } from './fakeCloudStore';
 
-export function createFakeSyncServices(_base: FakeBaseServices) {
-  return {};
+export function createFakeSyncServices({ connectivity }: Pick<BaseServices, 'connectivity'>) {
+  return { cloudStore: createFakeCloudStore(connectivity), healthSource: createFakeHealthSource() };
 }
