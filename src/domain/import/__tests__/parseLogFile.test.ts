@@ -9,6 +9,7 @@ const UNTYPED_SAMPLES = [
   'strong-android-mixed-units',
   'fitnotes-unquoted-comma',
 ];
+const SPANISH_HEADER = 'Fecha,Entreno,Duración,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,Notas,Notas del entreno,RPE';
 
 async function parseHistory(text, options = { unit: 'kg' }) {
   const { history } = await parseLogFile(text, options);
@@ -70,6 +71,11 @@ describe('a file saved by a spreadsheet', () => {
     ['a title row', text => `My training,,,,,,,,,,,\n\n${text}`],
     ['empty rows', text => text.replaceAll('\n', '\n,,,\n\n')],
     ['mixed line ends', text => text.replace('\n', '\r\n').replace(/8\.5\n/, '8.5\r')],
+    ['spaces after separators', text => text.replaceAll('"', '').replaceAll(',', ', ')],
+    ['an added column', text => text.replace(/^(?=.)/gm, 'x,')],
+    ['units in the weight cells', text => text.replaceAll('62.5', '62.5 kg')],
+    ['a retyped workout name', text => text.replace(/"Upper"(?=.*Pull Up)/, 'upper.')],
+    ['a header in an unknown language', text => text.replace(/.*/, SPANISH_HEADER)],
     ['dotted dates', replaceDates('$3.$2.$1')],
     ['slashed ISO dates', replaceDates('$1/$2/$3')],
   ])('gives the same workouts with %s', async (_name, transform) => {

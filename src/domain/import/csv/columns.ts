@@ -1,26 +1,26 @@
 import type { ImportSource } from '../importedHistory';
 
-/** The normalized English headers of each field. */
+/** The normalized headers of each field, in English and in Strong's German and French. */
 const FIELD_PATTERNS = {
   workoutNumber: /^workout$/,
-  date: /^(date|starttime)$/,
+  date: /^(date|starttime|datum)$/,
   endDate: /^endtime$/,
-  workoutName: /^(workoutname|title)$/,
-  duration: /^(workout)?duration(sec)?$/,
-  exercise: /^exercise(name|title)?$/,
+  workoutName: /^(workoutname|title|nomdelentraînement)$/,
+  duration: /^((workout)?duration(sec)?|dauer|durée)$/,
+  exercise: /^(exercise(name|title)?|namederübung|nomdelexercice)$/,
   category: /^category$/,
   supersetId: /^superset(id)?$/,
-  setOrder: /^setorder$/,
+  setOrder: /^(setorder|reihenfolgefestlegen|ordredelasérie)$/,
   setType: /^settype$/,
-  weight: /^(weight|(weight)?(kg|lb)s?)$/,
+  weight: /^(weight|gewicht|poids|(weight|gewicht|poids)?(kg|lb)s?)$/,
   weightUnit: /^weightunit$/,
-  reps: /^reps$/,
-  seconds: /^(seconds|durationseconds|time)$/,
-  distance: /^(distance(km|m|meters|mi|miles)?|km|mi)$/,
+  reps: /^(reps|wiederh|réps)$/,
+  seconds: /^(seconds|durationseconds|time|sekunden|secondes)$/,
+  distance: /^(distance(km|m|meters|mi|miles)?|km|mi|entfernung)$/,
   distanceUnit: /^distanceunit$/,
   rpe: /^rpe$/,
-  note: /^(notes?|exercisenotes|comment)$/,
-  workoutNote: /^(workoutnotes?|description)$/,
+  note: /^(notes?|exercisenotes|comment|notizen)$/,
+  workoutNote: /^(workoutnotes?|description|workoutnotizen|notesdentraînement)$/,
 };
 
 export type Field = keyof typeof FIELD_PATTERNS;
@@ -49,7 +49,7 @@ export const STRONG_FIELD_ORDERS = [
 ].map(order => order.split(' ') as Field[]);
 
 export function normalizeHeader(header: string): string {
-  return header.toLowerCase().replace(/[\s_\-.:#*"()[\]]/g, '');
+  return header.normalize('NFKC').toLowerCase().replace(/[\s_\-.:#*"'’()[\]]/g, '');
 }
 
 export function findField(header: string): Field | undefined {

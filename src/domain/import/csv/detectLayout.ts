@@ -1,7 +1,7 @@
 import { compact, dropRightWhile, maxBy } from 'es-toolkit';
 import type { WeightUnit } from '../../weight/weight';
 import { refuseFile, type ImportRefusal, type ImportSource } from '../importedHistory';
-import { parseDuration, parseUnit } from './cellValues';
+import { parseDuration, parseNumber, parseUnit } from './cellValues';
 import {
   findField,
   normalizeHeader,
@@ -9,11 +9,13 @@ import {
   STRONG_FIELD_ORDERS,
   type Field,
 } from './columns';
-import { hasContent, splitLine } from './splitRows';
+import { parseDateTime } from './parseDateTime';
+import { splitLine } from './splitRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_PREAMBLE_LENGTH = 20_000;
 const MAX_PREAMBLE_LINE_COUNT = 40;
+const DATA_OR_ENGLISH_PATTERN = /\d|^exercise/;
 const SOURCES = Object.keys(REQUIRED_HEADERS) as ImportSource[];
 
 export interface Layout {
@@ -31,7 +33,7 @@ interface HeaderMatch extends Pick<Layout, 'source' | 'fields'> {
   missingHeaders: string[];
 }
 
-function matchEnglishHeaders(headers: string[]): HeaderMatch {
+function matchHeadersByName(headers: string[]): HeaderMatch {
   const normalizedHeaders = headers.map(normalizeHeader);
   const countOwnHeaders = (source: ImportSource): number =>
     Object.values(REQUIRED_HEADERS[source]).filter(header =>
@@ -48,33 +50,32 @@ function matchEnglishHeaders(headers: string[]): HeaderMatch {
 function isPlausibleCell(field: Field, cell: string): boolean {
   switch (field) {
     case 'date':
-      return /\d[:.]\d\d/.test(cell);
+      return (parseDateTime(cell, 'dmy') ?? parseDateTime(cell, 'mdy')) !== null;
     case 'duration':
       return cell === '' || parseDuration(cell) !== null;
     case 'exercise':
-      return /[^\d\s.,]/.test(cell);
+      return /[^\d\s.,]{2}/.test(cell) && parseDuration(cell) === null;
     case 'weight':
     case 'reps':
     case 'distance':
     case 'seconds':
-      return /^[\d\s.,-]*$/.test(cell);
+      return !Number.isNaN(parseNumber(cell, false));
     default:
       return true;
   }
 }
 
-function matchTranslatedHeaders(headers: string[], firstRow: string[]): HeaderMatch | undefined {
-  const knownFields = dropRightWhile(headers, header => header.trim() === '').map(findField);
-  if (knownFields.includes('exercise')) {
+/** Reads a Strong header in any language by position, if one of `dataRows` fits that order. */
+function matchHeadersByPosition(headers: string[], dataRows: string[][]): HeaderMatch | undefined {
+  if (headers.some(header => DATA_OR_ENGLISH_PATTERN.test(normalizeHeader(header)))) {
     return undefined;
   }
+  const knownFields = dropRightWhile(headers, header => header.trim() === '').map(findField);
   const order = STRONG_FIELD_ORDERS.find(
     fields =>
       fields.length === knownFields.length &&
-      fields.every(
-        (field, index) =>
-          (knownFields[index] ?? field) === field && isPlausibleCell(field, firstRow[index] ?? ''),
-      ),
+      fields.every((field, index) => (knownFields[index] ?? field) === field) &&
+      dataRows.some(row => fields.every((field, index) => isPlausibleCell(field, row[index]?.trim() ?? ''))),
   );
   const fields = headers.map((_, index) => order?.[index]);
   return order && { source: 'Strong', fields, missingHeaders: [] };
@@ -87,11 +88,7 @@ export function detectLayout(text: string): Layout | ImportRefusal {
   for (const delimiter of DELIMITERS) {
     const rows = lines.map(line => splitLine(line, delimiter));
     for (const [index, headers] of rows.entries()) {
-      const firstRow = rows.slice(index + 1).find(hasContent);
-      const canBeTranslated = firstRow && !headers.some(header => /\d/.test(header));
-      const match =
-        (canBeTranslated && matchTranslatedHeaders(headers, firstRow)) ||
-        matchEnglishHeaders(headers);
+      const match = matchHeadersByPosition(headers, rows.slice(index + 1)) ?? matchHeadersByName(headers);
       const { source, fields, missingHeaders } = match;
       if (missingHeaders.length === 0) {
         const unit = parseUnit(headers[fields.indexOf('weight')] ?? '');

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { splitWeightCell } from './cellValues';
+import { parseNumber, splitWeightCell } from './cellValues';
 import type { Field } from './columns';
 import type { Layout } from './detectLayout';
 import type { CsvRow } from './splitRows';
@@ -28,7 +28,7 @@ export function createRowReader({ source, fields }: Layout): (row: CsvRow) => Na
   function joinSplitName(cells: string[]): string[] {
     const extraCount = cells
       .slice(weightIndex)
-      .findIndex(cell => /^[\d\s.,-]*$/.test(cell) || splitWeight(cell));
+      .findIndex(cell => !Number.isNaN(parseNumber(cell.trim(), false)) || splitWeight(cell));
     if (extraCount <= 0 || cells.length - extraCount < columnCount) {
       return cells;
     }

@@ -10,10 +10,6 @@ export interface CsvRow {
 const ROW_START_PATTERN = /^("[^"]{0,200}"[,;\t|])?[^\n]{0,40}\b(19|20)\d\d\b/;
 const MIN_ROW_DELIMITER_COUNT = 7;
 
-export function hasContent(cells: string[]): boolean {
-  return cells.some(cell => cell.trim() !== '');
-}
-
 export function splitLine(line: string, delimiter: string): string[] {
   return new Papa.Parser({ delimiter, newline: '\n' }).parse(line, 0, false).data[0] ?? [];
 }
@@ -49,7 +45,7 @@ export function* splitRows(
       isQuoteOpen = !hasOddQuoteCount(line);
     }
     const cells = rowText === '' ? [] : splitLine(rowText, delimiter);
-    if (hasContent(cells)) {
+    if (cells.some(cell => cell.trim() !== '')) {
       yield { lineNumber, cells };
     }
   }
