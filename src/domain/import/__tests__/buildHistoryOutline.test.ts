@@ -64,9 +64,10 @@ it('leaves out a routine that was dropped', () => {
   expect(days.map(day => day.name)).toEqual(['New']);
 });
 
-it('takes the rep range from the heaviest working sets', () => {
+it('takes the set count and rep range from the heaviest working sets', () => {
   const sets = [
     buildSet({ kind: 'warmup', weight: buildWeight(20), reps: 15 }),
+    buildSet({ weight: buildWeight(40), reps: 3 }),
     buildSet({ reps: 10 }),
     buildSet({ reps: 6 }),
     buildSet({ kind: 'drop', weight: buildWeight(40), reps: 20 }),

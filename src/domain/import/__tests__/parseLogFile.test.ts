@@ -9,7 +9,8 @@ const UNTYPED_SAMPLES = [
   'strong-android-mixed-units',
   'fitnotes-unquoted-comma',
 ];
-const SPANISH_HEADER = 'Fecha,Entreno,Duración,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,Notas,Notas del entreno,RPE';
+const SPANISH_HEADER =
+  'Fecha,Entreno,Duración,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,Notas,Notas del entreno,RPE';
 
 async function parseHistory(text, options = { unit: 'kg' }) {
   const { history } = await parseLogFile(text, options);
@@ -125,6 +126,11 @@ describe('faulty rows', () => {
       buildStrongCsv({ note: '"box 12""' }, {}, { note: '"ok"' }),
     );
     expect(sets).toHaveLength(3);
+  });
+
+  it('restores an escaped line break in a note', async () => {
+    const { exercises } = await parseHistory(buildStrongCsv({ note: 'Slow\\nPause' }));
+    expect([...exercises[0].notes]).toEqual(['Slow\nPause']);
   });
 
   it('imports a 234-hour workout with no duration', async () => {

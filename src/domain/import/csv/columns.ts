@@ -49,7 +49,10 @@ export const STRONG_FIELD_ORDERS = [
 ].map(order => order.split(' ') as Field[]);
 
 export function normalizeHeader(header: string): string {
-  return header.normalize('NFKC').toLowerCase().replace(/[\s_\-.:#*"'’()[\]]/g, '');
+  return header
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_\-.:#*"'’()[\]]/g, '');
 }
 
 export function findField(header: string): Field | undefined {

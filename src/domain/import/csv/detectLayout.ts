@@ -10,7 +10,7 @@ import {
   type Field,
 } from './columns';
 import { parseDateTime } from './parseDateTime';
-import { splitLine } from './splitRows';
+import { splitCells } from './splitRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_PREAMBLE_LENGTH = 20_000;
@@ -75,7 +75,9 @@ function matchHeadersByPosition(headers: string[], dataRows: string[][]): Header
     fields =>
       fields.length === knownFields.length &&
       fields.every((field, index) => (knownFields[index] ?? field) === field) &&
-      dataRows.some(row => fields.every((field, index) => isPlausibleCell(field, row[index]?.trim() ?? ''))),
+      dataRows.some(row =>
+        fields.every((field, index) => isPlausibleCell(field, row[index]?.trim() ?? '')),
+      ),
   );
   const fields = headers.map((_, index) => order?.[index]);
   return order && { source: 'Strong', fields, missingHeaders: [] };
@@ -86,9 +88,10 @@ export function detectLayout(text: string): Layout | ImportRefusal {
   const lines = text.slice(0, MAX_PREAMBLE_LENGTH).split('\n', MAX_PREAMBLE_LINE_COUNT);
   const partialMatches: HeaderMatch[] = [];
   for (const delimiter of DELIMITERS) {
-    const rows = lines.map(line => splitLine(line, delimiter));
+    const rows = lines.map(line => splitCells(line, delimiter)[0] ?? []);
     for (const [index, headers] of rows.entries()) {
-      const match = matchHeadersByPosition(headers, rows.slice(index + 1)) ?? matchHeadersByName(headers);
+      const match =
+        matchHeadersByPosition(headers, rows.slice(index + 1)) ?? matchHeadersByName(headers);
       const { source, fields, missingHeaders } = match;
       if (missingHeaders.length === 0) {
         const unit = parseUnit(headers[fields.indexOf('weight')] ?? '');

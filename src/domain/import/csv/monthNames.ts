@@ -32,7 +32,11 @@ const getMonthsByPrefix = once(() => {
     ]).flatMap(splitWords);
     const month = monthIndex + 1;
     for (const name of names) {
-      for (let length = Math.min(MIN_PREFIX_LENGTH, name.length); length <= name.length; length += 1) {
+      for (
+        let length = Math.min(MIN_PREFIX_LENGTH, name.length);
+        length <= name.length;
+        length += 1
+      ) {
         const prefix = name.slice(0, length);
         const isShared = monthsByPrefix.has(prefix) && monthsByPrefix.get(prefix) !== month;
         monthsByPrefix.set(prefix, isShared ? null : month);

@@ -6,47 +6,52 @@ export interface CsvRow {
   cells: string[];
 }
 
-/** A line that starts like a row of an export: with a year in one of its first two cells. */
-const ROW_START_PATTERN = /^("[^"]{0,200}"[,;\t|])?[^\n]{0,40}\b(19|20)\d\d\b/;
-const MIN_ROW_DELIMITER_COUNT = 7;
+interface TableShape {
+  delimiter: string;
+  headerLineNumber: number;
+  /** One entry per column. */
+  fields: unknown[];
+}
 
-export function splitLine(line: string, delimiter: string): string[] {
-  return new Papa.Parser({ delimiter, newline: '\n' }).parse(line, 0, false).data[0] ?? [];
+const DATE_PATTERN = /\d[-/.]\w{1,3}[-/.]\d|\b(19|20)\d\d\b/;
+
+export function splitCells(text: string, delimiter: string): string[][] {
+  return new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, false).data;
 }
 
 function hasOddQuoteCount(line: string): boolean {
   return line.split('"').length % 2 === 0;
 }
 
-function isRowStart(line: string, delimiter: string): boolean {
-  return ROW_START_PATTERN.test(line) && line.split(delimiter).length > MIN_ROW_DELIMITER_COUNT;
+function isWholeRow(line: string, { delimiter, fields }: TableShape): boolean {
+  return line.split(delimiter).length >= fields.length && DATE_PATTERN.test(line);
 }
 
 /**
  * Splits the lines after the header into rows, without the blank ones. A quoted cell continues
- * over line breaks but never into the next row, because Strong does not escape quotes in notes and
- * one stray quote would otherwise absorb the rows after it.
+ * over line breaks but never into the next row, so that one stray quote in a note cannot absorb
+ * the rows after it.
  */
-export function* splitRows(
-  lines: string[],
-  { delimiter, headerLineNumber }: { delimiter: string; headerLineNumber: number },
-): Generator<CsvRow> {
-  let index = headerLineNumber;
+export function* splitRows(lines: string[], shape: TableShape): Generator<CsvRow> {
+  let index = shape.headerLineNumber;
   while (index < lines.length) {
-    const lineNumber = index + 1;
-    let rowText = lines[index] ?? '';
-    let isQuoteOpen = hasOddQuoteCount(rowText);
+    let lineNumber = index + 1;
+    let text = lines[index] ?? '';
+    let isQuoteOpen = hasOddQuoteCount(text);
     for (index += 1; isQuoteOpen; index += 1) {
       const line = lines[index];
-      if (line === undefined || isRowStart(line, delimiter)) {
+      if (line === undefined || isWholeRow(line, shape)) {
         break;
       }
-      rowText += `\n${line}`;
+      text += `\n${line}`;
       isQuoteOpen = !hasOddQuoteCount(line);
     }
-    const cells = rowText === '' ? [] : splitLine(rowText, delimiter);
-    if (cells.some(cell => cell.trim() !== '')) {
-      yield { lineNumber, cells };
+    // A quote inside an unquoted cell opens nothing, so `text` can still hold several rows.
+    for (const cells of text === '' ? [] : splitCells(text, shape.delimiter)) {
+      if (cells.some(cell => cell.trim() !== '')) {
+        yield { lineNumber, cells };
+      }
+      lineNumber += 1;
     }
   }
 }

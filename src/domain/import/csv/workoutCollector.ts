@@ -39,6 +39,11 @@ function normalizeName(cell: string): string {
   return unescapeFormula(cell).replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH).trim().normalize();
 }
 
+/** Exports also write a line break as a backslash and an n. */
+function normalizeNote(cell: string): string {
+  return unescapeFormula(cell).replaceAll('\\n', '\n').trim();
+}
+
 function completeWorkout({ workout, exercisesByLift }: WorkoutDraft): ImportedWorkout {
   const exercises = [...exercisesByLift.values()];
   const categories = uniq(compact(exercises.map(exercise => exercise.category)));
@@ -75,10 +80,10 @@ export function createWorkoutCollector(
     const writtenName = readName(row.exercise ?? '');
     const notes = getOrCreate(draft.notesByName, writtenName, () => new Set<string>());
     if (row.note) {
-      notes.add(unescapeFormula(row.note));
+      notes.add(normalizeNote(row.note));
     }
     if (row.workoutNote) {
-      draft.workout.note ||= unescapeFormula(row.workoutNote);
+      draft.workout.note ||= normalizeNote(row.workoutNote);
     }
     if (setRow.type === 'annotation' && draft.latestExercise?.name === writtenName) {
       draft.latestExercise.restSec = setRow.restSec ?? draft.latestExercise.restSec;

@@ -11,6 +11,8 @@ import { compareSessions, type Session } from '../../session/session';
 const RECENT_DAY_COUNT = 56;
 /** A routine that was last done this long before the latest workout has been dropped. */
 const CURRENT_DAY_COUNT = 21;
+/** When repeated routines cover less of the current sessions, the latest workouts are used. */
+const MIN_REGULAR_SHARE = 0.6;
 const MIN_ROUTINE_COUNT = 2;
 /** The share of movements that two sessions of one routine have in common. */
 const MIN_OVERLAP = { sameName: 0.3, otherName: 0.6 };
@@ -79,12 +81,17 @@ export function findWeeklyRoutines(sessions: Session[]): Map<Weekday, Routine> {
   const weeklyCounts = Object.values(countBy(recentSessions, ({ date }) => getWeekStart(date)));
   const dayCount = Math.round(median(weeklyCounts));
 
-  const isRegular = (routine: Routine): boolean =>
-    routine.length > 1 && getAgeDays(routine[0]) < CURRENT_DAY_COUNT;
-  const routines = sortBy(groupRoutines(recentSessions), [
-    routine => (isRegular(routine) ? -routine.length : 0),
-  ]);
-  const regularCount = Math.min(routines.filter(isRegular).length, dayCount + 1);
-  const routineCount = regularCount || Math.max(dayCount, MIN_ROUTINE_COUNT);
-  return assignWeekdays(routines.slice(0, routineCount), dayCount);
+  const routines = groupRoutines(recentSessions);
+  const countCurrent = (candidates: Session[]): number =>
+    candidates.filter(session => getAgeDays(session) < CURRENT_DAY_COUNT).length;
+  const regularRoutines = routines
+    .filter(routine => routine.length > 1 && countCurrent(routine) > 0)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, dayCount + 1);
+  const regularShare = countCurrent(regularRoutines.flat()) / countCurrent(recentSessions);
+  const latestRoutines = routines.slice(0, Math.max(dayCount, MIN_ROUTINE_COUNT));
+  return assignWeekdays(
+    regularShare >= MIN_REGULAR_SHARE ? regularRoutines : latestRoutines,
+    dayCount,
+  );
 }

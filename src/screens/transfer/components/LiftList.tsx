@@ -52,7 +52,7 @@ export function LiftList({ lifts, header, onPressLift }: LiftListProps): ReactEl
           <ListRow
             leading={<MuscleStripe muscleGroup={(movement ?? lift.definition).muscleGroup} />}
             label={lift.name}
-            caption={movement ? `Imports as ${movement.name}` : 'Added to your library'}
+            caption={movement ? `Imports as ${movement.name}` : 'Imports as a new exercise'}
             value={formatCount(lift.setCount, lift.isTimed ? 'timed set' : 'set')}
             onPress={() => onPressLift(lift)}
           />
