@@ -75,7 +75,7 @@ test('80-character names and a day of 20 exercises', async ({ page }) => {
   await editor.createBlankProgram(LONG_NAME);
   await editor.addDay(LONG_NAME, 'Wednesday');
   await editor.pressButton('Add exercise');
-  await editor.pressButton('Create your own');
+  await editor.pressButton('New exercise');
   await editor.getField('Exercise name').fill(LONG_NAME);
   await editor.pressSheetRow('Chest', 'checkbox');
   await editor.pressButton('Save exercise');

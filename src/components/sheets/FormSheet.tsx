@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../buttons/Button';
 import { FieldError } from '../forms/FieldError';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetContent';
+import { useCloseConfirmation } from './useCloseConfirmation';
 
 interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   submitLabel: string;
@@ -25,7 +26,7 @@ export function FormSheet({
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { requestClose, discardSheetProps } = useCloseConfirmation(isDirty, onClose);
   const footer = (
     <>
       <FieldError message={error} />
@@ -33,20 +34,9 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet
-      footer={footer}
-      onClose={() => (isDirty ? setIsConfirming(true) : onClose())}
-      {...sheetProps}
-    >
+    <Sheet footer={footer} onClose={requestClose} {...sheetProps}>
       {children}
-      <DiscardChangesSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onClose();
-        }}
-      />
+      <DiscardChangesSheet {...discardSheetProps} />
     </Sheet>
   );
 }

@@ -10,7 +10,6 @@ import { listMovementUses } from '../../domain/program/dayEntries';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useSheet } from '../../hooks/useSheet';
 import { selectActiveProgramRecords } from '../../store/plan/planSelectors';
-import { formatCount } from '../../utils/formatNumber';
 import { MovementBrowser } from './components/MovementBrowser';
 import { MovementRow } from './components/MovementRow';
 import { CustomMovementSheet } from './CustomMovementSheet';
@@ -26,9 +25,8 @@ export function LibraryScreen(): ReactElement {
 
   function formatPlannedDays({ id }: Movement): string {
     const days = records ? uniq(listMovementUses(records, id).map(({ day }) => day)) : [];
-    return days.length > 1
-      ? formatCount(days.length, 'day')
-      : truncate(days[0]?.name, { length: MAX_DAY_NAME_LENGTH, omission: '…' });
+    const name = truncate(days[0]?.name, { length: MAX_DAY_NAME_LENGTH, omission: '…' });
+    return days.length > 1 ? `${name} +${days.length - 1}` : name;
   }
 
   return (

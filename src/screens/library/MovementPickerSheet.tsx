@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
 import { CheckDisc } from '../../components/graphics/CheckDisc';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { Movement } from '../../domain/movement/movement';
 import { useSheet } from '../../hooks/useSheet';
-import { colors } from '../../theme';
 import { MovementBrowser } from './components/MovementBrowser';
 import { MovementRow } from './components/MovementRow';
 import { CustomMovementSheet } from './CustomMovementSheet';
@@ -20,7 +19,6 @@ interface MovementPickerSheetProps {
   selectedIds?: readonly string[];
   /** Shown above the search field. */
   children?: ReactNode;
-  /** Replaces the button that creates a custom movement. */
   footer?: ReactNode;
   /** Also receives a movement that was just created. The sheet stays open until it is hidden. */
   onSelect: (movement: Movement) => void;
@@ -32,7 +30,6 @@ export function MovementPickerSheet({
   title = replacedMovementId ? 'Swap exercise' : 'Add exercise',
   selectedIds,
   children,
-  footer,
   onSelect,
   ...sheetProps
 }: MovementPickerSheetProps): ReactElement {
@@ -52,22 +49,14 @@ export function MovementPickerSheet({
     );
   }
 
-  const createButton = (
-    <Button
-      isCompact
-      variant="tertiary"
-      color={colors.action}
-      icon={Plus}
-      label="Create your own"
-      onPress={() => customSheet.open('')}
-    />
-  );
-
   return (
-    <Sheet title={title} isScrollable={false} footer={footer || createButton} {...sheetProps}>
+    <Sheet title={title} isScrollable={false} {...sheetProps}>
       {children}
       <MovementBrowser
         replacedMovementId={replacedMovementId}
+        action={
+          <IconButton icon={Plus} label="New exercise" onPress={() => customSheet.open('')} />
+        }
         renderRow={renderRow}
         onCreate={customSheet.open}
       />

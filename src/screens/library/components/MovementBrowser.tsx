@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupCell } from '../../../components/lists/ListGroupCell';
 import { StateMessage } from '../../../components/states/StateMessage';
@@ -21,6 +21,8 @@ import {
 import { MovementFilters } from './MovementFilters';
 
 interface MovementBrowserProps extends MovementListOptions {
+  /** An icon button at the end of the search row. */
+  action?: ReactNode;
   renderRow: (movement: Movement) => ReactElement;
   /** Receives the search text that matched nothing. */
   onCreate: (name: string) => void;
@@ -35,6 +37,7 @@ const SECTION_TITLES: Record<MovementSection['kind'], string> = {
 };
 
 export function MovementBrowser({
+  action,
   renderRow,
   onCreate,
   ...listOptions
@@ -73,7 +76,7 @@ export function MovementBrowser({
 
   return (
     <View style={styles.fill}>
-      <MovementFilters filter={filter} onChange={changeFilter} />
+      <MovementFilters filter={filter} action={action} onChange={changeFilter} />
       <FlashList
         ref={listRef}
         data={items}

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Chip } from '../../../components/chips/Chip';
@@ -12,10 +12,12 @@ import { colors, getMuscleGroupColor, spacing } from '../../../theme';
 
 interface MovementFiltersProps {
   filter: MovementFilter;
+  /** An icon button at the end of the search row. */
+  action?: ReactNode;
   onChange: (changes: Partial<MovementFilter>) => void;
 }
 
-export function MovementFilters({ filter, onChange }: MovementFiltersProps): ReactElement {
+export function MovementFilters({ filter, action, onChange }: MovementFiltersProps): ReactElement {
   const [isEquipmentVisible, setIsEquipmentVisible] = useState(false);
 
   function toggleEquipment(): void {
@@ -40,6 +42,7 @@ export function MovementFilters({ filter, onChange }: MovementFiltersProps): Rea
           aria-expanded={isEquipmentVisible}
           onPress={toggleEquipment}
         />
+        {action}
       </View>
       <ChipRow isScrollable>
         <Chip

@@ -10,6 +10,7 @@ import { SectionHeader } from '../../../components/text/SectionHeader';
 import { estimateDayMinutes } from '../../../domain/program/estimateDayMinutes';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary } from '../../../store/log/logSelectors';
+import { formatDuration } from '../../../utils/formatDuration';
 import { formatCount } from '../../../utils/formatNumber';
 import { DayEditorFooter } from './DayEditorFooter';
 import { DayFields } from './DayFields';
@@ -52,7 +53,7 @@ export function DayEditor({ draft, onBack, onSaved, onDeleted }: DayEditorProps)
       {entries.length > 0 && (
         <SectionHeader
           title={formatCount(entries.length, 'exercise')}
-          caption={`${formatCount(setCount, 'set')} · about ${minutes} min`}
+          caption={`${formatCount(setCount, 'set')} · about ${formatDuration(minutes * 60)}`}
         />
       )}
       <ExerciseList draft={draft} scrollRef={scrollRef} />
@@ -60,7 +61,7 @@ export function DayEditor({ draft, onBack, onSaved, onDeleted }: DayEditorProps)
         <StateMessage
           icon={Dumbbell}
           title="No exercises yet"
-          message="Add the lifts for this day. Each starts with sets, reps and rest that suit your goal."
+          message="Each lift you add starts with sets, reps and rest that suit your goal."
         />
       )}
       {!draft.isNew && <DeleteDayButton draft={draft} onDeleted={onDeleted} />}

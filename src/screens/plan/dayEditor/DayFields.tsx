@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { useControlSurface } from '../../../components/cards/SurfaceContext';
 import { TextField } from '../../../components/forms/TextField';
@@ -20,11 +20,6 @@ export function DayFields({ draft }: DayFieldsProps): ReactElement {
   const weekdaySheet = useSheet();
   const weekdayName = formatWeekday(draft.day.weekday, 'weekday');
 
-  function openWeekdaySheet(): void {
-    Keyboard.dismiss();
-    weekdaySheet.open();
-  }
-
   return (
     <View style={styles.row}>
       <TextField
@@ -39,7 +34,7 @@ export function DayFields({ draft }: DayFieldsProps): ReactElement {
       />
       <AppPressable
         aria-label={`Day: ${weekdayName}`}
-        onPress={openWeekdaySheet}
+        onPress={() => weekdaySheet.open()}
         style={[styles.weekday, surface]}
       >
         <View>

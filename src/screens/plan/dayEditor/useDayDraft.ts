@@ -68,7 +68,10 @@ export function useDayDraft(
   const applyEdit = (edit: ProgramEdit): void =>
     setPending(state => {
       const current = resolveEdits(state);
-      return { dayId, edits: [...current.edits, edit], result: edit(current.result) };
+      const result = edit(current.result);
+      return isEqual(result, initial.result)
+        ? null
+        : { dayId, edits: [...current.edits, edit], result };
     });
 
   const discardEdits = (): void => {
@@ -98,7 +101,7 @@ export function useDayDraft(
       .map(group => listDayEntries(group, records.exercises, library))
       .filter(group => group.length > 0),
     isNew: !findDay(stored, dayId),
-    isDirty: !isEqual(records, initial.result),
+    isDirty: pending?.dayId === dayId,
     nameError: wasSubmitted ? name.error?.issues[0]?.message : undefined,
     isSaving,
     errorMessage,

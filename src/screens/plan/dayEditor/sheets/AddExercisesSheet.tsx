@@ -1,6 +1,8 @@
 import { xorBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../../components/buttons/Button';
+import { DiscardChangesSheet } from '../../../../components/sheets/DiscardChangesSheet';
+import { useCloseConfirmation } from '../../../../components/sheets/useCloseConfirmation';
 import type { Movement } from '../../../../domain/movement/movement';
 import { createExercise } from '../../../../domain/program/editing/createExercise';
 import { addExercise } from '../../../../domain/program/editing/programEdits';
@@ -11,17 +13,18 @@ import { formatCount } from '../../../../utils/formatNumber';
 import { MovementPickerSheet } from '../../../library/MovementPickerSheet';
 import type { DraftSheetProps } from './DraftSheetProps';
 
-export function AddExercisesSheet({ draft, ...sheetProps }: DraftSheetProps): ReactElement {
+export function AddExercisesSheet({ draft, isVisible, onClose }: DraftSheetProps): ReactElement {
   const { createId } = useServices();
   const preferences = useAppSelector(selectPreferences);
   const [selection, setSelection] = useState<Movement[]>([]);
+  const { requestClose, discardSheetProps } = useCloseConfirmation(selection.length > 0, onClose);
 
   function addSelection(): void {
     for (const movement of selection) {
       const exercise = createExercise(createId(), movement, preferences);
       draft.applyEdit(records => addExercise(records, draft.day.id, exercise));
     }
-    sheetProps.onClose();
+    onClose();
   }
 
   return (
@@ -37,7 +40,10 @@ export function AddExercisesSheet({ draft, ...sheetProps }: DraftSheetProps): Re
           />
         )
       }
-      {...sheetProps}
-    />
+      isVisible={isVisible}
+      onClose={requestClose}
+    >
+      <DiscardChangesSheet {...discardSheetProps} />
+    </MovementPickerSheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../../components/forms/FormTextField';
 import { SegmentedControl } from '../../../../components/forms/SegmentedControl';
+import { useIsNarrowLayout } from '../../../../components/layout/useIsNarrowLayout';
 import { ListGroup } from '../../../../components/lists/ListGroup';
 import { SwitchRow } from '../../../../components/lists/SwitchRow';
 import { FormSheet } from '../../../../components/sheets/FormSheet';
@@ -31,6 +32,7 @@ export function ExerciseFormSheet({
   ...sheetProps
 }: ExerciseFormSheetProps): ReactElement {
   const form = useExerciseForm(draft, entry, sheetProps.onClose);
+  const isNarrow = useIsNarrowLayout();
   const { name, loadType } = entry.movement;
   const repNoun = loadType === 'timed' ? 'seconds' : 'reps';
   const countField = {
@@ -42,7 +44,12 @@ export function ExerciseFormSheet({
     style: styles.field,
   } as const;
   const unit = resolveUnit(form.unitChoice, form.defaultUnit);
-  const weightField = { ...countField, inputMode: 'decimal', unit } as const;
+  const weightField = {
+    ...countField,
+    inputMode: 'decimal',
+    unit,
+    style: !isNarrow && styles.field,
+  } as const;
 
   return (
     <FormSheet
@@ -76,11 +83,10 @@ export function ExerciseFormSheet({
         value={form.unitChoice}
         onChange={form.changeUnit}
       />
-      <View style={styles.row}>
+      <View style={[styles.row, isNarrow && styles.stacked]}>
         <FormTextField
           name="startingWeight"
-          label="Start at"
-          aria-label="Starting weight"
+          label="Starting weight"
           placeholder="Optional"
           {...weightField}
         />
@@ -107,5 +113,6 @@ export function ExerciseFormSheet({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.cardGap },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   field: { flex: 1 },
 });

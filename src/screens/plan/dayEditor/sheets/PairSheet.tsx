@@ -34,11 +34,7 @@ export function PairSheet({ draft, entry, ...sheetProps }: PairSheetProps): Reac
   return (
     <Sheet
       title={first ? `Pair ${first.movement.name} with` : 'Pair two exercises'}
-      caption={
-        first
-          ? 'You alternate their sets and rest after each round.'
-          : 'Choose the one that goes first.'
-      }
+      caption={first ? 'Alternate their sets, then rest.' : 'Choose the one that goes first.'}
       {...sheetProps}
     >
       {singles.length < 2 ? (
