@@ -32,6 +32,16 @@ test('drags a pair as one', async () => {
     .toEqual(['Overhead Press', 'Lat Pulldown', 'Bench Press']);
 });
 
+test('scrolls the day while an exercise is held at its edge', async ({ page }) => {
+  await page.setViewportSize({ ...PHONE, height: 480 });
+  await editor.pressRow('Upper A');
+  await editor.startDrag('Bench Press', 190);
+  await expect(page.getByRole('button', { name: 'Delete day' })).toBeInViewport();
+  await page.mouse.up();
+
+  await expect.poll(async () => (await editor.listExerciseNames()).at(-1)).toBe('Bench Press');
+});
+
 test('edits an exercise from the keyboard in the detail pane', async ({ page }) => {
   await page.setViewportSize(TABLET);
   await editor.getExercise('Bench Press').press('Enter');

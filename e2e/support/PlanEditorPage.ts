@@ -97,8 +97,10 @@ export class PlanEditorPage {
     await this.waitForSheetsToClose();
   }
 
-  /** Drags the handle of `name` down by `distance` points. */
-  async dragExercise(name, distance) {
+  /** Drags the handle of `name` down by `distance` points and keeps it pressed. */
+  async startDrag(name, distance) {
+    // Hovering waits until the list has been measured and stands still.
+    await this.getExercise(name).hover();
     const box = await this.getExercise(name).boundingBox();
     const x = box.x - HANDLE_OFFSET;
     const y = box.y + box.height / 2;
@@ -108,6 +110,10 @@ export class PlanEditorPage {
       await this.page.waitForTimeout(FRAME_MS);
       await this.page.mouse.move(x, y + (distance * step) / DRAG_STEP_COUNT);
     }
+  }
+
+  async dragExercise(name, distance) {
+    await this.startDrag(name, distance);
     await this.page.mouse.up();
   }
 

@@ -23,7 +23,7 @@ export async function saveExerciseChanges(
 }
 
 /**
- * Puts the new `replacement` in the place of `exerciseId` on one day. Other days keep the exercise.
+ * Puts the new `replacement` at the index of `exerciseId` on one day. Other days keep the exercise.
  * Does nothing when that day no longer lists it.
  */
 export async function replaceDayExercise(

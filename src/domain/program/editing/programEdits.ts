@@ -110,7 +110,7 @@ export function moveExercise(
   return shareExercise(remainingRecords, exerciseId, targetDayId);
 }
 
-/** Puts the new `replacement` in the place of `exerciseId` on the day `dayId` only. */
+/** Puts the new `replacement` at the index of `exerciseId` on the day `dayId` only. */
 export function replaceExercise(
   records: ProgramRecords,
   dayId: string,

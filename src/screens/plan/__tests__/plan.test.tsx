@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import {
   fillField,
   matchThumbnailRow,
@@ -7,6 +8,10 @@ import {
 } from '../../../../test/support/planControls';
 import { pressControl } from '../../../../test/support/renderApp';
 import { selectActiveProgram } from '../../../store/log/logSelectors';
+
+// Reanimated warns that react-native-sortables passes dependency arrays, and that Jest's ScrollView
+// has no native tag. The Playwright flows cover dragging.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 describe('programs', () => {
   test('starting a template shows its days', async () => {

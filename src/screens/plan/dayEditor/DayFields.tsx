@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { useControlSurface } from '../../../components/cards/SurfaceContext';
 import { TextField } from '../../../components/forms/TextField';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { formatWeekday } from '../../../domain/calendar/formatDate';
 import { useSheet } from '../../../hooks/useSheet';
@@ -17,6 +18,7 @@ interface DayFieldsProps {
 
 export function DayFields({ draft }: DayFieldsProps): ReactElement {
   const surface = useControlSurface();
+  const isNarrow = useIsNarrowLayout();
   const weekdaySheet = useSheet();
   const weekdayName = formatWeekday(draft.day.weekday, 'weekday');
 
@@ -39,7 +41,9 @@ export function DayFields({ draft }: DayFieldsProps): ReactElement {
       >
         <View>
           <AppText variant="overline">Day</AppText>
-          <AppText variant="input">{weekdayName}</AppText>
+          <AppText variant="input">
+            {isNarrow ? formatWeekday(draft.day.weekday, 'shortWeekday') : weekdayName}
+          </AppText>
         </View>
         <ChevronDown size={iconSizes.row} color={colors.textSecondary} />
       </AppPressable>
