@@ -48,7 +48,7 @@ const LOW_REP_MOVEMENT_IDS = new Set([
 ]);
 
 /** Returns whether `movement` is a multi-joint catalog lift that can be loaded heavily. */
-export function isMainLift({ id, equipment, loadType }: MovementTraits): boolean {
+function isMainLift({ id, equipment, loadType }: MovementTraits): boolean {
   const pattern = MOVEMENT_CATALOG.get(id)?.pattern;
   if (!pattern || pattern === 'lunge' || equipment === 'kettlebell') {
     return false;

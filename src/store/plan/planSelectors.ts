@@ -5,7 +5,7 @@ import { selectExercisesById, selectPrograms, selectTrainingSummary } from '../l
 import type { RootState } from '../types';
 import { selectActiveWorkout } from '../workout/workoutSlice';
 
-export const selectAllProgramRecords = createSelector(
+const selectAllProgramRecords = createSelector(
   [selectPrograms, selectExercisesById],
   (programs, exercises) => joinProgramRecords(programs, [...exercises.values()]),
 );

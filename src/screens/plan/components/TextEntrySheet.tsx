@@ -15,7 +15,7 @@ interface TextEntrySheetProps {
   submitLabel: string;
   initialText?: string;
   isMultiline?: boolean;
-  schema: z.ZodString;
+  schema: z.ZodType<string, string>;
   /** A rejection is shown in the sheet, which keeps the text. */
   onSubmit: (text: string) => Promise<void>;
   onClose: () => void;
