@@ -79,7 +79,7 @@ test('movement cancels the countdown, which then restarts at 5', async () => {
 test('a retake shoots only the selected pose and returns to the review', async () => {
   const { services } = await captureThreePoses();
 
-  await pressControl('New side photo', 'radio');
+  await pressControl(/^New side photo/, 'radio');
   await pressControl('Retake side');
   await pressControl('Start hands-free');
   await waitForShots(services, 1);
