@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import type { ImportOptions, ImportQuestion } from '../src/domain/import/importedHistory';
-import { checkFileSize, NOT_TEXT_REFUSAL, parseLogFile } from '../src/domain/import/parseLogFile';
+import { checkFileSize, parseLogFile } from '../src/domain/import/parseLogFile';
 import { getErrorMessage } from '../src/utils/getErrorMessage';
 import { buildBackupLog, buildCsvLog, type TrainingLog } from './TrainingLog';
 import { UsageError } from './UsageError';
@@ -11,14 +11,6 @@ function describeQuestion({ option, lineNumber, example }: ImportQuestion): stri
   return option === 'unit'
     ? `Line ${lineNumber}: the weight ${example} has no unit. Pass --unit kg or --unit lb.`
     : `Line ${lineNumber}: the date ${example} is ambiguous. Pass --date-order dmy if the day comes first, or --date-order mdy if the month does.`;
-}
-
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new UsageError(NOT_TEXT_REFUSAL.message);
-  }
 }
 
 async function parseLog(
@@ -58,7 +50,7 @@ export function createLogLoader(path: string, options: ImportOptions): LoadLog {
     }
     const version = `${stats.mtimeMs} ${stats.size}`;
     if (cache?.version !== version) {
-      const text = decodeText(await readFile(path).catch(throwReadError));
+      const text = await readFile(path, 'utf8').catch(throwReadError);
       cache = { version, log: await parseLog(text, stats.mtimeMs, options) };
     }
     return cache.log;

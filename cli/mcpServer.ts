@@ -34,7 +34,7 @@ function runTool(query: Query, log: TrainingLog, input: Record<string, unknown>)
   return { content: [{ type: 'text', text }], structuredContent };
 }
 
-export function createMcpServer(loadLog: LoadLog): McpServer {
+function createMcpServer(loadLog: LoadLog): McpServer {
   const server = new McpServer({ name: 'ironsage', version }, { instructions: INSTRUCTIONS });
   for (const query of ALL_QUERIES) {
     const { toolName, description, inputSchema } = query;

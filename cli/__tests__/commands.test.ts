@@ -66,7 +66,11 @@ describe('errors', () => {
     ['ENOENT', `${TEMPORARY_DIRECTORY}/absent.csv`, ['summary']],
     ['regular file', TEMPORARY_DIRECTORY, ['summary']],
     ['50 MB', largePath, ['summary']],
-    ['UTF-8', writeLogFile('latin1.csv', Buffer.from('Durée', 'latin1')), ['summary']],
+    [
+      'UTF-8',
+      writeLogFile('latin1.csv', Buffer.from(buildStrongCsv({ exercise: 'Écarté' }), 'latin1')),
+      ['summary'],
+    ],
     ['YYYY-MM-DD', HEVY_PATH, ['sessions', '--from', '2026-02-30']],
     ['must not be after', HEVY_PATH, ['volume', '--from', '2026-07-01', '--to', '2026-06-01']],
     ['--limit', HEVY_PATH, ['records', '--limit', 'ten']],

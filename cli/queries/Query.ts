@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { LocalDate } from '../../src/domain/calendar/localDate';
 import type { TrainingLog } from '../TrainingLog';
 
-export interface QueryOutput {
+interface QueryOutput {
   /** What `--json` prints and what the MCP tool returns. */
   data: Record<string, unknown>;
   formatText(): string;

@@ -70,5 +70,9 @@ export function refuseFile(message: string): ImportRefusal {
   return { status: 'refused', message };
 }
 
+export const NOT_UTF8_REFUSAL = refuseFile(
+  'This file can’t be read as UTF-8 text. Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.',
+);
+
 /** Receives progress from 0 to 1. It is awaited, so it can yield to the UI thread. */
 export type ProgressListener = (progress: number) => Promise<void>;

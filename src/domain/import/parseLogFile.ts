@@ -1,5 +1,6 @@
 import { parseHistoryCsv, type CsvResult } from './csv/parseHistoryCsv';
 import {
+  NOT_UTF8_REFUSAL,
   refuseFile,
   type ImportOptions,
   type ImportRefusal,
@@ -8,10 +9,6 @@ import {
 import { parseBackup, type BackupResult } from './parseBackup';
 
 const MAX_FILE_MEGABYTES = 50;
-
-export const NOT_TEXT_REFUSAL = refuseFile(
-  'This file can’t be read as UTF-8 text. Choose the original export, or save it from your spreadsheet as “CSV UTF-8”.',
-);
 
 /** Refuses a file that is too large. Call it before reading the file. */
 export function checkFileSize(byteCount: number): ImportRefusal | null {
@@ -28,7 +25,7 @@ export async function parseLogFile(
 ): Promise<BackupResult | CsvResult> {
   const text = fileText.replace(/^\uFEFF/, '');
   if (text.includes('\0')) {
-    return NOT_TEXT_REFUSAL;
+    return NOT_UTF8_REFUSAL;
   }
   const firstCharacter = /\S/.exec(text)?.[0];
   if (!firstCharacter) {

@@ -43,7 +43,8 @@ export function parseNumber(cell: string, usesDecimalComma: boolean): number {
 }
 
 /** Finds the unit in a header or cell such as `Weight (kg)`, `weight_lbs` or `kgs`. */
-export function parseUnit(text: string): WeightUnit | undefined {
+export function parseUnit(cell: string): WeightUnit | undefined {
+  const text = cell.normalize('NFKC');
   if (/(^|[^a-z]|weight)(kg|kilo|кг)/i.test(text)) {
     return 'kg';
   }

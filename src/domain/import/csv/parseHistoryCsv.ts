@@ -1,5 +1,6 @@
 import { memoize, uniq } from 'es-toolkit';
 import {
+  NOT_UTF8_REFUSAL,
   refuseFile,
   type DateOrder,
   type ImportedHistory,
@@ -101,6 +102,10 @@ export async function parseHistoryCsv(
     return layout;
   }
   const rows = await readRows(text, layout, onProgress);
+  // U+FFFD replaces bytes that are not UTF-8. In a lift's name it would split that lift's history.
+  if (rows.some(row => row.exercise?.includes('\uFFFD') || row.date?.includes('\uFFFD'))) {
+    return NOT_UTF8_REFUSAL;
+  }
   const { order, ambiguousCell } = detectDateOrder(uniq(rows.map(row => row.date ?? '')));
   const dateOrder = ambiguousCell ? options.dateOrder : order;
   if (!dateOrder) {
