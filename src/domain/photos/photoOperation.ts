@@ -10,12 +10,16 @@ export const photoOperationSchema = z.discriminatedUnion('kind', [
   }),
   operationSchema.extend({
     kind: z.literal('photoDelete'),
-    /** A null `photoSetId` means every photo. */
-    payload: z.object({ photoSetId: idSchema.nullable() }),
+    payload: z.object({
+      /** Null means every cloud copy. */
+      photoSetId: idSchema.nullable(),
+      /** The sets that the other devices must delete too. */
+      tombstoneIds: z.array(idSchema),
+    }),
   }),
 ]);
 
-/** Photo operations run in queue order, so that an erase does not remove a later upload. */
+/** Deletions run before uploads, so that an erase does not remove a later upload. */
 export type PhotoOperation = z.infer<typeof photoOperationSchema>;
 
 export function createPhotoUpload(photoSetId: string): PhotoOperation {
@@ -23,7 +27,10 @@ export function createPhotoUpload(photoSetId: string): PhotoOperation {
   return { id, kind: 'photoUpload', payload: { photoSetId }, attempts: 0 };
 }
 
-export function createPhotoDelete(photoSetId: string | null): PhotoOperation {
+export function createPhotoDelete(
+  photoSetId: string | null,
+  tombstoneIds: string[],
+): PhotoOperation {
   const id = `photoDelete:${photoSetId ?? 'all'}`;
-  return { id, kind: 'photoDelete', payload: { photoSetId }, attempts: 0 };
+  return { id, kind: 'photoDelete', payload: { photoSetId, tombstoneIds }, attempts: 0 };
 }

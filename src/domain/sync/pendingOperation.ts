@@ -11,8 +11,6 @@ const logPushSchema = z.object({
     month: z.string().nullable(),
     /** The key's records with this `updatedAt` or a later one are to be pushed. */
     changedSince: timestampSchema,
-    /** Rises with each change, so that a push in flight does not clear a later change. */
-    revision: z.int(),
   }),
   attempts: z.int(),
 });

@@ -34,7 +34,7 @@ export async function deletePhotoSet(
     await removePhotoSet(transaction, reference);
     transaction.write(photoCleanupDocument, { scope: 'set', setId });
     if (origin === 'local') {
-      await queuePhotoDelete(transaction, setId);
+      await queuePhotoDelete(transaction, setId, [setId]);
     }
   });
   await runPendingCleanup(context);
@@ -42,8 +42,9 @@ export async function deletePhotoSet(
 
 export async function eraseAllPhotos(context: VaultContext): Promise<void> {
   await context.database.transact(async transaction => {
+    const setIds = (await readPhotoIndex(transaction)).map(({ id }) => id);
     await removeAllPhotoSets(transaction);
-    await queuePhotoDelete(transaction, null);
+    await queuePhotoDelete(transaction, null, setIds);
     transaction.write(photoCleanupDocument, { scope: 'all' });
   });
   await runPendingCleanup(context);

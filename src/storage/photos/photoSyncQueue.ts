@@ -18,11 +18,17 @@ async function replaceOperations(
   const remaining = queue.operations.filter(
     operation => operation.kind === 'logPush' || !isObsolete(operation),
   );
-  transaction.write(pendingOperationsDocument, { ...queue, operations: [...remaining, ...additions] });
+  transaction.write(pendingOperationsDocument, {
+    ...queue,
+    operations: [...remaining, ...additions],
+  });
 }
 
 /** Enabling queues every set without a cloud copy. Disabling drops uploads and keeps deletions. */
-export async function setPhotoSyncEnabled(transaction: Transaction, isEnabled: boolean): Promise<void> {
+export async function setPhotoSyncEnabled(
+  transaction: Transaction,
+  isEnabled: boolean,
+): Promise<void> {
   const { wasEverEnabled } = await transaction.read(photoSyncDocument);
   transaction.write(photoSyncDocument, { isEnabled, wasEverEnabled: wasEverEnabled || isEnabled });
   const sets = isEnabled ? await readAllPhotoSets(transaction) : [];
@@ -51,18 +57,31 @@ export async function completePhotoUpload(
 }
 
 /** Replaces the operations on `setId`, or on every set when it is null, with one deletion. */
-export async function queuePhotoDelete(transaction: Transaction, setId: string | null): Promise<void> {
-  if ((await transaction.read(photoSyncDocument)).wasEverEnabled) {
-    await replaceOperations(
-      transaction,
-      ({ payload }) => setId === null || payload.photoSetId === setId,
-      [createPhotoDelete(setId)],
-    );
+export async function queuePhotoDelete(
+  transaction: Transaction,
+  setId: string | null,
+  tombstoneIds: string[],
+): Promise<void> {
+  if (!(await transaction.read(photoSyncDocument)).wasEverEnabled) {
+    return;
   }
+  const isReplaced = ({ payload }: PhotoOperation): boolean =>
+    setId === null || payload.photoSetId === setId;
+  const { operations } = await transaction.read(pendingOperationsDocument);
+  const queuedIds = operations.flatMap(operation =>
+    operation.kind === 'photoDelete' && isReplaced(operation) ? operation.payload.tombstoneIds : [],
+  );
+  await replaceOperations(transaction, isReplaced, [
+    createPhotoDelete(setId, [...queuedIds, ...tombstoneIds]),
+  ]);
 }
 
 /** Lists the `photoSetId` of each queued deletion. Null means every set. */
-export async function listPendingPhotoDeletes(reader: DocumentReader): Promise<Array<string | null>> {
+export async function listPendingPhotoDeletes(
+  reader: DocumentReader,
+): Promise<Array<string | null>> {
   const { operations } = await reader.read(pendingOperationsDocument);
-  return operations.flatMap(({ kind, payload }) => (kind === 'photoDelete' ? [payload.photoSetId] : []));
+  return operations.flatMap(({ kind, payload }) =>
+    kind === 'photoDelete' ? [payload.photoSetId] : [],
+  );
 }

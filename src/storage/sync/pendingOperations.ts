@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { StoredRecord } from '../../domain/record/storedRecord';
-import { pendingOperationSchema } from '../../domain/sync/pendingOperation';
+import { pendingOperationSchema, type PendingOperation } from '../../domain/sync/pendingOperation';
 import { defineDocument } from '../database/document';
 import type { Transaction } from '../database/transaction';
 import type { Collection } from '../records/collection';
@@ -20,7 +20,7 @@ export const pendingOperationsDocument = defineDocument(
 export async function queueLogPush<T extends StoredRecord>(
   transaction: Transaction,
   collection: Collection<T>,
-  versions: Array<RecordVersion<T>>,
+  versions: Array<Pick<RecordVersion<T>, 'month' | 'updatedAt'>>,
 ): Promise<void> {
   const queue = await transaction.read(pendingOperationsDocument);
   if (!queue.isLogPushEnabled || versions.length === 0) {
@@ -35,9 +35,17 @@ export async function queueLogPush<T extends StoredRecord>(
       collection: collection.name,
       month,
       changedSince: Math.min(updatedAt, previous?.changedSince ?? Infinity),
-      revision: (previous?.revision ?? 0) + 1,
     };
     operations.set(id, { id, kind: 'logPush', payload, attempts: queued?.attempts ?? 0 });
   }
   transaction.write(pendingOperationsDocument, { ...queue, operations: [...operations.values()] });
+}
+
+export async function removeOperations(
+  transaction: Transaction,
+  isCompleted: (operation: PendingOperation) => boolean,
+): Promise<void> {
+  const queue = await transaction.read(pendingOperationsDocument);
+  const operations = queue.operations.filter(operation => !isCompleted(operation));
+  transaction.write(pendingOperationsDocument, { ...queue, operations });
 }

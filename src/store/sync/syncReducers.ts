@@ -1,8 +1,11 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import { persistedSyncSchema, syncSlice, type SyncState } from './syncSlice';
 
-export interface SyncSlices {}
+export interface SyncSlices {
+  sync: SyncState;
+}
 
-export function createSyncReducers(_persistSlice: PersistSlice): ReducersMapObject<SyncSlices> {
-  return {};
+export function createSyncReducers(persistSlice: PersistSlice): ReducersMapObject<SyncSlices> {
+  return { sync: persistSlice(syncSlice, persistedSyncSchema) };
 }
