@@ -30,6 +30,10 @@ const FAULTS: Record<Phase, Partial<Record<string, Fault>>> = {
       replaceRead(services, `sessions:${lastMonth}`, async () => TRUNCATED_VALUE);
       replaceRead(services, `food:${lastMonth}`, async () => TRUNCATED_VALUE);
     },
+    slow: ({ keyValueStore }) => {
+      const { getItem } = keyValueStore;
+      keyValueStore.getItem = key => (key.includes(':') ? new Promise(() => {}) : getItem(key));
+    },
     'write-error': services => {
       services.keyValueStore.setMany = () => Promise.reject(new Error('Simulated write failure'));
     },

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 export const idSchema = z.string().min(1);
 
+const MAX_TIMESTAMP = Date.UTC(9999, 0);
+
 /** Milliseconds since the Unix epoch. */
-export const timestampSchema = z.number();
+export const timestampSchema = z.number().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
 
 export const storedRecordSchema = z.object({ id: idSchema, updatedAt: timestampSchema });
 
