@@ -132,7 +132,7 @@ test('a long name in a day of 20 exercises', async ({ page }) => {
   await workout.pressExerciseOption('Swap exercise');
   await workout.pressSheetRow('In the plan', 'radio');
   await captureScreen(page, 'workout-swap');
-  await workout.pressButton('Create your own');
+  await workout.pressButton('New exercise');
   await workout.getField('Exercise name').fill(LONG_NAME);
   await workout.pressSheetRow('Shoulders', 'checkbox');
   await workout.pressSheetRow('Save exercise');

@@ -4,7 +4,7 @@ import { loadTypeSchema } from '../movement/movement';
 import { decimalStringSchema, weightSchema, weightUnitSchema } from '../weight/weight';
 import { reasonSchema } from './reason';
 
-export const prescriptionSchema = z.object({
+const prescriptionSchema = z.object({
   loadType: loadTypeSchema,
   setCount: z.int(),
   repMin: z.int(),
@@ -20,7 +20,7 @@ export type Prescription = z.infer<typeof prescriptionSchema>;
 
 export type RepRange = Pick<Prescription, 'repMin' | 'repMax'>;
 
-export const exerciseStateSchema = z.object({
+const exerciseStateSchema = z.object({
   workingWeight: weightSchema.nullable(),
   targetReps: z.int(),
   failStreak: z.int(),
@@ -31,7 +31,7 @@ export const exerciseStateSchema = z.object({
 });
 export type ExerciseState = z.infer<typeof exerciseStateSchema>;
 
-export const targetSchema = z.object({
+const targetSchema = z.object({
   /** Null until the lifter enters a first weight. */
   weight: weightSchema.nullable(),
   reps: z.int(),

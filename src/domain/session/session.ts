@@ -6,7 +6,7 @@ import { idSchema, storedRecordSchema, timestampSchema } from '../record/storedR
 import { weightSchema } from '../weight/weight';
 
 /** Only `working` sets, which the plan prescribed, are evaluated for progression. */
-export const setKindSchema = z.enum(['working', 'warmup', 'drop', 'added']);
+const setKindSchema = z.enum(['working', 'warmup', 'drop', 'added']);
 export type SetKind = z.infer<typeof setKindSchema>;
 
 export const setLogSchema = z.object({
@@ -25,7 +25,7 @@ export const setLogSchema = z.object({
 });
 export type SetLog = z.infer<typeof setLogSchema>;
 
-export const sessionExerciseSchema = z.object({
+const sessionExerciseSchema = z.object({
   /** Unique within the session. */
   id: idSchema,
   /** The plan entry that this progresses; null for an unplanned or imported exercise. */

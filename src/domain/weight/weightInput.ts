@@ -1,5 +1,4 @@
 import Decimal from 'decimal.js';
-import { z } from 'zod';
 import { formatNumber } from '../../utils/formatNumber';
 import { parseDecimalInput } from '../../utils/parseDecimalInput';
 import { MAX_WEIGHT, type Weight, type WeightUnit } from './weight';
@@ -27,29 +26,4 @@ export function parseWeightInput(text: string, unit: WeightUnit): WeightInput {
     return { status: 'invalid', message: `Use at most ${MAX_FRACTION_DIGITS} decimal places.` };
   }
   return { status: 'valid', weight: { value: input.value, unit } };
-}
-
-function readFieldValue(input: WeightInput, context: z.RefinementCtx): Weight {
-  if (input.status === 'valid') {
-    return input.weight;
-  }
-  context.addIssue(input.message);
-  return z.NEVER;
-}
-
-/** Creates the schema of a required form field that holds a weight in `unit`. */
-export function createWeightFieldSchema(unit: WeightUnit): z.ZodType<Weight, string> {
-  return z
-    .string()
-    .transform((text, context) => readFieldValue(parseWeightInput(text, unit), context));
-}
-
-/** Creates the schema of a weight field whose value is null when it is left empty. */
-export function createOptionalWeightFieldSchema(
-  unit: WeightUnit,
-): z.ZodType<Weight | null, string> {
-  return z.string().transform((text, context) => {
-    const input = parseWeightInput(text, unit);
-    return input.status === 'empty' ? null : readFieldValue(input, context);
-  });
 }

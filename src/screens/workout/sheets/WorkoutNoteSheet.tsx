@@ -1,40 +1,28 @@
-import { useState, type ReactElement } from 'react';
-import { TextField } from '../../../components/forms/TextField';
-import { FormSheet } from '../../../components/sheets/FormSheet';
+import type { ReactElement } from 'react';
+import { createNoteSchema } from '../../../domain/history/sessionDetails';
 import { updateSession } from '../../../domain/workout/activeWorkout';
+import { useAppDispatch } from '../../../hooks/storeHooks';
 import { updateWorkout } from '../../../store/workout/workoutThunks';
-import { useSheetSave } from '../hooks/useWorkoutUpdate';
+import { TextEntrySheet } from '../../plan/components/TextEntrySheet';
 import type { SheetVisibility } from '../WorkoutControls';
 
 interface WorkoutNoteSheetProps extends SheetVisibility {
   note: string;
 }
 
-const MAX_NOTE_LENGTH = 2000;
-
 export function WorkoutNoteSheet({ note, ...sheetProps }: WorkoutNoteSheetProps): ReactElement {
-  const [text, setText] = useState(note);
-  const { saveThunk, isSaving, errorMessage } = useSheetSave();
-  const thunk = updateWorkout(workout => updateSession(workout, { note: text.trim() }));
+  const dispatch = useAppDispatch();
   return (
-    <FormSheet
+    <TextEntrySheet
+      isMultiline
       title="Workout note"
+      label="Note"
+      placeholder="How it felt, what to remember"
       submitLabel="Save note"
-      isDirty={text !== note}
-      isSaving={isSaving}
-      error={errorMessage}
-      onSubmit={() => saveThunk(thunk, sheetProps.onClose)}
+      initialText={note}
+      schema={createNoteSchema(note)}
+      onSubmit={text => dispatch(updateWorkout(workout => updateSession(workout, { note: text })))}
       {...sheetProps}
-    >
-      <TextField
-        multiline
-        autoFocus
-        label="Note"
-        placeholder="How it felt, what to remember"
-        maxLength={MAX_NOTE_LENGTH}
-        value={text}
-        onChangeText={setText}
-      />
-    </FormSheet>
+    />
   );
 }
