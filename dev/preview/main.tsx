@@ -1,7 +1,8 @@
 import { AppRegistry, type RootTag } from 'react-native';
 import { registerApp } from '../../App';
 import { name as appName } from '../../app.json';
-import { startScenario } from '../startScenario';
+import { createStore } from '../../src/store/createStore';
+import { launchScenario } from '../launchScenario';
 import { createPreviewContext } from './createPreviewContext';
 import { createPreviewServices } from './createPreviewServices';
 import { injectStorageFault } from './storageFaults';
@@ -10,9 +11,10 @@ import './preview.css';
 const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
 const context = createPreviewContext(parameters);
 const services = createPreviewServices(context);
+const store = createStore(services);
 
 injectStorageFault(services, parameters.storage, 'beforeLaunch');
-const store = await startScenario(services, context.standInStore, parameters.scenario);
+await store.dispatch(launchScenario(parameters.scenario, context.standInStore));
 injectStorageFault(services, parameters.storage, 'afterLaunch');
 
 registerApp(store, services);

@@ -10,24 +10,14 @@ import type { PersistSlice } from './persistence/slicePersistence';
 import { storageApi } from './persistence/storageApi';
 import { storageSlice, type StorageState } from './persistence/storageSlice';
 import { createCompanionReducers, type CompanionSlices } from './companions/companionReducers';
-import { createFoodReducers, type FoodSlices } from './food/foodReducers';
 import { createOnboardingReducers, type OnboardingSlices } from './onboarding/onboardingReducers';
 import { createPhotoReducers, type PhotoSlices } from './photos/photoReducers';
 import { createPlannerReducers, type PlannerSlices } from './planner/plannerReducers';
 import { createSyncReducers, type SyncSlices } from './sync/syncReducers';
-import { createTransferReducers, type TransferSlices } from './transfer/transferReducers';
 import { createWorkoutReducers, type WorkoutSlices } from './workout/workoutReducers';
 
 export interface RootState
-  extends
-    CompanionSlices,
-    FoodSlices,
-    OnboardingSlices,
-    PhotoSlices,
-    PlannerSlices,
-    SyncSlices,
-    TransferSlices,
-    WorkoutSlices {
+  extends CompanionSlices, OnboardingSlices, PhotoSlices, PlannerSlices, SyncSlices, WorkoutSlices {
   deviceSettings: DeviceSettings;
   deviceStatus: DeviceStatus;
   log: LogState;
@@ -43,12 +33,10 @@ export function createRootReducer(persistSlice: PersistSlice): Reducer<RootState
     storage: storageSlice.reducer,
     storageApi: storageApi.reducer,
     ...createCompanionReducers(persistSlice),
-    ...createFoodReducers(persistSlice),
     ...createOnboardingReducers(persistSlice),
     ...createPhotoReducers(persistSlice),
     ...createPlannerReducers(persistSlice),
     ...createSyncReducers(persistSlice),
-    ...createTransferReducers(persistSlice),
     ...createWorkoutReducers(persistSlice),
   });
 }

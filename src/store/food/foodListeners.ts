@@ -1,3 +1,0 @@
-import type { StartListening } from '../types';
-
-export function registerFoodListeners(_startListening: StartListening): void {}

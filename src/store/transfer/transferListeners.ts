@@ -1,3 +1,0 @@
-import type { StartListening } from '../types';
-
-export function registerTransferListeners(_startListening: StartListening): void {}
