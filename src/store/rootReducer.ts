@@ -10,6 +10,7 @@ import type { PersistSlice } from './persistence/slicePersistence';
 import { storageApi } from './persistence/storageApi';
 import { storageSlice, type StorageState } from './persistence/storageSlice';
 import { createCompanionReducers, type CompanionSlices } from './companions/companionReducers';
+import { createFoodReducers, type FoodSlices } from './food/foodReducers';
 import { createOnboardingReducers, type OnboardingSlices } from './onboarding/onboardingReducers';
 import { createPhotoReducers, type PhotoSlices } from './photos/photoReducers';
 import { createPlannerReducers, type PlannerSlices } from './planner/plannerReducers';
@@ -17,7 +18,14 @@ import { createSyncReducers, type SyncSlices } from './sync/syncReducers';
 import { createWorkoutReducers, type WorkoutSlices } from './workout/workoutReducers';
 
 export interface RootState
-  extends CompanionSlices, OnboardingSlices, PhotoSlices, PlannerSlices, SyncSlices, WorkoutSlices {
+  extends
+    CompanionSlices,
+    FoodSlices,
+    OnboardingSlices,
+    PhotoSlices,
+    PlannerSlices,
+    SyncSlices,
+    WorkoutSlices {
   deviceSettings: DeviceSettings;
   deviceStatus: DeviceStatus;
   log: LogState;
@@ -33,6 +41,7 @@ export function createRootReducer(persistSlice: PersistSlice): Reducer<RootState
     storage: storageSlice.reducer,
     storageApi: storageApi.reducer,
     ...createCompanionReducers(persistSlice),
+    ...createFoodReducers(persistSlice),
     ...createOnboardingReducers(persistSlice),
     ...createPhotoReducers(persistSlice),
     ...createPlannerReducers(persistSlice),
