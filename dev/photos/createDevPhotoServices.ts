@@ -25,6 +25,6 @@ export function createDevPhotoServices({ parameters }: DevContext): PhotoService
     decodeImage: decodeBrowserImage,
     photoFileStore: parameters.photos === 'damaged' ? truncateSidePhotos(fileStore) : fileStore,
     privacyCover: { setEnabled: asyncNoop },
-    sounds: { play: noop },
+    sounds: { play: noop, playAlert: noop },
   };
 }

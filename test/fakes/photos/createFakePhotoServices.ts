@@ -13,7 +13,7 @@ import { createFakePhotoFileStore } from './fakePhotoFileStore';
 
 export function createFakePhotoServices(_base: FakeBaseServices) {
   const decodedImages: Array<{ jpeg: Bytes; isDisposed: boolean }> = [];
-  const playedCues: SoundCue[] = [];
+  const playedCues: Array<SoundCue | 'alert'> = [];
   const privacyCover = {
     isEnabled: false,
     async setEnabled(isEnabled: boolean) {
@@ -41,6 +41,10 @@ export function createFakePhotoServices(_base: FakeBaseServices) {
     motionSensor: createEmitter<Acceleration>(),
     photoFileStore: createFakePhotoFileStore(),
     privacyCover,
-    sounds: { playedCues, play: (cue: SoundCue) => playedCues.push(cue) },
+    sounds: {
+      playedCues,
+      play: (cue: SoundCue) => playedCues.push(cue),
+      playAlert: () => playedCues.push('alert'),
+    },
   };
 }
