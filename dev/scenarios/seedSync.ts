@@ -5,6 +5,7 @@ import {
   photoSyncStateDocument,
   updateDocument,
 } from '../../src/storage/sync/syncDocuments';
+import { deviceSettingsChanged } from '../../src/store/device/deviceSettingsSlice';
 import { loadSyncSettings } from '../../src/store/sync/syncSettingsThunks';
 import type { SeedContext } from './SeedContext';
 
@@ -20,5 +21,6 @@ export async function seedSync({ database, dispatch }: SeedContext): Promise<voi
   await database.transact(transaction =>
     updateDocument(transaction, pendingOperationsDocument, { isLogPushEnabled: true }),
   );
+  dispatch(deviceSettingsChanged({ healthSync: true }));
   await dispatch(loadSyncSettings());
 }

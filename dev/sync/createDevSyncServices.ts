@@ -1,7 +1,14 @@
-import type { SyncServices } from '../../src/services/sync/SyncServices';
-import { createFakeSyncServices } from '../../test/fakes/sync/createFakeSyncServices';
+import { unsupportedSyncServices, type SyncServices } from '../../src/services/sync/SyncServices';
+import { createFakeHealthSource } from '../../test/fakes/health/fakeHealthSource';
 import type { DevContext } from '../DevContext';
+import { createDevCloudStore } from './createDevCloudStore';
 
-export function createDevSyncServices({ base }: DevContext): SyncServices {
-  return createFakeSyncServices(base);
+export function createDevSyncServices(context: DevContext): SyncServices {
+  const { cloud, health } = context.parameters;
+  if (cloud === 'unsupported') {
+    return unsupportedSyncServices;
+  }
+  const healthSource = createFakeHealthSource();
+  healthSource.isDenied = health === 'denied';
+  return { cloudStore: createDevCloudStore(context), healthSource };
 }

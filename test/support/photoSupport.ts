@@ -32,10 +32,8 @@ export async function createTestVault(options = {}) {
 }
 
 /** Returns the services of a device with `setCount` daily sets, the latest from today. */
-export async function createDeviceWithSets(setCount, { wasSyncEnabled = false, lens } = {}) {
-  const { store, services, vault, setSyncEnabled } = await createTestVault({ scenario: 'no-plan' });
-  await setSyncEnabled(wasSyncEnabled);
-  await setSyncEnabled(false);
+export async function createDeviceWithSets(setCount, { lens } = {}) {
+  const { store, services, vault } = await createTestVault({ scenario: 'no-plan' });
   for (let index = 0; index < setCount; index += 1) {
     await vault.saveSet(createFakePhotos(lens), services.clock.now() - index * MS_PER_DAY);
   }

@@ -1,1 +1,4 @@
-export const syncScreens = {};
+import { PrivacyScreen } from '../../screens/privacy/PrivacyScreen';
+import { RestoreScreen } from '../../screens/sync/restore/RestoreScreen';
+
+export const syncScreens = { Privacy: PrivacyScreen, Restore: RestoreScreen };

@@ -12,6 +12,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useStartWorkout } from '../../hooks/useStartWorkout';
 import { selectMovementLibrary } from '../../store/log/logSelectors';
 import { useGetImprovementsQuery } from '../../store/progress/historyApi';
+import { HealthCard } from '../health/HealthCard';
 import { DetailScreen } from '../progress/components/DetailScreen';
 import { SessionEditor } from './editor/SessionEditor';
 import { useSavedSession } from './useSavedSession';
@@ -54,6 +55,7 @@ export function SavedSession({ session, onBack, onDeleted }: SavedSessionProps):
       onBack={onBack}
     >
       <SessionEditor session={session} recordResults={recordResults} onEdit={applyEdit} />
+      <HealthCard date={session.date} startedAt={session.startedAt} endedAt={session.endedAt} />
       <MenuSheet
         title={session.name}
         actions={[

@@ -7,6 +7,7 @@ import { selectActiveProgram } from '../../store/log/logSelectors';
 import { selectAnswers } from '../../store/onboarding/onboardingSelectors';
 import { selectOnboardingStep } from '../../store/onboarding/onboardingSlice';
 import { saveDraft } from '../../store/onboarding/onboardingThunks';
+import { useCloudCheck } from '../sync/restore/useCloudCheck';
 
 interface OnboardingModel {
   step: number;
@@ -26,6 +27,7 @@ export function useOnboarding(): OnboardingModel {
     [dispatch],
   );
 
+  useCloudCheck();
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || step === WELCOME_STEP) {

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
+import { HealthSyncRow } from '../health/HealthSyncRow';
 import { AiProviderRow } from '../planner/components/AiProviderRow';
 import { ProRow } from '../pro/components/ProRow';
+import { LogSyncRows } from '../sync/LogSyncRows';
 import { CliRow } from '../transfer/CliRow';
 import { TransferRows } from '../transfer/TransferRows';
 import { BarbellSettingsRow } from '../workout/barbell/BarbellSettingsRow';
@@ -17,7 +21,7 @@ import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { config } = useServices();
+  const { cloudStore, config, healthSource } = useServices();
   return (
     <PushedScreen title="Settings" onBack={() => navigation.goBack()}>
       <ListGroup variant="hero">
@@ -32,7 +36,16 @@ export function SettingsScreen(): ReactElement {
         <BarbellSettingsRow />
       </ListGroup>
       <ListGroup title="Your data">
+        {cloudStore.isSupported && <LogSyncRows />}
+        {healthSource.isSupported && <HealthSyncRow />}
         <TransferRows />
+        <ListRow
+          icon={ShieldCheck}
+          iconColor={colors.textChart}
+          label="Privacy"
+          caption="What leaves this phone, and when"
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListGroup>
       <ListGroup title="AI and tools">
         <AiProviderRow />

@@ -7,7 +7,9 @@ import { TwoColumns } from '../../components/layout/TwoColumns';
 import { formatDate } from '../../domain/calendar/formatDate';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { NutritionCard } from '../food/today/NutritionCard';
+import { HealthCard } from '../health/HealthCard';
 import { TrendCards } from '../progress/TrendCards';
+import { RestoreBanner } from '../sync/restore/RestoreBanner';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkoutSection } from './components/WorkoutSection';
 import { useOnboardingDestination } from './useOnboardingDestination';
@@ -32,6 +34,7 @@ export function TodayScreen(): ReactElement {
       <TwoColumns
         left={
           <>
+            <RestoreBanner />
             <WeekStrip today={today} />
             <WorkoutSection today={today} />
           </>
@@ -40,6 +43,7 @@ export function TodayScreen(): ReactElement {
           <>
             <TrendCards />
             <NutritionCard />
+            <HealthCard date={today} />
           </>
         }
       />

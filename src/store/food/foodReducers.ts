@@ -1,8 +1,11 @@
 import type { ReducersMapObject } from '@reduxjs/toolkit';
 import type { PersistSlice } from '../persistence/slicePersistence';
+import { foodSearchSlice, foodSearchStateSchema, type FoodSearchState } from './foodSearchSlice';
 
-export interface FoodSlices {}
+export interface FoodSlices {
+  foodSearch: FoodSearchState;
+}
 
-export function createFoodReducers(_persistSlice: PersistSlice): ReducersMapObject<FoodSlices> {
-  return {};
+export function createFoodReducers(persistSlice: PersistSlice): ReducersMapObject<FoodSlices> {
+  return { foodSearch: persistSlice(foodSearchSlice, foodSearchStateSchema) };
 }

@@ -1,8 +1,9 @@
+import type { OnboardingDraft } from '../../domain/onboarding/onboardingDraft';
 import { selectDeviceSettings } from '../device/deviceSettingsSlice';
 import type { RootState } from '../types';
 import { selectSync } from './syncSlice';
 
-export function selectIsAccountChanged(state: RootState): boolean {
+function selectIsAccountChanged(state: RootState): boolean {
   return Object.values(selectSync(state).failures).includes('accountChanged');
 }
 
@@ -10,6 +11,10 @@ export function selectCanPublishToCloud(state: RootState): boolean {
   return selectDeviceSettings(state).logSync && !selectIsAccountChanged(state);
 }
 
+export function selectCloudCheck(state: RootState): OnboardingDraft['cloudCheck'] {
+  return state.onboarding.cloudCheck;
+}
+
 export function selectHasRestoreOffer(state: RootState): boolean {
-  return state.onboarding.cloudCheck === 'found' && !selectSync(state).isRestoreOfferDismissed;
+  return selectCloudCheck(state) === 'found' && !selectSync(state).isRestoreOfferDismissed;
 }

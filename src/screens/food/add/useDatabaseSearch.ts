@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch } from '../../../hooks/storeHooks';
 import type { FoodSearchResult } from '../../../services/food/FoodSearch';
+import { searchFoodDatabase } from '../../../store/food/searchFoodDatabase';
 
 export type DatabaseSearchState = FoodSearchResult | { status: 'idle' } | { status: 'searching' };
 
@@ -14,7 +15,7 @@ export interface DatabaseSearch {
 
 /** Searches on submit only, because the database forbids search-as-you-type. */
 export function useDatabaseSearch(isOnline: boolean): DatabaseSearch {
-  const { foodSearch } = useServices();
+  const dispatch = useAppDispatch();
   const [query, setQuery] = useState('');
   const [state, setState] = useState<DatabaseSearchState>({ status: 'idle' });
 
@@ -31,7 +32,7 @@ export function useDatabaseSearch(isOnline: boolean): DatabaseSearch {
       }
       const pendingState: DatabaseSearchState = { status: 'searching' };
       setState(pendingState);
-      void foodSearch.search(query.trim()).then(result => {
+      void dispatch(searchFoodDatabase(query.trim())).then(result => {
         // Each search has its own state object, so a late reply finds that it was replaced.
         setState(currentState => (currentState === pendingState ? result : currentState));
       });

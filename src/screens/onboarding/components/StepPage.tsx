@@ -9,6 +9,7 @@ import { Overline } from '../../../components/text/Overline';
 import { useAnnouncement } from '../../../components/text/useAnnouncement';
 import { QUESTION_IDS, READY_STEP } from '../../../domain/onboarding/onboardingDraft';
 import { colors, spacing } from '../../../theme';
+import { RestoreBanner } from '../../sync/restore/RestoreBanner';
 
 interface StepPageProps {
   step: number;
@@ -51,6 +52,7 @@ export function StepPage({
   );
   return (
     <Screen hasGlow header={header} footer={footer}>
+      <RestoreBanner />
       <View style={styles.heading}>
         <Overline text={overline} />
         <AppText variant="tabTitle">{title}</AppText>

@@ -20,6 +20,7 @@ import { selectTrainingSummary } from '../../../store/log/logSelectors';
 import { selectHasExistingSetup } from '../../../store/onboarding/onboardingSelectors';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
+import { RestoreBanner } from '../../sync/restore/RestoreBanner';
 
 interface WelcomePageProps {
   onContinue: (step: number) => void;
@@ -71,6 +72,7 @@ export function WelcomePage({ onContinue }: WelcomePageProps): ReactElement {
   );
   return (
     <Screen footer={footer}>
+      <RestoreBanner />
       <View style={styles.brand}>
         <RingBackdrop innerRadius={sizes.logoLarge - spacing.xl}>
           <Logo size={sizes.logoLarge} />

@@ -13,7 +13,7 @@ export function CloudDeletionBanner(): ReactElement | null {
       tone="warning"
       icon={CloudOff}
       title="Cloud deletion pending"
-      message="The deleted photos are gone from this phone. Their iCloud copies go as soon as iCloud can be reached."
+      message="The iCloud copies will be deleted as soon as your iCloud account can be reached."
     />
   );
 }

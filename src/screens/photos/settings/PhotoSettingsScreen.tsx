@@ -6,21 +6,25 @@ import { PushedScreen } from '../../../components/layout/PushedScreen';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useAppSelector } from '../../../hooks/storeHooks';
+import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
 import { selectDeviceSettings } from '../../../store/device/deviceSettingsSlice';
 import { colors } from '../../../theme';
+import { PhotoSyncGroup } from '../../sync/PhotoSyncGroup';
 import { CloudDeletionBanner } from '../components/CloudDeletionBanner';
 import { VaultGate } from '../lock/VaultGate';
 import { EraseAllSheet } from './EraseAllSheet';
 
 export function PhotoSettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const { cloudStore } = useServices();
   const { photoSync } = useAppSelector(selectDeviceSettings);
   const eraseSheet = useSheet();
   return (
     <VaultGate>
       <PushedScreen title="Photo settings" onBack={navigation.goBack}>
         <CloudDeletionBanner />
+        {cloudStore.isSupported && <PhotoSyncGroup />}
         {!photoSync && (
           <ListGroup title="Storage">
             <ListRow

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
@@ -8,6 +9,8 @@ import { BillingNotice } from './BillingNotice';
 type PurchaseFooterProps = Pick<ProPlans, 'selectedPrice' | 'actions'>;
 
 export function PurchaseFooter({ selectedPrice, actions }: PurchaseFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const privacyAction = { label: 'Privacy', onPress: () => navigation.navigate('Privacy') };
   return (
     <>
       <BillingNotice actions={actions} />
@@ -19,7 +22,7 @@ export function PurchaseFooter({ selectedPrice, actions }: PurchaseFooterProps):
         />
       )}
       <View style={styles.links}>
-        {[actions.restoreAction, actions.termsAction].map(action => (
+        {[actions.restoreAction, actions.termsAction, privacyAction].map(action => (
           <Button
             key={action.label}
             isCompact

@@ -9,6 +9,7 @@ import { Overline } from '../../../components/text/Overline';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { countSets } from '../../../domain/workout/describeWorkout';
 import { sizes, spacing } from '../../../theme';
+import { LiveHeartRate } from '../../health/LiveHeartRate';
 import { useFinishRequest } from '../hooks/useFinishRequest';
 import { ElapsedClock } from './ElapsedClock';
 
@@ -36,6 +37,7 @@ export function WorkoutHeader({ workout }: WorkoutHeaderProps): ReactElement {
           <Overline hasDot text={`Live · ${name}`} numberOfLines={1} />
           <ElapsedClock variant="clock" startedAt={startedAt} />
         </View>
+        <LiveHeartRate />
         <Button variant="secondary" label="Finish" onPress={requestFinish} style={styles.finish} />
       </View>
       {segments.length > 0 && <SegmentedProgress label="Workout progress" segments={segments} />}

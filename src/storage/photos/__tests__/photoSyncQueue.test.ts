@@ -4,6 +4,8 @@ import { completePhotoUpload } from '../photoSyncQueue';
 
 async function createSyncingVault() {
   const device = await createTestVault();
+  // Offline, so that no sync drains the queue.
+  device.services.connectivity.setOnline(false);
   await device.setSyncEnabled(true);
   return { ...device, set: await device.saveSet() };
 }

@@ -1,0 +1,178 @@
+import { act, screen } from '@testing-library/react-native';
+import { syncWholeLog } from '../../../../dev/sync/syncWholeLog';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
+import { acceptDefaultAnswers } from '../../../../test/support/onboardingActions';
+import { openUnlockedVault } from '../../../../test/support/photoActions';
+import { pressControl, relaunchApp, renderApp } from '../../../../test/support/renderApp';
+import { getCloudRecords, interceptRequest } from '../../../../test/support/syncDevice';
+import { CloudError } from '../../../services/sync/CloudError';
+import { unsupportedSyncServices } from '../../../services/sync/SyncServices';
+import { searchFoodDatabase } from '../../../store/food/searchFoodDatabase';
+import { selectActiveProgram, selectPreferences } from '../../../store/log/logSelectors';
+
+async function createNewPhone() {
+  const oldPhone = await createTestStore({ scenario: 'two-workouts' });
+  stopStore(oldPhone.store);
+  await syncWholeLog(oldPhone.services);
+  const services = createFakeServices();
+  services.cloudStore.cloud = oldPhone.services.cloudStore.cloud;
+  services.clock.advanceTime(60_000);
+  return { services, oldState: oldPhone.store.getState() };
+}
+
+async function openSettings(services = createFakeServices()) {
+  const app = await renderApp({ scenario: 'no-plan', services });
+  await pressControl('Settings');
+  return app;
+}
+
+async function restoreFromBanner() {
+  await pressControl('Restore');
+  await pressControl('Restore my log');
+  await pressControl('Continue');
+}
+
+describe('restoring', () => {
+  test('onboarding restores the plan and skips the questions', async () => {
+    const { services, oldState } = await createNewPhone();
+    const { store } = await renderApp({ services });
+
+    await restoreFromBanner();
+    await pressControl('Go to Today');
+
+    expect(store.getState().log.programs).toEqual(oldState.log.programs);
+    expect(store.getState().log.trainingSummary).toEqual(oldState.log.trainingSummary);
+  });
+
+  test('a result that arrives after onboarding is offered on Today and keeps the cloud setup', async () => {
+    const { services, oldState } = await createNewPhone();
+    let resumeCheck;
+    interceptRequest(
+      services,
+      'beforeRequest',
+      'fetchChanges',
+      () => new Promise(resolve => (resumeCheck = resolve)),
+    );
+    const { store } = await renderApp({ services });
+    await acceptDefaultAnswers();
+    await pressControl('Go to Today');
+
+    await act(async () => resumeCheck());
+    await restoreFromBanner();
+
+    expect(selectActiveProgram(store.getState())).toEqual(selectActiveProgram(oldState));
+    expect(selectPreferences(store.getState())).toEqual(selectPreferences(oldState));
+  });
+
+  test('an interrupted restore shows its progress after a relaunch', async () => {
+    const { services } = await createNewPhone();
+    services.cloudStore.pageSize = 5;
+    const app = await renderApp({ services });
+    await pressControl('Restore');
+    interceptRequest(services, 'afterRequest', 'fetchChanges', () =>
+      services.connectivity.setOnline(false),
+    );
+    await pressControl('Restore my log');
+
+    await relaunchApp(app);
+
+    expect(await screen.findByText('5 entries so far')).toBeOnTheScreen();
+  });
+
+  test('a failed check is retried from Settings', async () => {
+    const { services } = await createNewPhone();
+    interceptRequest(services, 'beforeRequest', 'fetchChanges', () =>
+      Promise.reject(new CloudError('unknown')),
+    );
+    await renderApp({ services });
+    await acceptDefaultAnswers();
+    await pressControl('Go to Today');
+    await pressControl('Settings');
+
+    await pressControl(/The last check failed/);
+
+    expect(await screen.findByRole('button', { name: 'Restore my log' })).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  test.each([
+    ['Synced at 17:42', () => undefined],
+    ['Offline · changes waiting', ({ connectivity }) => connectivity.setOnline(false)],
+    ['Signed out of iCloud · changes waiting', ({ cloudStore }) => cloudStore.setAccountId(null)],
+    ['iCloud is full · changes waiting', ({ cloudStore }) => (cloudStore.remainingQuota = 0)],
+  ])('turning sync on shows "%s"', async (expected, prepareServices) => {
+    const services = createFakeServices();
+    prepareServices(services);
+    await openSettings(services);
+
+    await pressControl(/^iCloud sync/, 'switch');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('a changed account receives the log after confirmation', async () => {
+    const { cloudStore } = (await openSettings()).services;
+    await pressControl(/^iCloud sync/, 'switch');
+    await act(async () => cloudStore.setAccountId('account-2'));
+
+    await pressControl(/^Sync with this account/);
+    await pressControl('Use this account');
+
+    expect(await screen.findByText('Synced at 17:42')).toBeOnTheScreen();
+    expect(getCloudRecords(cloudStore.cloud, 'log', 'account-2')).not.toEqual({});
+  });
+
+  test('Android has no iCloud or health row', async () => {
+    await openSettings({ ...createFakeServices(), ...unsupportedSyncServices });
+
+    await pressControl(/^Privacy/);
+
+    expect(screen.queryByText(/iCloud|Health|TV/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('Privacy shows when the log and a food search last left', async () => {
+    const { store, services } = await openSettings();
+    await pressControl(/^iCloud sync/, 'switch');
+    services.clock.advanceTime(60_000);
+    await act(() => store.dispatch(searchFoodDatabase('oats')));
+
+    await pressControl(/^Privacy/);
+
+    expect(
+      (await screen.findAllByText(/^(Last|Never) sent/)).map(({ props }) => props.children),
+    ).toEqual([
+      'Last sent at 17:42',
+      'Never sent',
+      'Last sent at 17:43',
+      'Never sent',
+      'Never sent',
+    ]);
+  });
+});
+
+describe('photo settings', () => {
+  test('Show on TV is disabled without photo sync', async () => {
+    await openUnlockedVault();
+
+    await pressControl('Photo settings');
+
+    expect(await screen.findByRole('switch', { name: /^Show on TV/ })).toBeDisabled();
+  });
+
+  test.each([
+    [/^Keep the iCloud copies/, ['account-1/photos']],
+    [/^Delete the iCloud copies/, []],
+  ])('turning photo sync off with %s leaves the zones %j', async (choice, expected) => {
+    const { services } = await openUnlockedVault();
+    await pressControl('Photo settings');
+    await pressControl(/^Photo sync/, 'switch');
+    await screen.findByText('Synced at 17:42');
+
+    await pressControl(/^Photo sync/, 'switch');
+    await pressControl(choice);
+
+    expect(Object.keys(services.cloudStore.cloud)).toEqual(expected);
+  });
+});

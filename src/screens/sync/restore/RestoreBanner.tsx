@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner } from '../../../components/states/Banner';
+import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
+import { useGetSyncStateQuery } from '../../../store/sync/syncApi';
+import { selectHasRestoreOffer } from '../../../store/sync/syncSelectors';
+import { restoreOfferDismissed } from '../../../store/sync/syncSlice';
+import { formatCount } from '../../../utils/formatNumber';
+import { RESTORE_TEXTS } from './restoreTexts';
+
+/** Offers the log that the cloud check found, and then follows its restore. */
+export function RestoreBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const hasOffer = useAppSelector(selectHasRestoreOffer);
+  const log = useGetSyncStateQuery(undefined, { skip: !hasOffer }).data?.log;
+  if (!hasOffer || !log || log.hasMerged) {
+    return null;
+  }
+  const { icon, title } = RESTORE_TEXTS[log.isEnabled ? 'restoring' : 'found'];
+  return (
+    <Banner
+      isAnnounced={!log.isEnabled}
+      tone="success"
+      icon={icon}
+      title={title}
+      message={
+        log.isEnabled
+          ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far`
+          : 'Get your plan and workouts back from iCloud.'
+      }
+      action={{
+        label: log.isEnabled ? 'View' : 'Restore',
+        onPress: () => navigation.navigate('Restore'),
+      }}
+      onDismiss={() => dispatch(restoreOfferDismissed())}
+    />
+  );
+}
