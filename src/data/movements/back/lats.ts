@@ -1,0 +1,143 @@
+import type { MovementFamily } from '../movementFamily';
+
+export const LAT_FAMILIES: MovementFamily[] = [
+  {
+    pattern: 'verticalPull',
+    primaryMuscles: ['upperBack'],
+    secondaryMuscles: ['biceps', 'forearms'],
+    variants: [
+      {
+        id: 'lat-pulldown',
+        name: 'Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Lift your chest and drive your elbows down to your sides.',
+        aliases: ['Pulldown'],
+      },
+      {
+        id: 'pull-up',
+        name: 'Pull-Up',
+        equipment: 'pullUpBar',
+        cue: 'Start from a full hang and pull until your chin clears the bar.',
+      },
+      {
+        id: 'chin-up',
+        name: 'Chin-Up',
+        equipment: 'pullUpBar',
+        cue: 'With palms facing you, pull your elbows into your ribs.',
+      },
+      {
+        id: 'neutral-grip-pull-up',
+        name: 'Neutral-Grip Pull-Up',
+        equipment: 'pullUpBar',
+        cue: 'With palms facing each other, lead with your chest.',
+      },
+      {
+        id: 'wide-grip-pull-up',
+        name: 'Wide-Grip Pull-Up',
+        equipment: 'pullUpBar',
+        cue: 'Grip a hand wider than your shoulders and avoid swinging.',
+        aliases: ['Wide Pull-Up'],
+      },
+      {
+        id: 'negative-pull-up',
+        name: 'Negative Pull-Up',
+        equipment: 'pullUpBar',
+        cue: 'Step or jump to the top and take four seconds to come down.',
+        aliases: ['Eccentric Pull-Up'],
+      },
+      {
+        id: 'assisted-pull-up',
+        name: 'Assisted Pull-Up',
+        equipment: 'machine',
+        loadType: 'assisted',
+        cue: 'Use just enough help to go from a full hang to chin over the bar.',
+      },
+      {
+        id: 'assisted-chin-up',
+        name: 'Assisted Chin-Up',
+        equipment: 'machine',
+        loadType: 'assisted',
+        cue: 'Keep your palms toward you and lower all the way.',
+      },
+      {
+        id: 'wide-grip-lat-pulldown',
+        name: 'Wide-Grip Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Grip past the bends of the bar and pull it to your collarbones.',
+      },
+      {
+        id: 'close-grip-lat-pulldown',
+        name: 'Close-Grip Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Pull the handle to your upper chest with your elbows in front.',
+        aliases: ['Close Lat Pulldown', 'V-Grip Lat Pulldown', 'V-Bar Pulldown'],
+      },
+      {
+        id: 'neutral-grip-lat-pulldown',
+        name: 'Neutral-Grip Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Stretch fully at the top, palms facing each other.',
+        aliases: ['Neutral Lat Pulldown'],
+      },
+      {
+        id: 'underhand-lat-pulldown',
+        name: 'Underhand Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Grip at shoulder width and keep your elbows tucked.',
+        aliases: ['Reverse-Grip Lat Pulldown'],
+      },
+      {
+        id: 'single-arm-lat-pulldown',
+        name: 'Single-Arm Lat Pulldown',
+        equipment: 'cable',
+        cue: 'Reach high, then pull your elbow to your hip.',
+        aliases: ['Single-Arm Pulldown'],
+      },
+      {
+        id: 'machine-lat-pulldown',
+        name: 'Machine Lat Pulldown',
+        equipment: 'machine',
+        cue: 'Lock your thighs under the pad and control the way up.',
+        aliases: ['Machine Pulldown'],
+      },
+      {
+        id: 'band-lat-pulldown',
+        name: 'Band Lat Pulldown',
+        equipment: 'band',
+        cue: 'Kneel under a high anchor and pull your elbows to your sides.',
+        aliases: ['Band Pulldown'],
+      },
+    ],
+  },
+  {
+    pattern: 'pullover',
+    primaryMuscles: ['upperBack'],
+    secondaryMuscles: ['chest', 'triceps'],
+    variants: [
+      {
+        id: 'straight-arm-pulldown',
+        name: 'Straight-Arm Pulldown',
+        equipment: 'cable',
+        cue: 'Sweep your hands to your thighs without bending your elbows.',
+        aliases: [
+          'Straight-Arm Lat Pulldown',
+          'Rope Straight-Arm Pulldown',
+          'Straight-Arm Pushdown',
+          'Cable Pullover',
+        ],
+      },
+      {
+        id: 'dumbbell-pullover',
+        name: 'Dumbbell Pullover',
+        equipment: 'dumbbell',
+        cue: 'Keep your ribs down as the weight travels behind your head.',
+      },
+      {
+        id: 'machine-pullover',
+        name: 'Machine Pullover',
+        equipment: 'machine',
+        cue: 'Push through your elbows rather than your hands.',
+      },
+    ],
+  },
+];

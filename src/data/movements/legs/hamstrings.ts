@@ -1,0 +1,172 @@
+import type { MovementFamily } from '../movementFamily';
+
+export const HAMSTRING_FAMILIES: MovementFamily[] = [
+  {
+    pattern: 'hinge',
+    primaryMuscles: ['hamstrings', 'glutes', 'lowerBack'],
+    secondaryMuscles: ['quads', 'traps', 'forearms'],
+    variants: [
+      {
+        id: 'deadlift',
+        name: 'Deadlift',
+        equipment: 'barbell',
+        cue: 'Pull the slack out of the bar, then push the floor away.',
+        aliases: ['Conventional Deadlift'],
+      },
+      {
+        id: 'sumo-deadlift',
+        name: 'Sumo Deadlift',
+        equipment: 'barbell',
+        cue: 'Stand wide, push your knees out and keep your hips near the bar.',
+      },
+      {
+        id: 'deficit-deadlift',
+        name: 'Deficit Deadlift',
+        equipment: 'barbell',
+        cue: 'Stand on a low plate and set your back before you pull.',
+      },
+      {
+        id: 'rack-pull',
+        name: 'Rack Pull',
+        equipment: 'barbell',
+        cue: 'Start just below your knees and finish tall without leaning back.',
+      },
+      {
+        id: 'trap-bar-deadlift',
+        name: 'Trap Bar Deadlift',
+        equipment: 'specialtyBar',
+        cue: 'Grip the middle of the handles and drive through your whole foot.',
+        aliases: ['Hex Bar Deadlift'],
+      },
+      {
+        id: 'dumbbell-deadlift',
+        name: 'Dumbbell Deadlift',
+        equipment: 'dumbbell',
+        cue: 'Bend your hips and knees together with the weights close.',
+      },
+      {
+        id: 'kettlebell-deadlift',
+        name: 'Kettlebell Deadlift',
+        equipment: 'kettlebell',
+        cue: 'Start with the bell between your ankles and your back flat.',
+      },
+    ],
+  },
+  {
+    pattern: 'hinge',
+    primaryMuscles: ['hamstrings', 'glutes'],
+    secondaryMuscles: ['lowerBack'],
+    variants: [
+      {
+        id: 'romanian-deadlift',
+        name: 'Romanian Deadlift',
+        equipment: 'barbell',
+        cue: 'Push your hips back and slide the bar down your thighs.',
+      },
+      {
+        id: 'stiff-leg-deadlift',
+        name: 'Stiff-Leg Deadlift',
+        equipment: 'barbell',
+        cue: 'Keep your knees almost straight and stop before your back rounds.',
+        aliases: ['Straight-Leg Deadlift', 'Stiff-Legged Deadlift'],
+      },
+      {
+        id: 'good-morning',
+        name: 'Good Morning',
+        equipment: 'barbell',
+        cue: 'With soft knees, send your hips back until your hamstrings are tight.',
+      },
+      {
+        id: 'dumbbell-romanian-deadlift',
+        name: 'Dumbbell Romanian Deadlift',
+        equipment: 'dumbbell',
+        cue: 'Keep the weights against your legs as your hips travel back.',
+      },
+      {
+        id: 'single-leg-romanian-deadlift',
+        name: 'Single-Leg Romanian Deadlift',
+        equipment: 'dumbbell',
+        cue: 'Reach your free leg back and keep both hips facing the floor.',
+      },
+      {
+        id: 'kettlebell-swing',
+        name: 'Kettlebell Swing',
+        equipment: 'kettlebell',
+        cue: 'Snap your hips forward and let the bell float to chest height.',
+      },
+      {
+        id: 'cable-pull-through',
+        name: 'Cable Pull-Through',
+        equipment: 'cable',
+        cue: 'Let the rope draw your hips back, then stand by squeezing your glutes.',
+      },
+      {
+        id: 'band-good-morning',
+        name: 'Band Good Morning',
+        equipment: 'band',
+        cue: 'Stand on the band, loop it over your shoulders and hinge.',
+      },
+      {
+        id: 'single-leg-hip-hinge',
+        name: 'Single-Leg Hip Hinge',
+        equipment: 'bodyweight',
+        cue: 'Tip forward on one leg with a straight line from head to heel.',
+        aliases: ['Bodyweight Single-Leg Romanian Deadlift'],
+      },
+    ],
+  },
+  {
+    pattern: 'kneeFlexion',
+    primaryMuscles: ['hamstrings'],
+    secondaryMuscles: ['calves'],
+    variants: [
+      {
+        id: 'lying-leg-curl',
+        name: 'Lying Leg Curl',
+        equipment: 'machine',
+        cue: 'Press your hips into the pad and lower slowly.',
+        aliases: ['Prone Leg Curl', 'Lying Hamstring Curl'],
+      },
+      {
+        id: 'seated-leg-curl',
+        name: 'Seated Leg Curl',
+        equipment: 'machine',
+        cue: 'Clamp the thigh pad down and lean slightly forward.',
+        aliases: ['Seated Hamstring Curl'],
+      },
+      {
+        id: 'standing-leg-curl',
+        name: 'Standing Leg Curl',
+        equipment: 'machine',
+        cue: 'Keep your thigh still and bring your heel to your glute.',
+      },
+      {
+        id: 'glute-ham-raise',
+        name: 'Glute-Ham Raise',
+        equipment: 'machine',
+        loadType: 'bodyweight',
+        cue: 'Push your toes into the plate and keep your hips straight.',
+        aliases: ['GHR'],
+      },
+      {
+        id: 'band-leg-curl',
+        name: 'Band Leg Curl',
+        equipment: 'band',
+        cue: 'Lie face down and curl your heels against a low anchor.',
+      },
+      {
+        id: 'sliding-leg-curl',
+        name: 'Sliding Leg Curl',
+        equipment: 'bodyweight',
+        cue: 'With your heels on a towel, keep your hips up as you slide.',
+      },
+      {
+        id: 'nordic-curl',
+        name: 'Nordic Curl',
+        equipment: 'bodyweight',
+        cue: 'Anchor your ankles and resist the fall for as long as you can.',
+        aliases: ['Nordic Hamstring Curl'],
+      },
+    ],
+  },
+];
