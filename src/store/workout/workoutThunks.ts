@@ -4,6 +4,7 @@ import { logSet, type SetEdit } from '../../domain/workout/logSet';
 import { applySetEvent, type SetEvent } from '../../domain/workout/setEvents';
 import { findSetRecord } from '../../domain/workout/setRecords';
 import type { Transaction } from '../../storage/database/transaction';
+import { writeWorkoutTombstone } from '../../storage/workout/deletedWorkout';
 import { saveFinishedWorkout, saveLateSetEvent } from '../../storage/workout/finishedWorkout';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
 import { selectTrainingSummary } from '../log/logSelectors';
@@ -71,5 +72,10 @@ export function finishWorkout(sessionId: string, endedAt?: number): AppThunk {
 }
 
 export function discardWorkout(): AppThunk {
-  return runWorkoutTransaction(transaction => transaction.write(activeSessionDocument, null));
+  return runWorkoutTransaction((transaction, workout) => {
+    if (workout) {
+      transaction.write(activeSessionDocument, null);
+      writeWorkoutTombstone(transaction, workout.session);
+    }
+  });
 }
