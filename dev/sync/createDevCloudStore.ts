@@ -2,11 +2,12 @@ import { delay, once } from 'es-toolkit';
 import { CloudError } from '../../src/services/sync/CloudError';
 import type { CloudStore } from '../../src/services/sync/CloudStore';
 import { decodeHex, encodeHex } from '../../src/storage/photos/photoKeys';
+import { createStore } from '../../src/store/createStore';
+import { launchApp } from '../../src/store/persistence/storageThunks';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeCloudStore, type FakeCloud } from '../../test/fakes/sync/fakeCloudStore';
-import { createFakeKeyValueStore } from '../../test/fakes/device/fakeKeyValueStore';
 import type { DevContext } from '../DevContext';
-import { startScenario } from '../startScenario';
+import { seedScenario } from '../scenarios/seedScenario';
 import { syncWholeLog } from './syncWholeLog';
 
 const CLOUD_KEY = 'cloud';
@@ -14,7 +15,9 @@ const SLOW_PAGE_MS = 3000;
 
 async function createPreviousPhoneCloud(): Promise<FakeCloud> {
   const services = createFakeServices();
-  await startScenario(services, createFakeKeyValueStore(), 'one-year');
+  const { dispatch } = createStore(services);
+  await dispatch(launchApp());
+  await dispatch(seedScenario('one-year'));
   await syncWholeLog(services);
   return services.cloudStore.cloud;
 }
