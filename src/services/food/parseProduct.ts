@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round, unescape } from 'es-toolkit';
 import { z } from 'zod';
 import { quantityUnitSchema, type Food } from '../../domain/nutrition/food';
 import { createFoodId } from '../../domain/nutrition/foodId';
@@ -10,13 +10,15 @@ const KJ_PER_KCAL = 4.184;
 const REFERENCE_AMOUNT = 100;
 /** Pure fat has 900 kcal per 100 g, and some labels round up. */
 const MAX_REFERENCE_KCAL = 950;
+/** The mass in grams that bounds the values of a serving of unknown size. */
+const MAX_UNKNOWN_SERVING_AMOUNT = 1000;
 const MAX_TEXT_LENGTH = 120;
 const VOLUME_PATTERN = /\d\s*[mcd]?l\b/i;
 const MASS_PATTERN = /\d\s*g\b/i;
 
 const textSchema = z
   .string()
-  .transform(text => text.trim().slice(0, MAX_TEXT_LENGTH))
+  .transform(text => unescape(text).trim().slice(0, MAX_TEXT_LENGTH))
   .catch('');
 const numericTextSchema = z.string().trim().min(1).transform(Number);
 const amountSchema = z
@@ -56,10 +58,14 @@ function readNutrients({ nutriments }: Product, basis: '100g' | 'serving'): Nutr
   };
 }
 
-function isPlausible(per100g: NutrientValues): boolean {
+/** Whether `amount` grams of a food can hold `values`. */
+function isPlausible(values: NutrientValues, amount: number): boolean {
+  // Carbs are left out, because some sweeteners count as carbs and have no energy.
+  const isEnergyMissing = values.kcal === 0 && (values.protein ?? 0) + (values.fat ?? 0) > 1;
   return (
-    (per100g.kcal ?? 0) <= MAX_REFERENCE_KCAL &&
-    MACROS.every(macro => (per100g[macro] ?? 0) <= REFERENCE_AMOUNT)
+    !isEnergyMissing &&
+    (values.kcal ?? 0) <= (MAX_REFERENCE_KCAL * amount) / REFERENCE_AMOUNT &&
+    MACROS.every(macro => (values[macro] ?? 0) <= amount)
   );
 }
 
@@ -89,19 +95,22 @@ export function parseProduct(data: unknown): Food | null {
   const per100g = readNutrients(product, '100g');
   const perServing = readNutrients(product, 'serving');
   const { servingLabel, servingQuantity } = readServing(product, per100g);
+  // The `_serving` values describe the pack's serving, never the 100 g that replaces it.
+  const canUseServingValues =
+    servingLabel === DEFAULT_SERVING_LABEL &&
+    isPlausible(perServing, servingQuantity?.amount ?? MAX_UNKNOWN_SERVING_AMOUNT);
 
   function getServingValue(nutrient: Nutrient): number | null {
     const referenceValue = per100g[nutrient];
     if (referenceValue !== null && servingQuantity) {
       return round((referenceValue * servingQuantity.amount) / REFERENCE_AMOUNT, 3);
     }
-    // The `_serving` values describe the pack's serving, never the 100 g that replaces it.
-    return servingLabel === DEFAULT_SERVING_LABEL ? perServing[nutrient] : null;
+    return canUseServingValues ? perServing[nutrient] : null;
   }
 
   const name = readName(product);
   const kcal = getServingValue('kcal');
-  if (!name || kcal === null || !isPlausible(per100g)) {
+  if (!name || kcal === null || !isPlausible(per100g, REFERENCE_AMOUNT)) {
     return null;
   }
   return {

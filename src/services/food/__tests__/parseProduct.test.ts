@@ -37,6 +37,7 @@ test.each([
     { product_name: ' ', product_name_de: 'Riegel' },
     { name: 'Riegel' },
   ],
+  ['decodes HTML entities', { product_name: 'Mac &amp; cheese' }, { name: 'Mac & cheese' }],
   ['takes the first brand of a string', { brands: 'Millbrook, Other' }, { brand: 'Millbrook' }],
   ['takes the first brand of an array', { brands: ['Millbrook', 'Other'] }, { brand: 'Millbrook' }],
 ])('%s', (_name, overrides, expected) => {
@@ -50,6 +51,12 @@ test.each([
   ['blank energy', { nutriments: { energy_100g: '', 'energy-kcal_100g': null } }],
   ['over 100 g of a macro in 100 g', { nutriments: { 'energy-kcal_100g': 400, fat_100g: 120 } }],
   ['more energy than pure fat', { nutriments: { 'energy-kcal_100g': 1600 } }],
+  ['0 kcal beside its fat', { nutriments: { 'energy-kcal_100g': 0, fat_100g: 30 } }],
+  [
+    'more of a macro than its serving weighs',
+    { serving_quantity: 30, nutriments: { 'energy-kcal_serving': 120, proteins_serving: 240 } },
+  ],
+  ['absurd energy in a serving of unknown size', { nutriments: { 'energy-kcal_serving': 1e9 } }],
 ])('drops a product with %s', (_name, overrides) => {
   expect(parseProduct(buildProduct(overrides))).toBeNull();
 });

@@ -3,7 +3,7 @@ import { createTestStore } from '../../../../test/support/createTestStore';
 import { readFoodDay, readFoodHistory } from '../../../storage/food/foodRepository';
 import { collections } from '../../../storage/records/collections';
 import { readAllRecords } from '../../../storage/records/readRecords';
-import { addFoodEntries, updateFoodEntry } from '../foodThunks';
+import { addFoodEntries, deleteFoodEntries, updateFoodEntry } from '../foodThunks';
 
 async function createFoodLog(dates) {
   const app = await createTestStore();
@@ -27,6 +27,28 @@ test('undoing a move to another month restores the one original entry', async ()
   const undo = await store.dispatch(updateFoodEntry(entry, { date: '2026-12-31', servings: 4 }));
   await undo();
   expect(await readEntries()).toEqual([{ ...entry, updatedAt: expect.any(Number) }]);
+});
+
+describe('an entry that changed after it was opened', () => {
+  async function createStaleEntry() {
+    const log = await createFoodLog(['2027-01-11']);
+    const [staleEntry] = await log.readEntries();
+    await log.store.dispatch(updateFoodEntry(staleEntry, { servings: 3 }));
+    return { ...log, staleEntry };
+  }
+
+  test('an edit of another field keeps the newer amount', async () => {
+    const { store, readEntries, staleEntry } = await createStaleEntry();
+    await store.dispatch(updateFoodEntry(staleEntry, { ...staleEntry, meal: 'lunch' }));
+    expect(await readEntries()).toMatchObject([{ meal: 'lunch', servings: 3 }]);
+  });
+
+  test('undoing its deletion restores the newer amount', async () => {
+    const { store, readEntries, staleEntry } = await createStaleEntry();
+    const undo = await store.dispatch(deleteFoodEntries([staleEntry]));
+    await undo();
+    expect(await readEntries()).toMatchObject([{ servings: 3 }]);
+  });
 });
 
 test('opening a day reads only its month', async () => {
