@@ -3,12 +3,12 @@ import { expect, test } from '../support/test';
 
 test('a food logged by weight is still in the totals after a relaunch', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'no-plan' });
-  await food.press('Add food to lunch');
-  await food.search('chilli');
-  await food.press(/^Chilli con carne/);
-  await food.choose('Grams');
-  await food.fill('Grams', '62,5');
-  await food.press('Add to lunch');
+  await food.pressButton('Add food to lunch');
+  await food.submitSearch('chilli');
+  await food.pressButton(/^Chilli con carne/);
+  await food.selectOption('Grams');
+  await food.fillField('Grams', '62,5');
+  await food.pressButton('Add to lunch');
   await food.getButton(/kcal eaten/).waitFor();
 
   await page.reload();
@@ -19,10 +19,20 @@ test('a food logged by weight is still in the totals after a relaunch', async ({
 
 test('the nutrition card opens today after another day was viewed', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'trained' });
-  await food.press('Previous day');
+  await food.pressButton('Previous day');
   await page.getByRole('tab', { name: 'Today' }).click();
 
-  await food.press(/^Nutrition/);
+  await food.pressButton(/^Nutrition/);
 
   await expect(food.getButton(/^Today ·/)).toBeVisible();
+});
+
+test('a double tap on the add button logs one portion', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'no-plan' });
+  await food.pressButton('Add food to breakfast');
+
+  await food.getButton('Add Egg').dblclick({ delay: 80 });
+  await food.pressButton(/^Done/);
+
+  await expect(food.getButton(/^72 kcal eaten/)).toBeVisible();
 });

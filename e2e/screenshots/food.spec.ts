@@ -9,10 +9,10 @@ test('food day and its sheets', async ({ page }) => {
   await food.captureSheet(/kcal left/, 'food-goals');
   await food.captureSheet(/^Today ·/, 'food-choose-day');
   await food.captureSheet(/^Porridge/, 'food-edit-entry');
-  await food.press('Breakfast options');
+  await food.pressButton('Breakfast options');
   await captureScreen(page, 'food-meal-menu');
   await food.captureSheet(/^Copy a meal/, 'food-copy-meal');
-  await food.press('Breakfast options');
+  await food.pressButton('Breakfast options');
   await food.captureSheet('Save as a meal', 'food-save-meal');
   await food.getButton('Daily goals').scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-day-scrolled');
@@ -28,30 +28,30 @@ for (const scenario of ['trained', 'first-workout']) {
 
 test('food trends', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'trained' });
-  await food.press(/^Trends/);
+  await food.pressButton(/^Trends/);
   await captureScreen(page, 'food-trends-week');
-  await food.choose('Month');
+  await food.selectOption('Month');
   await captureScreen(page, 'food-trends-month');
 });
 
 test('adding food', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'trained' });
-  await food.press('Add food');
+  await food.pressButton('Add food');
   await captureScreen(page, 'food-add');
-  await food.press(/^Chilli con carne/);
+  await food.pressButton(/^Chilli con carne/);
   await captureScreen(page, 'food-portion');
-  await food.fill('Servings', '-2');
+  await food.fillField('Servings', '-2');
   await captureScreen(page, 'food-portion-invalid');
   await food.closeSheet();
   await food.captureSheet('Quick add', 'food-quick-add');
-  await food.choose('Meals');
+  await food.selectOption('Meals');
   await food.captureSheet(/^Post-workout shake/, 'food-saved-meal');
-  await food.choose('My foods');
+  await food.selectOption('My foods');
   await food.captureSheet('Create a food', 'food-custom');
-  await food.search('chicken');
+  await food.submitSearch('chicken');
   await page.getByText(/ODbL/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-search');
-  await food.search('durian');
+  await food.submitSearch('durian');
   await page.getByText('No match').waitFor();
   await captureScreen(page, 'food-search-no-match');
 });
@@ -59,22 +59,26 @@ test('adding food', async ({ page }) => {
 test('an empty food log, offline', async ({ page, context }) => {
   const food = await FoodPage.open(page, { scenario: 'no-plan' });
   await captureScreen(page, 'food-day-empty');
-  await food.press(/^Trends/);
+  await food.pressButton(/^Trends/);
   await captureScreen(page, 'food-trends-empty');
-  await food.press('Back');
-  await food.press('Add food');
-  await food.choose('Recent');
-  await captureScreen(page, 'food-add-empty');
+  await food.pressButton('Back');
+  await food.pressButton('Add food');
+  await captureScreen(page, 'food-add-first');
+  await food.selectOption('Meals');
+  await captureScreen(page, 'food-add-no-meals');
+  await food.selectOption('Basics');
+  await food.pressButton('Add Egg');
+  await captureScreen(page, 'food-add-basics');
   await context.setOffline(true);
-  await food.search('eggs');
+  await food.submitSearch('eggs');
   await captureScreen(page, 'food-search-offline');
 });
 
 for (const outcome of ['slow', 'timeout', 'busy']) {
   test(`food search with food=${outcome}`, async ({ page }) => {
     const food = await FoodPage.open(page, { scenario: 'no-plan', food: outcome });
-    await food.press('Add food');
-    await food.search('skyr');
+    await food.pressButton('Add food');
+    await food.submitSearch('skyr');
     await page.getByRole(outcome === 'slow' ? 'progressbar' : 'alert').waitFor();
     await captureScreen(page, `food-search-${outcome}`);
   });
@@ -83,6 +87,14 @@ for (const outcome of ['slow', 'timeout', 'busy']) {
 test('a damaged month of food', async ({ page }) => {
   const now = '2027-01-01T12:00:00Z';
   const food = await FoodPage.open(page, { scenario: 'no-plan', storage: 'damaged-month', now });
-  await food.press('Previous day');
+  await food.pressButton('Previous day');
   await captureScreen(page, 'food-day-unreadable');
+});
+
+test('food screens while loading', async ({ page }) => {
+  await openApp(page, { scenario: 'trained', storage: 'slow' });
+  await page.getByRole('tab', { name: 'Food' }).click();
+  await captureScreen(page, 'food-day-loading');
+  await new FoodPage(page).pressButton('Add food');
+  await captureScreen(page, 'food-add-loading');
 });

@@ -22,30 +22,30 @@ export class FoodPage {
     return this.page.getByRole('button', { name, exact: true }).first();
   }
 
-  press(name) {
+  pressButton(name) {
     return this.getButton(name).click();
   }
 
-  choose(name) {
+  selectOption(name) {
     return this.page.getByRole('radio', { name, exact: true }).click();
   }
 
-  fill(name, text) {
+  fillField(name, text) {
     return this.page.getByRole('textbox', { name, exact: true }).fill(text);
   }
 
-  async search(query) {
+  async submitSearch(query) {
     await this.page.getByRole('searchbox').fill(query);
     await this.page.keyboard.press('Enter');
   }
 
   async closeSheet() {
-    await this.press('Close');
+    await this.pressButton('Close');
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
   async captureSheet(buttonName, screenshotName) {
-    await this.press(buttonName);
+    await this.pressButton(buttonName);
     await this.getButton('Close').hover();
     await captureScreen(this.page, screenshotName);
     await this.closeSheet();

@@ -71,6 +71,10 @@ export function buildFoodLibrary(history: FoodHistory, saved: SavedFoods): FoodL
 
 export type LibraryItem = Portion | SavedMeal;
 
+export function listItemPortions(item: LibraryItem): Portion[] {
+  return 'portions' in item ? item.portions : [item];
+}
+
 /** Among equal matches, what the lifter saved or ate ranks above the common foods. */
 export function searchFoodLibrary(library: FoodLibrary, query: string): LibraryItem[] {
   const { savedMeals, recents, customFoods, commonFoods } = library;

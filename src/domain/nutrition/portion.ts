@@ -8,6 +8,7 @@ import {
   type Quantity,
 } from './food';
 import { createFoodId } from './foodId';
+import { sumNutrients } from './nutrients';
 
 export const DEFAULT_SERVING_LABEL = '1 serving';
 
@@ -47,6 +48,11 @@ export function formatQuantity({ amount, unit }: Quantity, servings = 1): string
 
 export function formatKcal(kcal: number): string {
   return `${formatNumber(kcal)} kcal`;
+}
+
+/** Formats the count and energy of `portions`: `2 foods · 540 kcal`. */
+export function formatPortionsSummary(portions: readonly Portion[]): string {
+  return `${formatCount(portions.length, 'food')} · ${formatKcal(sumNutrients(portions).kcal)}`;
 }
 
 /** Formats the amount of `portion`: `1 bowl`, `3 × large egg`, `2 servings` or `150 g`. */

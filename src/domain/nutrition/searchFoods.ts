@@ -6,14 +6,19 @@ interface SearchableFood {
   brand?: string | null;
 }
 
+/** Also gives `yoghurt` and `yogurt` one spelling. */
+function normalizeFoodWords(text: string): string[] {
+  return normalizeWords(text).map(word => word.replace('yogh', 'yog'));
+}
+
 /**
  * Returns the `foods` in whose name or brand every word of `query` starts a word. Whole words rank
  * first, then names that start with the query, then input order. A blank `query` matches all.
  */
 export function searchFoods<T extends SearchableFood>(foods: readonly T[], query: string): T[] {
-  const queryWords = normalizeWords(query);
+  const queryWords = normalizeFoodWords(query);
   const matches = foods.flatMap(food => {
-    const words = normalizeWords(`${food.name} ${food.brand ?? ''}`);
+    const words = normalizeFoodWords(`${food.name} ${food.brand ?? ''}`);
     const singularWords = words.map(singularizeWord);
     const prefixes = queryWords.filter(word => !singularWords.includes(singularizeWord(word)));
     if (!prefixes.every(prefix => words.some(word => word.startsWith(prefix)))) {

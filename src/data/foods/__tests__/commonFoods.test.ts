@@ -1,5 +1,6 @@
 import { foodSchema } from '../../../domain/nutrition/food';
 import { COMMON_FOODS } from '../commonFoods';
+import { STAPLE_FOOD_NAMES } from '../stapleFoods';
 
 const ALCOHOLIC_DRINKS = ['Beer', 'Wine'];
 
@@ -16,4 +17,9 @@ test('gives each food the energy of its macros, within 15% or 15 kcal per 100 g'
     return Math.abs(4 * protein + 4 * carbs + 9 * fat - kcal) > tolerance;
   });
   expect(outliers.map(food => food.name)).toEqual(ALCOHOLIC_DRINKS);
+});
+
+test('lists every staple among the common foods', () => {
+  const stapleNames = Object.values(STAPLE_FOOD_NAMES).flat();
+  expect(COMMON_FOODS.map(food => food.name)).toEqual(expect.arrayContaining(stapleNames));
 });

@@ -46,6 +46,8 @@ test.each([
   ['white ric', 'Rice, white, cooked'],
   ['ground beef', 'Beef mince (ground), 5% fat, raw'],
   ['butter', 'Butter'],
+  ['greek yoghurt', 'Greek yogurt, 0%'],
+  ['skim milk', 'Milk, skimmed'],
   ['CREME', 'Crème fraîche'],
   ['northfield', 'Crème fraîche'],
 ])('the best match for %p is %p', (query, expected) => {

@@ -22,6 +22,29 @@ describe('foods on the phone', () => {
     expect(await findButton(/^540 kcal eaten/)).toBeOnTheScreen();
   });
 
+  test('a new log offers the staples of the meal, and Done sums what was added', async () => {
+    await openAddFood();
+    await pressControl('Add Egg');
+    await screen.findByLabelText('Egg added');
+    await pressControl('Add Banana');
+    expect(await findButton('Done · 2 foods · 177 kcal')).toBeOnTheScreen();
+  });
+
+  test('an added food loses its add button, so a double tap logs it once', async () => {
+    await openAddFood();
+    await pressControl('Add Egg');
+    await screen.findByLabelText('Egg added');
+    expect(screen.queryByRole('button', { name: 'Add Egg' })).toBeNull();
+  });
+
+  test('Undo restores the add button', async () => {
+    await openAddFood();
+    await pressControl('Add Egg');
+    await screen.findByLabelText('Egg added');
+    await pressControl('Undo');
+    expect(await findButton('Add Egg')).toBeOnTheScreen();
+  });
+
   test('typing finds a common food without searching the database', async () => {
     const { foodSearch } = await openAddFood();
     await fillField('Search foods', 'bana');

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, findButton, openFoodTab } from '../../../../test/support/foodActions';
 import { pressControl } from '../../../../test/support/renderApp';
+import { selectNutritionGoals } from '../../../store/food/foodSelectors';
 import { updatePreferences } from '../../../store/log/logThunks';
 
 const CHILLI = /^Chilli con carne/;
@@ -89,6 +90,13 @@ describe('copying from yesterday', () => {
     await pressControl('Copy 2 foods');
     expect(await findButton(/^900 kcal eaten/)).toBeOnTheScreen();
   });
+
+  test('a day cannot be copied onto itself', async () => {
+    await openFoodTab(...entries);
+    await pressControl('Copy a day');
+    await pressControl('Previous day to copy to');
+    expect(await findButton('Choose another day')).toBeDisabled();
+  });
 });
 
 describe('water', () => {
@@ -119,6 +127,26 @@ test('setting a calorie goal shows what is left of it', async () => {
   await fillField('Calories', '2000');
   await pressControl('Save goals');
   expect(await findButton(/^1,730 kcal left/)).toBeOnTheScreen();
+});
+
+test('saving goals in fluid ounces leaves an unedited water goal unchanged', async () => {
+  const { store } = await openFoodTab();
+  await act(() => store.dispatch(updatePreferences({ units: 'lb' })));
+  await pressControl('Daily goals');
+  await fillField('Calories', '2000');
+  await pressControl('Save goals');
+  await findButton(/^2,000 kcal left/);
+  expect(selectNutritionGoals(store.getState()).waterMl).toBe(2500);
+});
+
+test('the week card shows no average for a week that cannot be read', async () => {
+  const { services } = await openFoodTab({ date: '2027-01-07', kcal: 2000 });
+  services.keyValueStore.values.set('food:2026-12', '{');
+  for (let dayCount = 0; dayCount < 5; dayCount += 1) {
+    await findButton(/^Trends 2,000/);
+    await pressControl('Previous day');
+  }
+  expect(await findButton(/^Trends Your calories/)).toBeOnTheScreen();
 });
 
 test('the month chart averages days from two calendar months', async () => {

@@ -13,17 +13,18 @@ import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout'
 import { Banner } from '../../../components/states/Banner';
 import { SkeletonList } from '../../../components/states/SkeletonList';
 import type { MealSlot } from '../../../domain/nutrition/meals';
+import { formatPortionsSummary } from '../../../domain/nutrition/portion';
 import { colors, spacing } from '../../../theme';
 import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
 import { AddFoodSheets } from './AddFoodSheets';
 import { OFFLINE_TITLE } from './DatabaseStatus';
 import { FoodResults } from './FoodResults';
-import { CATEGORY_TEXTS, LIBRARY_CATEGORIES } from './libraryCategories';
+import { listCategoryOptions } from './libraryCategories';
 import { useAddFoodScreen } from './useAddFoodScreen';
 
 export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElement {
   const state = useAddFoodScreen(route.params);
-  const { search, library } = state;
+  const { search, library, addedEntries } = state;
   const isNarrow = useIsNarrowLayout();
   const quickAdd = { icon: Zap, label: 'Quick add', onPress: () => state.sheets.quickAdd.open() };
   const quickAddButton = isNarrow ? (
@@ -31,12 +32,16 @@ export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElem
   ) : (
     <Button isCompact variant="secondary" {...quickAdd} />
   );
+  const doneButton = addedEntries.length > 0 && (
+    <Button label={`Done · ${formatPortionsSummary(addedEntries)}`} onPress={state.goBack} />
+  );
 
   return (
     <PushedScreen
       title={state.title}
       isScrollable={false}
       action={quickAddButton}
+      footer={doneButton}
       onBack={state.goBack}
     >
       <SearchField
@@ -57,13 +62,13 @@ export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElem
       {state.failure && (
         <ReadFailureBanner title="Some of your foods are missing" error={state.failure} />
       )}
-      {search.query.trim() === '' && (
+      {library && search.query.trim() === '' && (
         <ChipRow isScrollable>
-          {LIBRARY_CATEGORIES.map(category => (
+          {listCategoryOptions(library).map(({ category, label }) => (
             <Chip
               key={category}
               role="radio"
-              label={CATEGORY_TEXTS[category].label}
+              label={label}
               isSelected={category === state.category}
               onPress={() => state.selectCategory(category)}
             />

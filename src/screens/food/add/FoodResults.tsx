@@ -8,6 +8,7 @@ import { StateMessage } from '../../../components/states/StateMessage';
 import { parseBarcode } from '../../../domain/nutrition/foodId';
 import {
   getLastPortion,
+  listItemPortions,
   searchFoodLibrary,
   type FoodLibrary,
   type LibraryItem,
@@ -16,13 +17,13 @@ import { spacing } from '../../../theme';
 import { ActionRow } from '../components/ActionRow';
 import { GroupedList, type GroupedRow, type RowGroup } from '../components/GroupedList';
 import { DatabaseStatus } from './DatabaseStatus';
-import { CATEGORY_TEXTS } from './libraryCategories';
+import { listItemGroups } from './libraryCategories';
 import { LibraryItemRow } from './LibraryItemRow';
 import type { AddFoodState } from './useAddFoodScreen';
 
 interface FoodResultsProps extends Pick<
   AddFoodState,
-  'isOnline' | 'search' | 'category' | 'sheets' | 'openItem' | 'addItem'
+  'slot' | 'isOnline' | 'search' | 'category' | 'addedEntries' | 'sheets' | 'openItem' | 'addItem'
 > {
   library: FoodLibrary;
 }
@@ -33,9 +34,11 @@ const COLLAPSED_MATCH_COUNT = 5;
 /** The selected category, or the matches of the query. Remount it when either changes. */
 export function FoodResults({
   library,
+  slot,
   isOnline,
   search,
   category,
+  addedEntries,
   sheets,
   openItem,
   addItem,
@@ -44,7 +47,8 @@ export function FoodResults({
   const query = search.query.trim();
   const isTextQuery = parseBarcode(query) === null;
   const newFoodName = isTextQuery ? upperFirst(query) : '';
-  const createFoodRow = {
+  const addedFoodIds = new Set(addedEntries.map(entry => entry.foodId));
+  const newFoodRow = {
     key: 'create',
     content: (
       <ActionRow
@@ -61,6 +65,7 @@ export function FoodResults({
       content: (
         <LibraryItemRow
           item={item}
+          isAdded={listItemPortions(item).every(portion => addedFoodIds.has(portion.foodId))}
           onOpen={() => openItem(item, isSearchResult)}
           onAdd={() => addItem(item)}
         />
@@ -92,18 +97,26 @@ export function FoodResults({
       : null;
   }
 
-  const { title, emptyState } = CATEGORY_TEXTS[category];
-  if (query === '' && library[category].length === 0 && emptyState) {
-    return <StateMessage icon={Utensils} {...emptyState} />;
+  if (query === '' && category === 'savedMeals' && library.savedMeals.length === 0) {
+    return (
+      <StateMessage
+        icon={Utensils}
+        title="No saved meals"
+        message="Open the options of a logged meal and choose “Save as a meal”."
+      />
+    );
   }
-  const leadingRows = category === 'customFoods' ? [createFoodRow] : [];
+  const leadingRows = category === 'customFoods' ? [newFoodRow] : [];
   const groups =
     query === ''
-      ? [{ title, rows: [...leadingRows, ...createRows(library[category])] }]
+      ? listItemGroups(library, category, slot.meal).map(({ items, ...header }) => ({
+          ...header,
+          rows: [...leadingRows, ...createRows(items)],
+        }))
       : compact([
           createMatchGroup(),
           createDatabaseGroup(),
-          { title: 'Not listed', rows: [createFoodRow] },
+          { title: 'Not listed', rows: [newFoodRow] },
         ]);
   return <GroupedList groups={groups} contentContainerStyle={styles.content} />;
 }

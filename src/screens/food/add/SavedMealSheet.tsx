@@ -29,7 +29,7 @@ export function SavedMealSheet({
   const [meal, setMeal] = useState(slot.meal);
 
   function deleteMeal(): void {
-    void deleteAction.run(
+    void deleteAction.runThunk(
       deleteSavedMeal(savedMeal),
       `Deleted ${savedMeal.name}`,
       sheetProps.onClose,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { formatDate } from '../../../domain/calendar/formatDate';
-import type { CustomFood, SavedMeal } from '../../../domain/nutrition/food';
+import type { CustomFood, FoodEntry, SavedMeal } from '../../../domain/nutrition/food';
 import type { LibraryItem } from '../../../domain/nutrition/foodLibrary';
 import type { MealSlot } from '../../../domain/nutrition/meals';
 import { useAppSelector } from '../../../hooks/storeHooks';
@@ -12,6 +12,7 @@ import { selectIsOnline } from '../../../store/device/deviceStatusSlice';
 import { useLogItem } from '../hooks/useLogItem';
 import type { PortionSelection } from '../portion/AddPortionSheet';
 import type { LibraryCategory } from './libraryCategories';
+import { useAddedEntries } from './useAddedEntries';
 import { useDatabaseSearch, type DatabaseSearch } from './useDatabaseSearch';
 import { useFoodLibrary, type FoodLibraryState } from './useFoodLibrary';
 
@@ -21,6 +22,8 @@ export interface AddFoodState extends FoodLibraryState {
   isOnline: boolean;
   search: DatabaseSearch;
   category: LibraryCategory;
+  /** What was logged since the screen opened. */
+  addedEntries: FoodEntry[];
   sheets: {
     portion: SheetController<PortionSelection>;
     savedMeal: SheetController<SavedMeal>;
@@ -41,8 +44,7 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
   const isOnline = useAppSelector(selectIsOnline);
   const libraryState = useFoodLibrary(slot.meal);
   const { logItem } = useLogItem('toast');
-  const [selectedCategory, selectCategory] = useState<LibraryCategory>();
-  const defaultCategory = libraryState.library?.recents.length === 0 ? 'commonFoods' : 'recents';
+  const [category, selectCategory] = useState<LibraryCategory>('recents');
   const sheets = {
     portion: useSheet<PortionSelection>(),
     savedMeal: useSheet<SavedMeal>(),
@@ -56,7 +58,8 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
     title: `Add to ${slot.meal}${dateText}`,
     isOnline,
     search: useDatabaseSearch(isOnline),
-    category: selectedCategory ?? defaultCategory,
+    category,
+    addedEntries: useAddedEntries(slot.date),
     sheets,
     selectCategory,
     openItem(item, isSearchResult) {
@@ -67,7 +70,11 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
         sheets.portion.open({ portion: item, isSearchResult });
       }
     },
-    addItem: item => logItem(item, slot),
+    addItem(item) {
+      // On Android the keyboard would cover the toast.
+      Keyboard.dismiss();
+      logItem(item, slot);
+    },
     goBack: () => navigation.goBack(),
   };
 }

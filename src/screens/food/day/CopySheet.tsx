@@ -9,8 +9,7 @@ import { SectionHeader } from '../../../components/text/SectionHeader';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import { addDays, type LocalDate } from '../../../domain/calendar/localDate';
 import type { Meal } from '../../../domain/nutrition/food';
-import { sumNutrients } from '../../../domain/nutrition/nutrients';
-import { formatKcal } from '../../../domain/nutrition/portion';
+import { formatPortionsSummary } from '../../../domain/nutrition/portion';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { addFoodEntries } from '../../../store/food/foodThunks';
 import { spacing } from '../../../theme';
@@ -42,9 +41,11 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
   const [sourceMeal, setSourceMeal] = useState(meal);
   const [targetMeal, setTargetMeal] = useState(meal);
   const { day, failure } = useFoodDay(sourceDate);
-  const { run, isSaving, errorMessage } = useUndoableAction('inline');
+  const { runThunk, isSaving, errorMessage } = useUndoableAction('inline');
   const entries = day?.entries.filter(entry => !sourceMeal || entry.meal === sourceMeal) ?? [];
   const countText = formatCount(entries.length, 'food');
+  const isSameSlot = sourceDate === targetDate && sourceMeal === targetMeal;
+  const copyLabel = entries.length > 0 ? `Copy ${countText}` : 'Copy';
 
   function copyEntries(): void {
     const copies = entries.map(entry => ({
@@ -53,15 +54,15 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
       meal: targetMeal ?? entry.meal,
     }));
     const message = `Copied ${countText} to ${formatDate(targetDate, 'medium')}`;
-    void run(addFoodEntries(copies), message, sheetProps.onClose);
+    void runThunk(addFoodEntries(copies), message, sheetProps.onClose);
   }
 
   const footer = (
     <>
       <FieldError message={errorMessage} />
       <Button
-        label={entries.length > 0 ? `Copy ${countText}` : 'Copy'}
-        isDisabled={entries.length === 0}
+        label={isSameSlot ? 'Choose another day' : copyLabel}
+        isDisabled={isSameSlot || entries.length === 0}
         isBusy={isSaving}
         onPress={copyEntries}
       />
@@ -74,7 +75,7 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
         <ReadFailureBanner title="That day didn’t open" error={failure} />
       ) : (
         <Card variant="raised" style={styles.preview}>
-          <AppText variant="bodyStrong">{`${countText} · ${formatKcal(sumNutrients(entries).kcal)}`}</AppText>
+          <AppText variant="bodyStrong">{formatPortionsSummary(entries)}</AppText>
           <AppText variant="caption" numberOfLines={3}>
             {day && entries.length === 0
               ? 'Nothing was logged then. Choose another day.'

@@ -20,7 +20,7 @@ interface FoodSheetsProps {
 }
 
 export function FoodSheets({ date, sheets }: FoodSheetsProps): ReactElement {
-  const { run } = useUndoableAction();
+  const { runThunk } = useUndoableAction();
   const { entry, mealMenu, copy, goals } = sheets;
 
   function listMealActions({ meal, entries }: MealEntries): MenuAction[] {
@@ -43,7 +43,7 @@ export function FoodSheets({ date, sheets }: FoodSheetsProps): ReactElement {
         icon: Trash,
         isDestructive: true,
         isDisabled: !hasEntries,
-        onPress: () => run(deleteFoodEntries(entries), `Cleared ${meal}`),
+        onPress: () => runThunk(deleteFoodEntries(entries), `Cleared ${meal}`),
       },
     ];
   }

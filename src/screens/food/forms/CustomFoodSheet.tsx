@@ -58,7 +58,11 @@ export function CustomFoodSheet({
           icon={Trash}
           label="Delete food"
           onPress={() =>
-            deleteAction.run(deleteCustomFood(food), `Deleted ${food.name}`, sheetProps.onClose)
+            deleteAction.runThunk(
+              deleteCustomFood(food),
+              `Deleted ${food.name}`,
+              sheetProps.onClose,
+            )
           }
         />
       )}

@@ -80,6 +80,7 @@ export function FoodFormSheet({
       <FormTextField
         control={control}
         name="kcal"
+        autoFocus={!hasServingFields && initialFood.kcal === undefined}
         label="Calories"
         unit="kcal"
         inputMode="decimal"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pickBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -27,10 +28,16 @@ export function GoalsSheet(sheetProps: SheetVisibility): ReactElement {
     defaultValues: createGoalsFormValues(goals, waterUnit),
     resolver: zodResolver(createGoalsFormSchema(waterUnit)),
   });
+  const { isDirty, dirtyFields } = formState;
   const macroKcal = calculateMacroKcal(useWatch({ control }));
   const fieldProps = { control, inputMode: 'decimal', selectTextOnFocus: true } as const;
 
-  async function saveGoals(nutritionGoals: NutritionGoals): Promise<void> {
+  async function saveGoals(typedGoals: NutritionGoals): Promise<void> {
+    // An unedited field may be rounded to fluid ounces, or older than a synced goal.
+    const nutritionGoals = {
+      ...goals,
+      ...pickBy(typedGoals, (_goal, name) => name in dirtyFields),
+    };
     if (await save(() => dispatch(updatePreferences({ nutritionGoals })))) {
       sheetProps.onClose();
     }
@@ -41,7 +48,7 @@ export function GoalsSheet(sheetProps: SheetVisibility): ReactElement {
       title="Daily goals"
       caption="Leave a field empty for no goal."
       submitLabel="Save goals"
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       isSaving={isSaving}
       error={errorMessage}
       onSubmit={handleSubmit(saveGoals)}

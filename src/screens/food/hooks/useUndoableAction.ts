@@ -6,7 +6,7 @@ import type { UndoableThunk } from '../../../store/food/foodThunks';
 
 export interface UndoableAction extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {
   /** Runs `thunk`, then shows `message` with Undo. */
-  run(thunk: UndoableThunk, message: string, onSuccess?: () => void): Promise<boolean>;
+  runThunk(thunk: UndoableThunk, message: string, onSuccess?: () => void): Promise<boolean>;
 }
 
 export function useUndoableAction(errorDisplay: 'toast' | 'inline' = 'toast'): UndoableAction {
@@ -17,7 +17,7 @@ export function useUndoableAction(errorDisplay: 'toast' | 'inline' = 'toast'): U
   return {
     isSaving,
     errorMessage,
-    run: (thunk, message, onSuccess) =>
+    runThunk: (thunk, message, onSuccess) =>
       save(async () => {
         const undo = await dispatch(thunk);
         haptics.play('light');

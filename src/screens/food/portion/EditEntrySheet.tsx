@@ -24,7 +24,7 @@ interface EditEntrySheetProps extends SheetVisibility {
 
 export function EditEntrySheet({ entry, ...sheetProps }: EditEntrySheetProps): ReactElement {
   const draft = usePortionDraft(extractPortion(entry), { date: entry.date, meal: entry.meal });
-  const { run, isSaving, errorMessage } = useUndoableAction('inline');
+  const { runThunk, isSaving, errorMessage } = useUndoableAction('inline');
   const valuesSheet = useSheet();
   const changes = { ...draft.portion, ...draft.slot };
 
@@ -33,7 +33,7 @@ export function EditEntrySheet({ entry, ...sheetProps }: EditEntrySheetProps): R
       changes.date === entry.date
         ? `Updated ${changes.name}`
         : `Moved ${changes.name} to ${formatDate(changes.date, 'medium')}`;
-    void run(updateFoodEntry(entry, changes), message, sheetProps.onClose);
+    void runThunk(updateFoodEntry(entry, changes), message, sheetProps.onClose);
   }
 
   function applyValues({ name, kcal, protein, carbs, fat }: FoodDetails): void {
@@ -73,7 +73,7 @@ export function EditEntrySheet({ entry, ...sheetProps }: EditEntrySheetProps): R
           icon={Trash}
           label="Delete"
           onPress={() =>
-            run(deleteFoodEntries([entry]), `Deleted ${entry.name}`, sheetProps.onClose)
+            runThunk(deleteFoodEntries([entry]), `Deleted ${entry.name}`, sheetProps.onClose)
           }
         />
       </FieldRow>

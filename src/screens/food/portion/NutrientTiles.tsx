@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import type { Portion } from '../../../domain/nutrition/food';
@@ -14,6 +15,7 @@ interface NutrientTilesProps {
 }
 
 export function NutrientTiles({ portion }: NutrientTilesProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.tiles}>
       {NUTRIENTS.map(nutrient => {
@@ -21,7 +23,11 @@ export function NutrientTiles({ portion }: NutrientTilesProps): ReactElement {
         const isMacro = nutrient !== 'kcal';
         const color = NUTRIENT_COLORS[nutrient];
         return (
-          <View accessible key={nutrient} style={[styles.tile, isMacro && getTint(color)]}>
+          <View
+            accessible
+            key={nutrient}
+            style={[styles.tile, !isNarrow && styles.quarterWidth, isMacro && getTint(color)]}
+          >
             <Figure
               variant="stepperValue"
               value={amount === null ? '–' : formatNumber(amount)}
@@ -51,4 +57,5 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.cardRaised,
   },
+  quarterWidth: { minWidth: '23%' },
 });

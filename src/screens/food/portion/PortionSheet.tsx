@@ -39,7 +39,7 @@ export function PortionSheet({
       overline={portion.brand ?? undefined}
       title={portion.name}
       caption={formatServing(portion)}
-      onSubmit={() => draft.submit(onSubmit)}
+      onSubmit={() => draft.submitAmount(onSubmit)}
       {...sheetProps}
     >
       <NutrientTiles portion={validPortion} />

@@ -21,7 +21,7 @@ export interface PortionDraft {
   changeAmountText(text: string): void;
   applyStep(direction: 1 | -1): void;
   /** Calls `onValid`, or else shows the error. */
-  submit(onValid: () => void): void;
+  submitAmount(onValid: () => void): void;
 }
 
 /** What the field holds on the way to an amount such as `0.05`. */
@@ -62,6 +62,6 @@ export function usePortionDraft(initialPortion: Portion, initialSlot: MealSlot):
     changeAmountText,
     applyStep: direction =>
       changeAmountText(formatAmountInput(stepAmount(amount.data ?? 0, direction, scale))),
-    submit: onValid => (amount.success ? onValid() : setIsSubmitted(true)),
+    submitAmount: onValid => (amount.success ? onValid() : setIsSubmitted(true)),
   };
 }

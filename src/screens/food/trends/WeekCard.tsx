@@ -22,7 +22,9 @@ interface WeekCardProps {
 export function WeekCard({ date }: WeekCardProps): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDate();
-  const { data: days = [] } = useGetDailyTotalsQuery(getTrendPeriod('week', date));
+  const { data, error } = useGetDailyTotalsQuery(getTrendPeriod('week', date));
+  // After an error, `data` still holds the previous period.
+  const days = data && !error ? data : [];
   return (
     <Card
       variant="data"

@@ -6,7 +6,7 @@ import { selectWaterUnit } from '../../../store/food/foodSelectors';
 import { addWaterEntry, deleteWaterEntry } from '../../../store/food/foodThunks';
 import { useUndoableAction, type UndoableAction } from '../hooks/useUndoableAction';
 
-interface WaterActions extends Omit<UndoableAction, 'run'> {
+interface WaterActions extends Omit<UndoableAction, 'runThunk'> {
   /** `amount` is in the lifter's water unit. */
   addWater(amount: number): void;
   removeWater(entry: WaterEntry): void;
@@ -18,17 +18,17 @@ export function useWaterActions(
   onSuccess?: () => void,
 ): WaterActions {
   const unit = useAppSelector(selectWaterUnit);
-  const { run, ...status } = useUndoableAction(errorDisplay);
+  const { runThunk, ...status } = useUndoableAction(errorDisplay);
   return {
     ...status,
     addWater(amount) {
       const amountMl = amount * unit.mlPerUnit;
       const message = `Added ${formatDrink(amountMl, unit)} of water`;
-      void run(addWaterEntry(date, amountMl), message, onSuccess);
+      void runThunk(addWaterEntry(date, amountMl), message, onSuccess);
     },
     removeWater(entry) {
       const message = `Removed ${formatDrink(entry.amountMl, unit)} of water`;
-      void run(deleteWaterEntry(entry), message, onSuccess);
+      void runThunk(deleteWaterEntry(entry), message, onSuccess);
     },
   };
 }
