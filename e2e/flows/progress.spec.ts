@@ -30,6 +30,19 @@ test('the detail pane follows a window resize', async ({ page }) => {
   await expect(page.getByRole('slider')).toBeHidden();
 });
 
+test('a note typed in the detail pane is saved after the window narrows', async ({ page }) => {
+  await page.setViewportSize({ width: 1133, height: 744 });
+  const progress = await ProgressPage.open(page, 'History', { scenario: 'two-workouts' });
+  await progress.pressButton('Edit date and note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Slept badly');
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await expect(progress.getButton('Workout options')).toBeHidden();
+  await progress.pressSheetButton('Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.setViewportSize({ width: 1133, height: 744 });
+  await expect(page.getByText('Slept badly')).toBeInViewport();
+});
+
 test('a body weight is logged with the keyboard alone', async ({ page }) => {
   const progress = await ProgressPage.open(page, 'Overview', { scenario: 'first-workout' });
   await progress.getButton('Body weight').press('Enter');

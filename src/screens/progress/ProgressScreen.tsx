@@ -37,7 +37,7 @@ export function ProgressScreen({
   route,
 }: StaticScreenProps<{ segment: Segment } | undefined>): ReactElement {
   const navigation = useNavigation();
-  const { movement, session, clearSession } = useProgressSelection();
+  const { movement, session, detail, clearSession } = useProgressSelection();
   const pastWorkoutSheet = useSheet<LocalDate | undefined>();
   const segment = route.params?.segment ?? 'overview';
   const isHistory = segment === 'history';
@@ -72,7 +72,7 @@ export function ProgressScreen({
   }
 
   function renderDetail(): ReactElement {
-    const { selectedId } = isHistory ? session : movement;
+    const selectedId = isHistory ? detail.sessionId : detail.movementId;
     if (selectedId === undefined) {
       return (
         <StateMessage

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectMovementTrends } from '../../store/progress/progressSelectors';
 
 export interface ItemSelection {
-  /** The item in the detail pane. Undefined on a phone, which has no such pane. */
+  /** The row to highlight. Undefined while the detail pane is hidden. */
   selectedId: string | undefined;
   onSelect: (id: string) => void;
 }
@@ -13,6 +13,8 @@ export interface ItemSelection {
 interface ProgressSelection {
   movement: ItemSelection;
   session: ItemSelection;
+  /** What the detail pane holds, also while it is hidden. */
+  detail: { movementId: string | undefined; sessionId: string | undefined };
   /** Returns the detail pane to the latest session. */
   clearSession(): void;
 }
@@ -22,8 +24,9 @@ export function useProgressSelection(): ProgressSelection {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const [latestTrend] = useAppSelector(selectMovementTrends);
-  const [movementId, setMovementId] = useState<string>();
+  const [selectedMovementId, setMovementId] = useState<string>();
   const [sessionId, setSessionId] = useState<string>();
+  const movementId = selectedMovementId ?? latestTrend?.movement.id;
 
   // Fixing the default keeps the pane on its session when an edit makes another one the latest.
   if (isWide && sessionId === undefined && latestTrend) {
@@ -32,7 +35,7 @@ export function useProgressSelection(): ProgressSelection {
 
   return {
     movement: isWide
-      ? { selectedId: movementId ?? latestTrend?.movement.id, onSelect: setMovementId }
+      ? { selectedId: movementId, onSelect: setMovementId }
       : {
           selectedId: undefined,
           onSelect: id => navigation.navigate('ExerciseProgress', { movementId: id }),
@@ -43,6 +46,7 @@ export function useProgressSelection(): ProgressSelection {
           selectedId: undefined,
           onSelect: id => navigation.navigate('SessionDetail', { sessionId: id }),
         },
+    detail: { movementId, sessionId },
     clearSession: () => setSessionId(undefined),
   };
 }
