@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { replaceExercise } from '../../domain/program/editing/programEdits';
 import type { Exercise, ExerciseSettings } from '../../domain/program/exercise';
 import type { Unsaved } from '../../domain/record/storedRecord';
@@ -6,6 +7,7 @@ import { collections } from '../records/collections';
 import { readRecords } from '../records/readRecords';
 import { saveRecords } from '../records/writeRecords';
 import { saveProgramEdit } from './programRepository';
+import { unshareActiveExercises } from './sharedExercises';
 
 export type ExerciseChanges = Partial<ExerciseSettings & Pick<Exercise, 'override'>>;
 
@@ -14,12 +16,19 @@ export async function saveExerciseChanges(
   transaction: Transaction,
   exerciseId: string,
   changes: ExerciseChanges,
+  createId: () => string,
 ): Promise<void> {
   const exercises = await readRecords(transaction, collections.exercises);
   const exercise = exercises.find(({ id }) => id === exerciseId);
-  if (exercise) {
-    await saveRecords(transaction, collections.exercises, [{ ...exercise, ...changes }]);
+  if (!exercise) {
+    return;
   }
+  const changed = { ...exercise, ...changes };
+  // An override is progression state, which stays shared between programs.
+  if (!isEqual({ ...changed, override: exercise.override }, exercise)) {
+    await unshareActiveExercises(transaction, [exerciseId], createId);
+  }
+  await saveRecords(transaction, collections.exercises, [changed]);
 }
 
 /**

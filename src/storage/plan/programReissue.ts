@@ -10,9 +10,9 @@ import type { Transaction } from '../database/transaction';
 import { getMovementHistoryDocument } from '../derived/movementHistoryDocument';
 import { readProgramRecords, saveProgramEdit, saveProgramRecords } from './programRepository';
 
-async function readReissueContext(
+export async function readReissueContext(
   transaction: Transaction,
-  { exercises }: ProgramRecords,
+  exercises: ProgramRecords['exercises'],
   createId: () => string,
 ): Promise<ReissueContext> {
   const histories = new Map<string, MovementHistoryEntry[]>();
@@ -32,7 +32,7 @@ export async function saveProgramActivation(
   createId: () => string,
 ): Promise<void> {
   const records = await readProgramRecords(transaction, programId);
-  const context = await readReissueContext(transaction, records, createId);
+  const context = await readReissueContext(transaction, records.exercises, createId);
   await saveProgramEdit(transaction, programId, stored => activateProgramRecords(stored, context));
 }
 
@@ -43,7 +43,7 @@ export async function saveProgramCopy(
   createId: () => string,
 ): Promise<string> {
   const records = await readProgramRecords(transaction, programId);
-  const context = await readReissueContext(transaction, records, createId);
+  const context = await readReissueContext(transaction, records.exercises, createId);
   const copy = duplicateProgramRecords(records, context);
   await saveProgramRecords(transaction, copy);
   return copy.program.id;

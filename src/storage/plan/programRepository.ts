@@ -1,5 +1,4 @@
-import { isEqual } from 'es-toolkit';
-import type { ProgramEdit } from '../../domain/program/editing/programEdits';
+import { listChangedExercises, type ProgramEdit } from '../../domain/program/editing/programEdits';
 import { listExerciseIds } from '../../domain/program/program';
 import {
   buildProgramRecords,
@@ -74,14 +73,10 @@ export async function saveProgramEdit(
   edit: ProgramEdit,
 ): Promise<void> {
   const stored = await readProgramRecords(transaction, programId);
-  const { program, exercises } = edit(stored);
-  const listedIds = listExerciseIds(program);
+  const edited = edit(stored);
   // Rewriting an unchanged exercise would outrank another device's edit of it.
-  const changedExercises = exercises.filter(
-    exercise =>
-      listedIds.includes(exercise.id) && !stored.exercises.some(other => isEqual(other, exercise)),
-  );
-  await saveProgramRecords(transaction, { program, exercises: changedExercises });
+  const exercises = listChangedExercises(stored, edited);
+  await saveProgramRecords(transaction, { program: edited.program, exercises });
   await deleteUnlistedExercises(transaction, stored.exercises);
 }
 

@@ -3,12 +3,9 @@ import type { ProgramEdit } from '../../domain/program/editing/programEdits';
 import type { Program } from '../../domain/program/program';
 import type { ProgramOutline } from '../../domain/program/programOutline';
 import { saveExerciseChanges, type ExerciseChanges } from '../../storage/plan/exerciseRepository';
-import {
-  deleteProgramRecords,
-  saveProgramEdit,
-  saveProgramOutline,
-} from '../../storage/plan/programRepository';
+import { deleteProgramRecords, saveProgramOutline } from '../../storage/plan/programRepository';
 import { saveProgramActivation, saveProgramCopy } from '../../storage/plan/programReissue';
+import { saveIsolatedEdit } from '../../storage/plan/sharedExercises';
 import { runTransaction } from '../log/logThunks';
 import type { AppThunk } from '../types';
 
@@ -29,11 +26,11 @@ export function createProgram(
 
 /** Applies `edits` in order to the stored program. */
 export function editProgram(programId: string, edits: readonly ProgramEdit[]): AppThunk {
-  return runTransaction(transaction =>
-    saveProgramEdit(transaction, programId, stored =>
-      edits.reduce((records, edit) => edit(records), stored),
-    ),
-  );
+  const applyEdits: ProgramEdit = stored => edits.reduce((records, edit) => edit(records), stored);
+  return (_dispatch, _getState, { database, services }) =>
+    database.transact(transaction =>
+      saveIsolatedEdit(transaction, programId, applyEdits, services.createId),
+    );
 }
 
 export function activateProgram(programId: string): AppThunk {
@@ -54,5 +51,8 @@ export function deleteProgram(programId: string): AppThunk {
 }
 
 export function updateExercise(exerciseId: string, changes: ExerciseChanges): AppThunk {
-  return runTransaction(transaction => saveExerciseChanges(transaction, exerciseId, changes));
+  return (_dispatch, _getState, { database, services }) =>
+    database.transact(transaction =>
+      saveExerciseChanges(transaction, exerciseId, changes, services.createId),
+    );
 }

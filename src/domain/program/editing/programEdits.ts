@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, differenceWith, isEqual } from 'es-toolkit';
 import { WEEKDAYS, type Weekday } from '../../calendar/localDate';
 import type { Unsaved } from '../../record/storedRecord';
 import type { Exercise, ExerciseSettings } from '../exercise';
@@ -122,10 +122,23 @@ export function replaceExercise(
   );
 }
 
+/** Puts the new `replacement` at the index of `exerciseId` on every day that lists it. */
+export function replaceProgramExercise(
+  { program, exercises }: ProgramRecords,
+  exerciseId: string,
+  replacement: Unsaved<Exercise>,
+): ProgramRecords {
+  const days = program.days.map(day => replaceExerciseId(day, exerciseId, replacement.id));
+  return {
+    program: { ...program, days },
+    exercises: exercises.map(exercise => (exercise.id === exerciseId ? replacement : exercise)),
+  };
+}
+
 export function setExerciseSettings(
   records: ProgramRecords,
   exerciseId: string,
-  settings: ExerciseSettings,
+  settings: Partial<ExerciseSettings>,
 ): ProgramRecords {
   const exercises = records.exercises.map(exercise =>
     exercise.id === exerciseId ? { ...exercise, ...settings } : exercise,
@@ -140,4 +153,14 @@ export function removeMovement(records: ProgramRecords, movementId: string): Pro
     .map(exercise => exercise.id);
   const days = records.program.days.map(day => exerciseIds.reduce(removeExercise, day));
   return updateProgram(records, { days });
+}
+
+/** Lists the exercises on the days of `edited` that are new or differ from those of `stored`. */
+export function listChangedExercises(
+  stored: ProgramRecords,
+  edited: ProgramRecords,
+): Unsaved<Exercise>[] {
+  const listedIds = listExerciseIds(edited.program);
+  const listedExercises = edited.exercises.filter(({ id }) => listedIds.includes(id));
+  return differenceWith(listedExercises, stored.exercises, isEqual);
 }

@@ -6,8 +6,7 @@ import type { Exercise } from '../exercise';
 import { listExerciseIds } from '../program';
 import type { ProgramRecords } from '../programOutline';
 import { MAX_NAME_LENGTH } from '../programValidation';
-import { replaceExerciseId } from './dayEdits';
-import { updateProgram } from './programEdits';
+import { replaceProgramExercise, updateProgram } from './programEdits';
 
 export interface ReissueContext {
   /** The history of each of the program's movements by movement id, oldest first. */
@@ -18,30 +17,37 @@ export interface ReissueContext {
 
 const COPY_SUFFIX = ' copy';
 
+function findLatestEntry(
+  { id, movementId }: Unsaved<Exercise>,
+  { histories }: ReissueContext,
+): MovementHistoryEntry | undefined {
+  return histories
+    .get(movementId)
+    ?.filter(entry => entry.exerciseIds.includes(id))
+    .at(-1);
+}
+
 /**
- * Gives `exercises` new ids, so that their targets start from their movements' latest results.
- * A starting weight would take precedence over those, so it stays only where there is no history.
+ * Replaces `exerciseIds` with copies, whose targets start from their movements' latest results.
+ * A starting weight would take precedence over those, so only an untrained exercise keeps it.
  */
-function reissueExercises(
+export function reissueExercises(
   records: ProgramRecords,
-  exercises: Unsaved<Exercise>[],
-  { histories, createId }: ReissueContext,
+  exerciseIds: readonly string[],
+  context: ReissueContext,
 ): ProgramRecords {
-  let { days } = records.program;
-  const reissuedExercises: Unsaved<Exercise>[] = [];
-  for (const exercise of exercises) {
-    const id = createId();
-    const startingWeight = histories.get(exercise.movementId)?.length
-      ? null
-      : exercise.startingWeight;
-    reissuedExercises.push({ ...exercise, id, startingWeight, override: null });
-    days = days.map(day => replaceExerciseId(day, exercise.id, id));
-  }
-  const keptExercises = records.exercises.filter(exercise => !exercises.includes(exercise));
-  return {
-    program: { ...records.program, days },
-    exercises: [...keptExercises, ...reissuedExercises],
-  };
+  return records.exercises
+    .filter(({ id }) => exerciseIds.includes(id))
+    .reduce(
+      (edited, exercise) =>
+        replaceProgramExercise(edited, exercise.id, {
+          ...exercise,
+          id: context.createId(),
+          startingWeight: findLatestEntry(exercise, context) ? null : exercise.startingWeight,
+          override: null,
+        }),
+      records,
+    );
 }
 
 /** Builds an inactive copy that shares no day or exercise with the original. */
@@ -49,7 +55,7 @@ export function duplicateProgramRecords(
   records: ProgramRecords,
   context: ReissueContext,
 ): ProgramRecords {
-  const copy = reissueExercises(records, records.exercises, context);
+  const copy = reissueExercises(records, listExerciseIds(records.program), context);
   const { name, days } = copy.program;
   return updateProgram(copy, {
     id: context.createId(),
@@ -69,10 +75,9 @@ export function activateProgramRecords(
 ): ProgramRecords {
   const programExerciseIds = listExerciseIds(records.program);
 
-  function isOutdated({ id, movementId }: Unsaved<Exercise>): boolean {
-    const history = context.histories.get(movementId) ?? [];
-    const ownEntry = history.filter(entry => entry.exerciseIds.includes(id)).at(-1);
-    const latestIds = history.at(-1)?.exerciseIds ?? [];
+  function isOutdated(exercise: Unsaved<Exercise>): boolean {
+    const ownEntry = findLatestEntry(exercise, context);
+    const latestIds = context.histories.get(exercise.movementId)?.at(-1)?.exerciseIds ?? [];
     if (!ownEntry || latestIds.some(latestId => programExerciseIds.includes(latestId))) {
       return false;
     }
@@ -81,6 +86,7 @@ export function activateProgramRecords(
     );
   }
 
-  const refreshed = reissueExercises(records, records.exercises.filter(isOutdated), context);
+  const outdatedIds = records.exercises.filter(isOutdated).map(({ id }) => id);
+  const refreshed = reissueExercises(records, outdatedIds, context);
   return updateProgram(refreshed, { active: true, startsOn: context.today });
 }

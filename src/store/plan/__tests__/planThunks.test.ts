@@ -2,6 +2,8 @@ import { buildCustomMovementRecord } from '../../../../test/builders/movementBui
 import { buildOutlineDay, buildOutlineExercise } from '../../../../test/builders/outlineBuilders';
 import {
   buildExercise,
+  buildProgram,
+  buildProgramDay,
   buildSession,
   buildSessionExercise,
   buildSet,
@@ -9,7 +11,11 @@ import {
 } from '../../../../test/builders/recordBuilders';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { toTimestamp } from '../../../domain/calendar/localDate';
-import { removeDay, updateProgram } from '../../../domain/program/editing/programEdits';
+import {
+  removeDay,
+  setExerciseSettings,
+  updateProgram,
+} from '../../../domain/program/editing/programEdits';
 import { formatTarget } from '../../../domain/progression/presentation/formatTarget';
 import { createPlannedSession } from '../../../domain/session/createSession';
 import { planDay } from '../../../domain/session/plannedExercise';
@@ -29,7 +35,7 @@ import { runTransaction } from '../../log/logThunks';
 import { startWorkout } from '../../workout/startWorkout';
 import { selectActiveWorkout } from '../../workout/workoutSlice';
 import { deleteCustomMovement, saveMovementDefinition } from '../movementThunks';
-import { selectIsMovementLogged } from '../planSelectors';
+import { selectIsMovementLogged, selectProgramRecords } from '../planSelectors';
 import {
   activateProgram,
   createProgram,
@@ -126,7 +132,8 @@ describe('activation', () => {
     expect(getFirstTarget()).toBe('3 × 10 · 60 kg');
   });
 
-  test('starts a duplicate without history at the starting weight', async () => {
+  test('keeps the starting weight in a duplicate of an untrained program', async () => {
+    await saveSession(buildSession({ date: '2027-01-08' }));
     await dispatch(activateProgram(await dispatch(duplicateProgram(programId))));
     expect(getFirstTarget()).toBe('3 × 8 · 40 kg');
   });
@@ -145,16 +152,6 @@ describe('programs', () => {
   test('deleting a program deletes its exercises', async () => {
     await dispatch(deleteProgram(await startProgram()));
     expect(listExercises()).toEqual([]);
-  });
-
-  test('deleting a program keeps the exercises that another program lists', async () => {
-    const programId = await startProgram();
-    const program = { ...select(selectActiveProgram), id: 'other' };
-    await dispatch(
-      runTransaction(transaction => saveProgramRecords(transaction, { program, exercises: [] })),
-    );
-    await dispatch(deleteProgram(programId));
-    expect(listMovementIds()).toEqual(['bench-press']);
   });
 
   test('deleting a program leaves history unchanged', async () => {
@@ -191,6 +188,67 @@ describe('programs', () => {
     expect(select(selectActiveWorkout).session.exercises).toMatchObject([
       { restSec: 90, plan: { prescription: { setCount: 3 } } },
     ]);
+  });
+});
+
+describe('an exercise that two programs list', () => {
+  const INACTIVE_ID = 'inactive';
+  let activeId;
+  let exerciseId;
+
+  const getExercise = programId =>
+    select(state => selectProgramRecords(state, programId)).exercises[0];
+  const setFiveSets = programId =>
+    dispatch(
+      editProgram(programId, [
+        records => setExerciseSettings(records, exerciseId, { setCount: 5 }),
+      ]),
+    );
+
+  beforeEach(async () => {
+    activeId = await startProgram();
+    [exerciseId] = getFirstDay().exerciseIds;
+    await trainFirstDay('2027-01-08', 60, 12);
+    const days = [buildProgramDay({ exerciseIds: [exerciseId] })];
+    const program = buildProgram({ id: INACTIVE_ID, active: false, days });
+    await dispatch(
+      runTransaction(transaction => saveProgramRecords(transaction, { program, exercises: [] })),
+    );
+  });
+
+  test('editing it in the active program keeps its earned increase', async () => {
+    await setFiveSets(activeId);
+    expect(getFirstTarget()).toBe('5 × 8 · 62.5 kg');
+  });
+
+  test('editing it in the active program leaves the inactive one unchanged', async () => {
+    await setFiveSets(activeId);
+    expect(getExercise(INACTIVE_ID).setCount).toBe(3);
+  });
+
+  test('editing it in the inactive program changes only that program', async () => {
+    await setFiveSets(INACTIVE_ID);
+    expect([getExercise(INACTIVE_ID).setCount, getFirstTarget()]).toEqual([5, '3 × 8 · 62.5 kg']);
+  });
+
+  test('accepting a new rep range leaves the inactive program unchanged', async () => {
+    await dispatch(updateExercise(exerciseId, { repMin: 3, repMax: 5 }));
+    expect([getExercise(activeId).repMax, getExercise(INACTIVE_ID).repMax]).toEqual([5, 12]);
+  });
+
+  test('deleting one program keeps the target in the other', async () => {
+    await dispatch(deleteProgram(INACTIVE_ID));
+    expect(getFirstTarget()).toBe('3 × 8 · 62.5 kg');
+  });
+
+  test('duplicating a program gives the copy its own exercise', async () => {
+    const copyId = await dispatch(duplicateProgram(INACTIVE_ID));
+    expect(getExercise(copyId).id).not.toBe(exerciseId);
+  });
+
+  test('activating the other program keeps the target', async () => {
+    await dispatch(activateProgram(INACTIVE_ID));
+    expect(getFirstTarget()).toBe('3 × 8 · 62.5 kg');
   });
 });
 
