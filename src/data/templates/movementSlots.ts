@@ -60,7 +60,6 @@ export const MOVEMENT_SLOTS = {
     'band-lat-pulldown',
     'chest-supported-row',
     'inverted-row',
-    'barbell-row',
     'kettlebell-row',
     'doorway-row',
     'prone-y-raise',

@@ -1,7 +1,7 @@
 import { isEquipmentAvailable } from '../../domain/movement/equipment';
 import type { Preferences } from '../../domain/preferences/preferences';
 import type { ExerciseGroup } from '../../domain/program/dayGroups';
-import { getDefaultExerciseSettings } from '../../domain/program/exerciseDefaults';
+import { getDefaultExerciseSettings, getRestSec } from '../../domain/program/exerciseDefaults';
 import { isCompoundPattern } from '../../domain/movement/movementPattern';
 import {
   flattenGroups,
@@ -10,7 +10,7 @@ import {
 } from '../../domain/program/programOutline';
 import { getCatalogMovement, type CatalogMovement } from '../movements/catalog';
 import { EXCLUDED_MOVEMENT_IDS, MOVEMENT_SLOTS, type MovementSlot } from './movementSlots';
-import { buildWeeklySplit, getSplitName, getWorkoutName } from './weeklySplit';
+import { buildWeeklySplit, getSplitName, getWorkoutName, hasType } from './weeklySplit';
 import { WORKOUT_LAYOUTS, type WorkoutLayout } from './workoutLayouts';
 
 export type StarterPlanInput = Pick<
@@ -20,6 +20,7 @@ export type StarterPlanInput = Pick<
 
 /** A fixed rep count adds weight after every successful session, which a novice can sustain. */
 const LINEAR_REP_RANGE = { repMin: 5, repMax: 5 };
+const LINEAR_SETTINGS = { ...LINEAR_REP_RANGE, restSec: getRestSec(LINEAR_REP_RANGE) };
 const LINEAR_MOVEMENT_IDS = [
   'back-squat',
   'bench-press',
@@ -44,7 +45,7 @@ function buildExercise(movement: CatalogMovement, input: StarterPlanInput): Outl
   return {
     movementId: movement.id,
     ...getDefaultExerciseSettings(movement, input.goal, input.units),
-    ...(isLinear && LINEAR_REP_RANGE),
+    ...(isLinear && LINEAR_SETTINGS),
     setCount: getSetCount(movement, input),
   };
 }
@@ -93,11 +94,14 @@ export function buildStarterPlan(input: StarterPlanInput): ProgramOutline {
     const sameTypeDays = split.filter(({ type }) => type === day.type);
     const variantIndex = sameTypeDays.indexOf(day);
     const layouts = WORKOUT_LAYOUTS[day.type];
+    // The first push and pull layouts would repeat the lifts of the upper day.
+    const overlapsUpperDay = ['push', 'pull'].includes(day.type) && hasType(split, 'upper');
+    const layoutIndex = overlapsUpperDay ? 1 : variantIndex;
     const suffix = sameTypeDays.length > 1 ? ` ${'ABC'.charAt(variantIndex)}` : '';
     return {
       name: getWorkoutName(day.type, split) + suffix,
       weekday: day.weekday,
-      ...flattenGroups(fillLayout(layouts[variantIndex] ?? layouts[0], input)),
+      ...flattenGroups(fillLayout(layouts[layoutIndex] ?? layouts[0], input)),
     };
   });
   return { name: getSplitName(split), days };

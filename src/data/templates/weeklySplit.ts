@@ -40,7 +40,7 @@ export function buildWeeklySplit(gymDays: readonly Weekday[]): SplitDay[] {
   return sortBy(days, [day => WEEKDAYS.indexOf(day.weekday)]);
 }
 
-function hasType(split: SplitDay[], type: WorkoutType): boolean {
+export function hasType(split: SplitDay[], type: WorkoutType): boolean {
   return split.some(day => day.type === type);
 }
 

@@ -44,8 +44,8 @@ export const WORKOUT_LAYOUTS: Record<WorkoutType, [WorkoutLayout, ...WorkoutLayo
   ],
   push: [
     {
-      main: [['chestPress'], ['overheadPress'], ['lateralRaise'], ['pushdown']],
-      accessories: [['chestFly']],
+      main: [['chestPress'], ['overheadPress'], ['chestFly'], ['pushdown']],
+      accessories: [['lateralRaise']],
     },
     {
       main: [['overheadPress'], ['inclinePress'], ['chestFly'], ['tricepsExtension']],

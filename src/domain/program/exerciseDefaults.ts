@@ -9,7 +9,8 @@ type RepRange = Pick<ExerciseSettings, 'repMin' | 'repMax'>;
 type MovementTraits = Pick<Movement, 'id' | 'equipment' | 'loadType'>;
 
 export const DEFAULT_REST_SEC = 90;
-const STRENGTH_REST_SEC = 180;
+const HEAVY_REST_SEC = 180;
+const MODERATE_REST_SEC = 120;
 const DEFAULT_SET_COUNT = 3;
 
 /** The rep range of the main lifts. */
@@ -21,6 +22,7 @@ export const GOAL_REP_RANGES: Record<Goal, RepRange> = {
 };
 
 const ACCESSORY_RANGE: RepRange = { repMin: 10, repMax: 15 };
+const STRENGTH_SECONDARY_RANGE: RepRange = { repMin: 6, repMax: 10 };
 const STRENGTH_ACCESSORY_RANGE: RepRange = { repMin: 8, repMax: 12 };
 const LOW_REP_RANGE: RepRange = { repMin: 5, repMax: 8 };
 const OLYMPIC_RANGE: RepRange = { repMin: 2, repMax: 3 };
@@ -56,6 +58,12 @@ function isMainLift({ id, equipment, loadType }: MovementTraits): boolean {
   return loadType === 'external' && isCompoundPattern(pattern);
 }
 
+/** Returns whether a main lift is a barbell squat, press or row. */
+function suitsLowReps({ id, equipment }: MovementTraits): boolean {
+  const pattern = MOVEMENT_CATALOG.get(id)?.pattern;
+  return equipment === 'barbell' && pattern !== 'hinge' && pattern !== 'hipThrust';
+}
+
 function getRepRange(movement: MovementTraits, goal: Goal): RepRange {
   if (movement.loadType === 'timed') {
     return TIMED_RANGE;
@@ -67,9 +75,19 @@ function getRepRange(movement: MovementTraits, goal: Goal): RepRange {
     return goal === 'strength' ? GOAL_REP_RANGES.strength : LOW_REP_RANGE;
   }
   if (isMainLift(movement)) {
-    return GOAL_REP_RANGES[goal];
+    return goal === 'strength' && !suitsLowReps(movement)
+      ? STRENGTH_SECONDARY_RANGE
+      : GOAL_REP_RANGES[goal];
   }
   return goal === 'strength' ? STRENGTH_ACCESSORY_RANGE : ACCESSORY_RANGE;
+}
+
+/** A lower rep range means a heavier load, which needs a longer rest. */
+export function getRestSec({ repMax }: RepRange): number {
+  if (repMax <= GOAL_REP_RANGES.strength.repMax) {
+    return HEAVY_REST_SEC;
+  }
+  return repMax <= STRENGTH_SECONDARY_RANGE.repMax ? MODERATE_REST_SEC : DEFAULT_REST_SEC;
 }
 
 /** Returns the usual step between two available weights of the movement's equipment. */
@@ -91,14 +109,13 @@ export function getDefaultExerciseSettings(
   goal: Goal,
   unit: WeightUnit,
 ): ExerciseSettings {
-  const isHeavy =
-    goal === 'strength' && (isMainLift(movement) || LOW_REP_MOVEMENT_IDS.has(movement.id));
+  const repRange = getRepRange(movement, goal);
   return {
     setCount: DEFAULT_SET_COUNT,
-    ...getRepRange(movement, goal),
+    ...repRange,
     startingWeight: null,
     increment: { value: getIncrements(movement)[unit], unit },
     unit: null,
-    restSec: isHeavy ? STRENGTH_REST_SEC : DEFAULT_REST_SEC,
+    restSec: getRestSec(repRange),
   };
 }

@@ -146,6 +146,18 @@ describe('buildStarterPlan', () => {
     });
   });
 
+  it('rests a novice for three minutes between sets of five', () => {
+    const { days } = buildPlan({ experience: 'novice', goal: 'muscle' });
+
+    expect(days[0].exercises[0]).toMatchObject({ repMax: 5, restSec: 180 });
+  });
+
+  it('starts each of five days with a different movement', () => {
+    const { days } = buildPlan({ gymDays: [1, 2, 3, 4, 5] });
+
+    expect(uniqBy(days, day => day.exercises[0].movementId)).toHaveLength(5);
+  });
+
   it('sets increments in the lifter’s unit', () => {
     expect(buildPlan({ units: 'lb' }).days[0].exercises[0].increment).toEqual({
       value: '5',

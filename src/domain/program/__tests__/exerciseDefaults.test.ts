@@ -7,9 +7,12 @@ describe('getDefaultExerciseSettings', () => {
     ['bench-press', 'muscle', 8, 12, 90],
     ['bench-press', 'lean', 8, 15, 90],
     ['bench-press', 'fitness', 10, 15, 90],
+    ['lat-pulldown', 'strength', 6, 10, 120],
+    ['romanian-deadlift', 'strength', 6, 10, 120],
+    ['deadlift', 'strength', 4, 6, 180],
     ['lateral-raise', 'strength', 8, 12, 90],
-    ['deadlift', 'fitness', 5, 8, 90],
-    ['snatch', 'muscle', 2, 3, 90],
+    ['deadlift', 'fitness', 5, 8, 120],
+    ['snatch', 'muscle', 2, 3, 180],
     ['plank', 'strength', 30, 60, 90],
   ])('gives %s for %s a range of %i–%i and %i s of rest', (id, goal, repMin, repMax, restSec) => {
     expect(getDefaultExerciseSettings(getCatalogMovement(id), goal, 'kg')).toMatchObject({
