@@ -26,12 +26,20 @@ export type CustomMovementValues = Omit<MovementDefinition, 'muscleGroup'>;
 export function createCustomMovementSchema(
   otherMovements: readonly Movement[],
 ): z.ZodType<MovementDefinition, CustomMovementValues> {
+  function checkNameIsUnique(name: string, context: z.RefinementCtx): void {
+    const duplicate = otherMovements.find(other => other.name.toLowerCase() === name.toLowerCase());
+    if (duplicate) {
+      context.addIssue(
+        duplicate.isArchived
+          ? 'An archived exercise has this name. Restore it from the exercise library.'
+          : 'The library already has an exercise with this name.',
+      );
+    }
+  }
+
   return z
     .object({
-      name: nameSchema.refine(
-        name => otherMovements.every(other => other.name.toLowerCase() !== name.toLowerCase()),
-        'The library already has an exercise with this name.',
-      ),
+      name: nameSchema.superRefine(checkNameIsUnique),
       primaryMuscles: z.array(muscleSchema).min(1, 'Choose at least one muscle.'),
       secondaryMuscles: z.array(muscleSchema),
       equipment: equipmentSchema,

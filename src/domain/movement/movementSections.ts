@@ -45,6 +45,7 @@ export function buildMovementSections({
 }: MovementSectionInput): MovementSection[] {
   const getLastTrainedAt = ({ id }: Movement): number =>
     summaries[id]?.recentEntries.at(-1)?.startedAt ?? 0;
+  const isTrained = (movement: Movement): boolean => getLastTrainedAt(movement) > 0;
   const isListed = (movement: Movement): boolean =>
     movement.id !== replacedMovementId &&
     (!muscleGroup || movement.muscleGroup === muscleGroup) &&
@@ -52,7 +53,7 @@ export function buildMovementSections({
 
   const recentFirst = orderBy([...library.values()].filter(isListed), [getLastTrainedAt], ['desc']);
   const [archived, matches] = partition(
-    searchMovements(recentFirst, query),
+    searchMovements(recentFirst, query, isTrained),
     movement => movement.isArchived,
   );
 
@@ -62,7 +63,7 @@ export function buildMovementSections({
       ? listSwapCandidates(replacedMovement, library, availableEquipment)
           .filter(isListed)
           .slice(0, SIMILAR_COUNT)
-      : matches.filter(movement => getLastTrainedAt(movement) > 0).slice(0, RECENT_COUNT);
+      : matches.filter(isTrained).slice(0, RECENT_COUNT);
     const remaining = matches.filter(movement => !featured.includes(movement));
     return [
       { kind: replacedMovement ? 'similar' : 'recent', movements: featured },

@@ -1,6 +1,6 @@
 import { isSubset, memoize, sortBy, windowed } from 'es-toolkit';
 import { MOVEMENT_CATALOG } from '../../data/movements/catalog';
-import type { Movement } from './movement';
+import type { Movement, Muscle } from './movement';
 import { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './movementLabels';
 import { buildNameKey, splitWords, tokenizeWord } from './nameTokens';
 
@@ -16,6 +16,12 @@ interface IndexedMovement {
   attributeTerms: string[];
 }
 
+const MUSCLE_ALIASES: Partial<Record<Muscle, string>> = {
+  chest: 'pecs',
+  upperBack: 'lats',
+  shoulders: 'delts',
+};
+
 const indexText = memoize((text: string): IndexedText => {
   const words = splitWords(text);
   // Joined neighbours let the unfinished query `pullu` match "Pull-Up".
@@ -30,7 +36,10 @@ function indexMovement(movement: Movement): IndexedMovement {
   const attributeLabels = [
     EQUIPMENT_LABELS[movement.equipment],
     movement.muscleGroup ? MUSCLE_GROUP_LABELS[movement.muscleGroup] : '',
-    ...movement.primaryMuscles.map(muscle => MUSCLE_LABELS[muscle]),
+    ...movement.primaryMuscles.flatMap(muscle => [
+      MUSCLE_LABELS[muscle],
+      MUSCLE_ALIASES[muscle] ?? '',
+    ]),
   ];
   return {
     name: indexText(movement.name),
@@ -61,10 +70,14 @@ function createMatchers(query: string): ((movement: IndexedMovement) => boolean)
 }
 
 /**
- * Returns the `movements` that match every word of `query`: best match first, then shortest name,
- * then input order. A blank `query` returns them all in input order.
+ * Returns the `movements` that match every word of `query`: best match first, then `isPreferred`,
+ * then shortest name, then input order. A blank `query` returns them all in input order.
  */
-export function searchMovements(movements: readonly Movement[], query: string): Movement[] {
+export function searchMovements(
+  movements: readonly Movement[],
+  query: string,
+  isPreferred?: (movement: Movement) => boolean,
+): Movement[] {
   if (splitWords(query).length === 0) {
     return [...movements];
   }
@@ -74,5 +87,9 @@ export function searchMovements(movements: readonly Movement[], query: string): 
     const rank = matchers.findIndex(isMatch => isMatch(indexedMovement));
     return rank === -1 ? [] : { movement, rank, wordCount: splitWords(movement.name).length };
   });
-  return sortBy(matches, ['rank', 'wordCount']).map(match => match.movement);
+  return sortBy(matches, [
+    'rank',
+    ({ movement }) => (isPreferred?.(movement) ? 0 : 1),
+    'wordCount',
+  ]).map(match => match.movement);
 }

@@ -23,6 +23,7 @@ describe('searchMovements', () => {
     ['cable flies', 'cable-fly'],
     ['farmers', 'farmers-carry'],
     ['hamstrings machine', 'lying-leg-curl'],
+    ['delts kb', 'kettlebell-press'],
     ['developpe', 'french'],
     ['жим', 'russian'],
   ])('ranks the best match of "%s" first', (query, expectedId) => {
@@ -31,6 +32,12 @@ describe('searchMovements', () => {
 
   it.each(['bench xyz', 'constructor', '*'])('finds nothing for "%s"', query => {
     expect(searchMovements(movements, query)).toEqual([]);
+  });
+
+  it('ranks a preferred movement before shorter names', () => {
+    const isPreferred = ({ id }) => id === 'incline-dumbbell-press';
+
+    expect(searchMovements(movements, 'press', isPreferred)[0].id).toBe('incline-dumbbell-press');
   });
 
   it('returns every movement for a blank query', () => {
