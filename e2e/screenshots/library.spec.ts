@@ -22,4 +22,8 @@ test('exercise library', async ({ page }) => {
   await editor.pressButton('Create it');
   await editor.pressSheetRow('Shoulders', 'checkbox');
   await captureScreen(page, 'library-custom-movement');
+  await editor.pressButton('Save exercise');
+  await editor.waitForSheetsToClose();
+  await editor.pressButton('Exercise options');
+  await captureScreen(page, 'library-custom-menu');
 });

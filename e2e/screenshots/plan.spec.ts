@@ -47,6 +47,11 @@ test('day editor', async ({ page }) => {
   await captureScreen(page, 'plan-weekday');
   await editor.pressButton('Close');
   await editor.pressButton('Options for Barbell Row');
+  await editor.pressSheetRow('Swap exercise');
+  await page.getByText('Same muscles').waitFor();
+  await captureScreen(page, 'plan-swap');
+  await editor.pressButton('Close');
+  await editor.pressButton('Options for Barbell Row');
   await captureScreen(page, 'plan-exercise-menu');
   await editor.pressSheetRow('Pair as a superset');
   await page.getByText('Antagonist').first().waitFor();
@@ -67,6 +72,19 @@ test('exercise form', async ({ page }) => {
   await editor.pressButton('Discard changes');
   await editor.pressButton('Save');
   await captureScreen(page, 'plan-save-error');
+});
+
+test('shared and trained exercise', async ({ page }) => {
+  const editor = await openPlan(page);
+  await editor.pressRow('Lower B');
+  await editor.pressButton('Options for Leg Press');
+  await editor.pressSheetRow('Share with another day');
+  await editor.sheet.getByText('Lower A').waitFor();
+  await captureScreen(page, 'plan-share');
+  await editor.pressSheetRow('Lower A');
+  await editor.waitForSheetsToClose();
+  await editor.getExercise('Leg Press').click();
+  await captureScreen(page, 'plan-exercise-form-shared');
 });
 
 test('80-character names and a day of 20 exercises', async ({ page }) => {

@@ -2,7 +2,8 @@ import { escapeRegExp } from 'es-toolkit';
 import { expect } from './test';
 
 const DRAG_STEP_COUNT = 20;
-const FRAME_MS = 25;
+/** Less than the height of an exercise, and more than any scaling during a drag. */
+const MIN_DISPLACEMENT = 40;
 /** From the left edge of an exercise's button to the centre of its drag handle. */
 const HANDLE_OFFSET = 22;
 
@@ -97,23 +98,31 @@ export class PlanEditorPage {
     await this.waitForSheetsToClose();
   }
 
-  /** Drags the handle of `name` down by `distance` points and keeps it pressed. */
-  async startDrag(name, distance) {
-    // Hovering waits until the list has been measured and stands still.
-    await this.getExercise(name).hover();
-    const box = await this.getExercise(name).boundingBox();
+  /** Returns the distance from the name field to the exercise, which scrolling does not change. */
+  async getExerciseOffset(name) {
+    return this.getExercise(name).evaluate(
+      (exercise, field) => exercise.getBoundingClientRect().y - field.getBoundingClientRect().y,
+      await this.getField('Name').elementHandle(),
+    );
+  }
+
+  /** Drags `name` down by `distance` points, and drops it once it has displaced `displacedName`. */
+  async dragExercise(name, distance, displacedName) {
+    const exercise = this.getExercise(name);
+    // Hovering waits until the list has been measured and its layout is stable.
+    await exercise.hover();
+    const box = await exercise.boundingBox();
+    const initialOffset = await this.getExerciseOffset(displacedName);
     const x = box.x - HANDLE_OFFSET;
     const y = box.y + box.height / 2;
     await this.page.mouse.move(x, y);
     await this.page.mouse.down();
-    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
-      await this.page.waitForTimeout(FRAME_MS);
-      await this.page.mouse.move(x, y + (distance * step) / DRAG_STEP_COUNT);
-    }
-  }
-
-  async dragExercise(name, distance) {
-    await this.startDrag(name, distance);
+    // The exercise scales up once the drag is active.
+    await expect.poll(async () => (await exercise.boundingBox()).width).toBeGreaterThan(box.width);
+    await this.page.mouse.move(x, y + distance, { steps: DRAG_STEP_COUNT });
+    await expect
+      .poll(async () => Math.abs((await this.getExerciseOffset(displacedName)) - initialOffset))
+      .toBeGreaterThan(MIN_DISPLACEMENT);
     await this.page.mouse.up();
   }
 

@@ -17,6 +17,14 @@ export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function createMovement(name) {
+  await pressButtons('New exercise');
+  await fillField('Exercise name', name);
+  await pressControl('Traps', 'checkbox');
+  await pressControl('Bands', 'radio');
+  await pressButtons('Save exercise');
+}
+
 /** Testing Library includes the hidden label of a row's body thumbnail in the row's name. */
 export function matchThumbnailRow(label) {
   return new RegExp(`^male-body-(front|back) ?${label}`);

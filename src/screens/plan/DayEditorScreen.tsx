@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
+import { findDay } from '../../domain/program/editing/programEdits';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { selectProgramRecords } from '../../store/plan/planSelectors';
@@ -13,7 +14,10 @@ type DayEditorScreenProps = StaticScreenProps<{ programId: string; dayId: string
 export function DayEditorScreen({ route: { params } }: DayEditorScreenProps): ReactElement {
   const navigation = useNavigation();
   const records = useAppSelector(state => selectProgramRecords(state, params.programId));
-  const draft = useDayDraft(records, params.dayId);
+  const isStored = Boolean(records && findDay(records, params.dayId));
+  const [wasStored] = useState(isStored);
+  const isDeleted = wasStored && !isStored;
+  const draft = useDayDraft(records, isDeleted ? undefined : params.dayId);
   const guard = useUnsavedChangesGuard(draft?.isDirty ?? false);
   if (!draft) {
     return <RemovedScreen subject="Day" />;

@@ -32,7 +32,7 @@ export function PlanScreen(): ReactElement {
     >
       {records ? (
         <>
-          <ProgramCard records={records} />
+          <ProgramCard records={records} onLeave={leaveDraft} />
           <DayList
             records={records}
             selectedDayId={isWide ? draft?.day.id : undefined}

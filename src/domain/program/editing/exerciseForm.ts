@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { parseDecimalInput } from '../../../utils/parseDecimalInput';
 import type { LoadType } from '../../movement/movement';
@@ -65,4 +66,20 @@ export function createExerciseFormSchema(
     .custom<ExerciseFormValues>()
     .transform(parseValues)
     .pipe(createExerciseSettingsSchema(loadType));
+}
+
+/**
+ * Returns the `submitted` settings whose text in `values` was edited. A weight that was only shown
+ * in another unit is omitted, because storing its rounded conversion would change it.
+ */
+export function pickEditedSettings(
+  initial: ExerciseSettings,
+  values: ExerciseFormValues,
+  submitted: ExerciseSettings,
+  defaultUnit: WeightUnit,
+): Partial<ExerciseSettings> {
+  const initialValues = buildExerciseFormValues(initial, defaultUnit, values.unit);
+  return pickBy(submitted, (value, name) =>
+    name === 'unit' ? value !== initial.unit : values[name] !== initialValues[name],
+  );
 }

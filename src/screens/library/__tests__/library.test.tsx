@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildSession, buildSessionExercise } from '../../../../test/builders/recordBuilders';
 import {
+  createMovement,
   fillField,
   matchThumbnailRow,
   pressButtons,
@@ -12,14 +13,6 @@ import { readRecords } from '../../../storage/records/readRecords';
 import { saveRecords } from '../../../storage/records/writeRecords';
 
 let app;
-
-async function createMovement(name) {
-  await pressButtons('New exercise');
-  await fillField('Exercise name', name);
-  await pressControl('Traps', 'checkbox');
-  await pressControl('Bands', 'radio');
-  await pressButtons('Save exercise');
-}
 
 beforeEach(async () => {
   app = await renderPlanTab();

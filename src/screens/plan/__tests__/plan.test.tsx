@@ -1,17 +1,23 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
+  createMovement,
   fillField,
   matchThumbnailRow,
   pressButtons,
   renderPlanTab,
 } from '../../../../test/support/planControls';
 import { pressControl } from '../../../../test/support/renderApp';
-import { selectActiveProgram } from '../../../store/log/logSelectors';
+import { removeDay } from '../../../domain/program/editing/programEdits';
+import { formatTarget } from '../../../domain/progression/presentation/formatTarget';
+import { planDay } from '../../../domain/session/plannedExercise';
+import { selectActiveProgram, selectTrainingContext } from '../../../store/log/logSelectors';
+import { editProgram } from '../../../store/plan/programThunks';
+import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
 
-// Reanimated warns that react-native-sortables passes dependency arrays, and that Jest's ScrollView
-// has no native tag. The Playwright flows cover dragging.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// Reanimated follows the scroll offset by native tag, which the preset's ScrollView lacks.
+const SCROLL_VIEW_TAG = 1;
+ScrollView.prototype.getScrollableNode.mockReturnValue(SCROLL_VIEW_TAG);
 
 describe('programs', () => {
   test('starting a template shows its days', async () => {
@@ -60,6 +66,19 @@ describe('programs', () => {
     await pressButtons('Program options', 'Delete program', 'Delete');
     expect(await screen.findByText('No active program')).toBeOnTheScreen();
   });
+});
+
+test('a starting weight typed for a trained exercise becomes its target', async () => {
+  const { store } = await renderPlanTab('two-workouts');
+  await pressButtons(matchThumbnailRow('Lower B'), /^Leg Press/);
+  await fillField('Starting weight', '35');
+  await pressButtons('Done', 'Save');
+  await screen.findByRole('button', { name: 'Program options' });
+  const day = selectActiveProgram(store.getState()).days.at(-1);
+  const { plan } = planDay(selectTrainingContext(store.getState()), day, '2027-01-11').find(
+    ({ movement }) => movement.id === 'leg-press',
+  );
+  expect(formatTarget(plan)).toMatch(/· 35 kg$/);
 });
 
 describe('day editor', () => {
@@ -176,6 +195,30 @@ describe('day editor', () => {
     expect(getDays().filter(day => day.exerciseIds.includes(exerciseId))).toMatchObject([
       { name: 'Lower A' },
     ]);
+  });
+
+  test('saving omits an added custom movement that was deleted since', async () => {
+    const { exerciseIds } = getDays()[0];
+    await pressButtons('Add exercise');
+    await createMovement('Kelso Shrug');
+    await pressButtons('Add 1 exercise', 'Options for Kelso Shrug', 'About this exercise');
+    await pressButtons('Exercise options', 'Delete exercise', 'Delete');
+    await saveDay();
+    expect(getDays()[0].exerciseIds).toEqual(exerciseIds);
+  });
+
+  test('starting the workout opens a session of the day', async () => {
+    await pressButtons('Start workout');
+    await screen.findByRole('button', { name: 'Finish' });
+    expect(selectActiveWorkout(app.store.getState()).session.programDayId).toBe(getDays()[0].id);
+  });
+
+  test('a deletion from another device replaces the editor with a notice', async () => {
+    const { id, days } = selectActiveProgram(app.store.getState());
+    await act(() =>
+      app.store.dispatch(editProgram(id, [records => removeDay(records, days[0].id)])),
+    );
+    expect(await screen.findByText('Day deleted')).toBeOnTheScreen();
   });
 
   test('deleting the day removes it from the plan', async () => {

@@ -13,17 +13,16 @@ import { useCurrentDate } from '../../../hooks/useClockValue';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
 import { colors, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
-import { ProgramMenu } from './ProgramMenu';
+import { ProgramMenu, type ProgramMenuProps } from './ProgramMenu';
 import { WeekProgress } from './WeekProgress';
 
-interface ProgramCardProps {
+interface ProgramCardProps extends Omit<ProgramMenuProps, 'program'> {
   records: ProgramRecords;
-  onDeleted?: () => void;
 }
 
 export function ProgramCard({
   records: { program, exercises },
-  onDeleted,
+  ...menuProps
 }: ProgramCardProps): ReactElement {
   const library = useAppSelector(selectMovementLibrary);
   const { recentSessions } = useAppSelector(selectTrainingSummary);
@@ -42,7 +41,7 @@ export function ProgramCard({
           )}
           <AppText variant="heroTitle">{program.name}</AppText>
         </View>
-        <ProgramMenu program={program} onDeleted={onDeleted} />
+        <ProgramMenu program={program} {...menuProps} />
       </View>
       <View style={styles.figures}>
         <Figure value={formatCount(program.days.length, 'day')} />

@@ -18,12 +18,18 @@ import { deleteProgram, duplicateProgram, editProgram } from '../../../store/pla
 import { ConfirmRemovalSheet } from './ConfirmRemovalSheet';
 import { TextEntrySheet } from './TextEntrySheet';
 
-interface ProgramMenuProps {
+export interface ProgramMenuProps {
   program: Pick<Program, 'id' | 'name' | 'active'>;
+  /** Wraps navigation to a screen that can replace the active program. */
+  onLeave?: (navigate: () => void) => void;
   onDeleted?: () => void;
 }
 
-export function ProgramMenu({ program, onDeleted }: ProgramMenuProps): ReactElement {
+export function ProgramMenu({
+  program,
+  onLeave = navigate => navigate(),
+  onDeleted,
+}: ProgramMenuProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { save } = useSaveAction();
@@ -38,12 +44,12 @@ export function ProgramMenu({ program, onDeleted }: ProgramMenuProps): ReactElem
 
   const actions = compact<MenuAction | false>([
     { label: 'Rename', icon: Pencil, onPress: renameSheet.open },
-    { label: 'Duplicate', icon: Copy, onPress: () => save(openCopy) },
+    { label: 'Duplicate', icon: Copy, onPress: () => onLeave(() => save(openCopy)) },
     program.active && {
       label: 'Adjust my plan',
       caption: 'Ask the AI Planner for changes',
       icon: Sparkles,
-      onPress: () => navigation.navigate('Planner', { mode: 'adjust' }),
+      onPress: () => onLeave(() => navigation.navigate('Planner', { mode: 'adjust' })),
     },
     { label: 'Delete program', icon: Trash, isDestructive: true, onPress: deleteSheet.open },
   ]);

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../../components/buttons/Button';
 import { PushedScreen } from '../../../components/layout/PushedScreen';
@@ -16,6 +16,7 @@ import { DayEditorFooter } from './DayEditorFooter';
 import { DayFields } from './DayFields';
 import { DeleteDayButton } from './DeleteDayButton';
 import { ExerciseList } from './ExerciseList';
+import { StartDayButton } from './StartDayButton';
 import type { DayDraft } from './useDayDraft';
 
 interface DayEditorProps {
@@ -32,6 +33,7 @@ export function DayEditor({ draft, onBack, onSaved, onDeleted }: DayEditorProps)
   const entries = draft.groups.flat();
   const setCount = sumBy(entries, ({ exercise }) => exercise.setCount);
   const minutes = estimateDayMinutes(draft.day, draft.records.exercises, library);
+  const canStart = draft.records.program.active && !draft.isDirty && entries.length > 0;
 
   async function submitDay(): Promise<void> {
     if (await draft.saveDay()) {
@@ -64,7 +66,16 @@ export function DayEditor({ draft, onBack, onSaved, onDeleted }: DayEditorProps)
           message="Each lift you add starts with sets, reps and rest that suit your goal."
         />
       )}
-      {!draft.isNew && <DeleteDayButton draft={draft} onDeleted={onDeleted} />}
+      {!draft.isNew && (
+        <View style={styles.actions}>
+          {canStart && <StartDayButton programDayId={draft.day.id} />}
+          <DeleteDayButton draft={draft} onDeleted={onDeleted} />
+        </View>
+      )}
     </PushedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

@@ -18,6 +18,7 @@ interface DayEditorFooterProps {
 export function DayEditorFooter({ draft, onRetry }: DayEditorFooterProps): ReactElement {
   const addSheet = useSheet();
   const pairSheet = useSheet();
+  const exerciseCount = draft.groups.flat().length;
   return (
     <>
       {draft.errorMessage && (
@@ -29,19 +30,21 @@ export function DayEditorFooter({ draft, onRetry }: DayEditorFooterProps): React
       )}
       <View style={styles.buttons}>
         <Button
-          variant="secondary"
+          variant={exerciseCount === 0 ? 'primary' : 'secondary'}
           icon={Plus}
           label="Add exercise"
           onPress={addSheet.open}
           style={styles.add}
         />
-        <Button
-          variant="secondary"
-          color={colors.superset}
-          icon={Link2}
-          label="Pair"
-          onPress={pairSheet.open}
-        />
+        {exerciseCount > 1 && (
+          <Button
+            variant="secondary"
+            color={colors.superset}
+            icon={Link2}
+            label="Pair"
+            onPress={pairSheet.open}
+          />
+        )}
       </View>
       <AddExercisesSheet key={addSheet.key} draft={draft} {...addSheet.props} />
       <PairSheet key={pairSheet.key} draft={draft} {...pairSheet.props} />

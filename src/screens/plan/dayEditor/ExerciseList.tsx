@@ -6,7 +6,7 @@ import type { DayEntry } from '../../../domain/program/dayEntries';
 import { reorderExercises } from '../../../domain/program/editing/dayEdits';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { ExerciseGroupItem } from './ExerciseGroupItem';
 import { ExerciseFormSheet } from './sheets/ExerciseFormSheet';
 import { ExerciseMenu } from './sheets/ExerciseMenu';
@@ -47,6 +47,8 @@ export function ExerciseList({ draft, scrollRef }: ExerciseListProps): ReactElem
           rowGap={spacing.cardGap}
           overDrag="vertical"
           dragActivationDelay={0}
+          // Activation takes a frame, in which a fast drag exceeds the default offset of 5.
+          dragActivationFailOffset={sizes.touchTarget}
           enableActiveItemSnap={false}
           activeItemScale={DRAGGED_ITEM_SCALE}
           itemEntering={null}

@@ -1,10 +1,11 @@
-import { isEqual } from 'es-toolkit';
+import { differenceBy, isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { listDayEntries, type DayEntry } from '../../../domain/program/dayEntries';
 import { groupDayExercises } from '../../../domain/program/dayGroups';
 import {
   ensureDay,
   findDay,
+  removeMovement,
   updateDay,
   type ProgramEdit,
 } from '../../../domain/program/editing/programEdits';
@@ -87,8 +88,13 @@ export function useDayDraft(
     }
     const trimName: ProgramEdit = edited =>
       updateDay(edited, dayId, editedDay => ({ ...editedDay, name: name.data }));
+    // A custom movement can be deleted from its page after an edit has added it.
+    const deletedMovementIds = differenceBy(records.exercises, stored.exercises, ({ id }) => id)
+      .map(({ movementId }) => movementId)
+      .filter(movementId => !library.has(movementId));
+    const removeDeleted: ProgramEdit = edited => deletedMovementIds.reduce(removeMovement, edited);
     return save(async () => {
-      await dispatch(editProgram(stored.program.id, [...edits, trimName]));
+      await dispatch(editProgram(stored.program.id, [...edits, trimName, removeDeleted]));
       discardEdits();
     });
   };

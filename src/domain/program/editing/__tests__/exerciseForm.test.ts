@@ -1,5 +1,9 @@
 import { buildExercise, buildWeight } from '../../../../../test/builders/recordBuilders';
-import { buildExerciseFormValues, createExerciseFormSchema } from '../exerciseForm';
+import {
+  buildExerciseFormValues,
+  createExerciseFormSchema,
+  pickEditedSettings,
+} from '../exerciseForm';
 
 function parseForm(changes) {
   const values = { ...buildExerciseFormValues(buildExercise(), 'kg'), ...changes };
@@ -38,4 +42,17 @@ test('converts the weights to the chosen unit', () => {
     startingWeight: '220.5',
     increment: '5',
   });
+});
+
+test.each([
+  [{}, {}],
+  [{ setCount: '5' }, { setCount: 5 }],
+  [{ unit: 'lb' }, { unit: 'lb' }],
+  [{ increment: '10' }, { increment: buildWeight(10, 'lb') }],
+  [{ startingWeight: '' }, { startingWeight: null }],
+])('editing %j of a kg exercise shown in lb changes only %j', (changes, expected) => {
+  const exercise = buildExercise({ startingWeight: buildWeight(100), increment: buildWeight(2) });
+  const values = { ...buildExerciseFormValues(exercise, 'lb'), ...changes };
+  const submitted = createExerciseFormSchema('external', 'lb').parse(values);
+  expect(pickEditedSettings(exercise, values, submitted, 'lb')).toEqual(expected);
 });

@@ -93,14 +93,14 @@ export function ExerciseFormSheet({
         <FormTextField name="increment" label="Increment" {...weightField} />
       </View>
       <AppText variant="footnote">
-        {form.isTrained && form.staysShared
-          ? 'Your workouts now set the weight. To change the next target, tap the exercise on Today.'
+        {form.isTrained
+          ? 'Your workouts now set the weight. Enter a starting weight only to begin again from it.'
           : 'With no starting weight, you begin from your history or choose one on the first set.'}
       </AppText>
-      {form.sharedNames.length > 0 && (
+      {form.sharedDayNames.length > 0 && (
         <ListGroup variant="raised">
           <SwitchRow
-            label={`Shared with ${form.sharedNames.join(', ')}`}
+            label={`Shared with ${form.sharedDayNames.join(', ')}`}
             caption="Same settings and targets. Turn off to give this day its own."
             value={form.staysShared}
             onChange={form.setStaysShared}
