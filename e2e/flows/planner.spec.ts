@@ -2,7 +2,7 @@ import { getButton, openPlanner } from '../support/plannerPages';
 import { startPlannerServers } from '../support/startPlannerServers';
 import { expect, test } from '../support/test';
 
-// One worker starts the servers, so two processes never migrate the dev database at once.
+// One worker runs both tests, so the servers start once.
 test.describe.configure({ mode: 'default' });
 
 let servers;

@@ -5,7 +5,7 @@ import { listenFakePlanner } from '../../dev/planner/listenFakePlanner';
 /** Starts the fake model provider and the Flask dev server, each on a free loopback port. */
 export async function startPlannerServers() {
   const provider = await listenFakePlanner(0, 'draft');
-  const server = spawn('.venv/bin/python', ['-m', 'dev'], {
+  const server = spawn('.venv/bin/python', ['-m', 'dev', '--temporary-database'], {
     cwd: 'server',
     env: {
       ...process.env,
@@ -18,10 +18,12 @@ export async function startPlannerServers() {
   let errorOutput = '';
   server.stderr.on('data', chunk => (errorOutput += chunk));
   server.on('error', error => (errorOutput += error.message));
+  const serverClosed = new Promise(resolve => server.on('close', resolve));
 
-  function stopServers() {
-    server.kill();
+  async function stopServers() {
+    server.kill('SIGINT');
     provider.close();
+    await serverClosed;
   }
 
   for await (const line of createInterface({ input: server.stdout })) {
@@ -30,6 +32,8 @@ export async function startPlannerServers() {
       return { apiPort, stopServers };
     }
   }
-  stopServers();
-  throw new Error(`The Flask server exited before it listened:\n${errorOutput}`);
+  await stopServers();
+  throw new Error(
+    `The Flask server exited before it listened. See docs/server.md for its setup.\n${errorOutput}`,
+  );
 }

@@ -16,7 +16,8 @@ from sqlalchemy import URL, make_url
 from ironsage.config import DatabaseConfig
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
-DEFAULT_DATABASE_URL = "postgresql:///ironsage_dev"
+# Each user has a database, because a role cannot use the tables that another role created.
+DEFAULT_DATABASE_URL = f"postgresql:///ironsage_dev_{getpass.getuser()}"
 
 
 def connect_to_server(url: URL) -> psycopg.Connection:
@@ -33,7 +34,7 @@ def connect_to_server(url: URL) -> psycopg.Connection:
                 "PostgreSQL is unreachable: start it (`brew services start postgresql` or "
                 "`sudo service postgresql start`), or set DATABASE_URL."
             ) from None
-        role = url.username or getpass.getuser()
+        role = url.username or os.environ.get("PGUSER") or getpass.getuser()
         raise SystemExit(
             f"PostgreSQL rejected the role {role}: run "
             f"`sudo -u postgres createuser --createdb {role}`, or set DATABASE_URL."

@@ -1,14 +1,18 @@
 from collections import Counter
 from typing import Annotated, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from ironsage.api.models import ApiModel
 from ironsage.training.exercise import PlanExercise
-from ironsage.training.types import MuscleGroup, Name, Weekday, Weight
+from ironsage.training.types import MuscleGroup, Weekday, Weight
+
+# The app's limit. A draft that the app rejects must not use an allowance.
+DraftName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
 
 
 class DraftExercise(PlanExercise):
+    movement_name: DraftName
     muscle_group: MuscleGroup
     starting_weight: Weight | None
     """Null when the lifter should choose the weight on the first set."""
@@ -16,7 +20,7 @@ class DraftExercise(PlanExercise):
 
 class DraftDay(ApiModel):
     weekday: Weekday
-    name: Name
+    name: DraftName
     exercises: Annotated[list[DraftExercise], Field(min_length=1, max_length=20)]
 
     @model_validator(mode="after")
@@ -30,7 +34,7 @@ class DraftDay(ApiModel):
 class PlanDraft(ApiModel):
     """A weekly training plan for the lifter to accept or discard."""
 
-    name: Name
+    name: DraftName
     rationale: Annotated[str, Field(min_length=1, max_length=1000)]
     """Why the plan suits the lifter, or what changed from the current plan."""
     days: Annotated[list[DraftDay], Field(min_length=1, max_length=7)]

@@ -34,6 +34,7 @@ def test_exercise_accepts_boundary_value(fields):
     ("field", "value"),
     [
         ("movementName", "  "),
+        ("movementName", "x" * 81),
         ("equipment", "sled"),
         ("setCount", 0),
         ("setCount", 21),
@@ -84,3 +85,9 @@ def test_draft_rejects_invalid_weekdays(weekdays):
 
     with pytest.raises(ValidationError, match="days"):
         PlanDraft.model_validate(build_draft(days=days))
+
+
+@pytest.mark.parametrize(("model", "build"), [(PlanDraft, build_draft), (DraftDay, build_day)])
+def test_name_over_80_characters_is_rejected(model, build):
+    with pytest.raises(ValidationError, match="name"):
+        model.model_validate(build(name="x" * 81))
