@@ -21,6 +21,7 @@ test('request, draft and adjustment', async ({ page }) => {
   await generatePlan(page);
   await captureScreen(page, 'planner-draft');
   await getButton(page, 'Discard').click();
+  await page.getByText('Draft discarded').waitFor({ state: 'hidden' });
   await getButton(page, 'Adjust my plan').click();
   await page.getByRole('textbox', { name: 'Your request' }).clear();
   await page.getByRole('checkbox', { name: /Equipment/ }).click();
@@ -42,6 +43,18 @@ test('generating, cancelled and timed out', async ({ page }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Generate').click();
   await captureScreen(page, 'planner-offline');
+});
+
+test('loading', async ({ page }) => {
+  await openPlanner(page, { ...FREE_LIFTER, storage: 'slow' });
+  await page.getByLabel('Loading your training').waitFor();
+  await captureScreen(page, 'planner-loading');
+});
+
+test('unreadable workouts', async ({ page }) => {
+  await openPlanner(page, { scenario: 'trained', planner: 'draft', storage: 'damaged-month' });
+  await page.getByText('Your recent workouts couldn’t be read').waitFor();
+  await captureScreen(page, 'planner-unreadable');
 });
 
 for (const planner of ['unavailable', 'limit', 'unusable', '402']) {

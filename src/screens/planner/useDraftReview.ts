@@ -6,8 +6,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useSaveAction, type SaveAction } from '../../hooks/useSaveAction';
 import { selectDraftPreview } from '../../store/planner/plannerSelectors';
-import { draftDiscarded } from '../../store/planner/plannerSlice';
-import { acceptDraft } from '../../store/planner/plannerThunks';
+import { draftDiscarded, draftReceived, selectSavedDraft } from '../../store/planner/plannerSlice';
+import { acceptDraft } from '../../store/planner/acceptDraft';
 
 export interface DraftActions extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {
   accept(): void;
@@ -20,6 +20,7 @@ export function useDraftReview(): DraftActions & { preview: DraftPreview | null 
   const dispatch = useAppDispatch();
   const today = useCurrentDate();
   const preview = useAppSelector(state => selectDraftPreview(state, today));
+  const savedDraft = useAppSelector(selectSavedDraft);
   const { save, isSaving, errorMessage } = useSaveAction('inline');
   // Accepting clears the draft, and this keeps it on the page while the page slides out.
   const [acceptedPreview, setAcceptedPreview] = useState<DraftPreview | null>(null);
@@ -39,6 +40,10 @@ export function useDraftReview(): DraftActions & { preview: DraftPreview | null 
     discard() {
       setAcceptedPreview(null);
       dispatch(draftDiscarded());
+      showToast({
+        message: 'Draft discarded',
+        action: { label: 'Undo', onPress: () => dispatch(draftReceived(savedDraft)) },
+      });
     },
     goBack: () => navigation.goBack(),
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppDispatch } from '../../hooks/storeHooks';
@@ -8,7 +9,7 @@ import { generatePlan } from '../../store/planner/generatePlan';
 
 export interface PlanGeneration {
   isGenerating: boolean;
-  /** Null again once the lifter changes the text or the provider. */
+  /** Null again once the lifter changes the request. */
   failure: Exclude<PlanFailure, 'proRequired'> | null;
   generate(): void;
   cancel(): void;
@@ -32,7 +33,10 @@ export function usePlanGeneration(request: PlanRequest): PlanGeneration {
     setResult(undefined);
     controller.current = new AbortController();
     const { signal } = controller.current;
-    const status = await dispatch(generatePlan(request, signal));
+    // The thunk rejects while the keychain is locked.
+    const status = await dispatch(generatePlan(request, signal)).catch(
+      () => 'unavailable' as const,
+    );
     if (status !== 'proRequired') {
       setResult({ request, failure: status === 'drafted' ? null : status });
     } else if (!signal.aborted) {
@@ -40,12 +44,9 @@ export function usePlanGeneration(request: PlanRequest): PlanGeneration {
     }
   }
 
-  const isResultCurrent =
-    result?.request.provider === request.provider &&
-    result.request.body.requestText === request.body.requestText;
   return {
     isGenerating: isSaving,
-    failure: isResultCurrent ? result.failure : null,
+    failure: result && isEqual(result.request, request) ? result.failure : null,
     generate: () => save(requestPlan),
     cancel: () => controller.current?.abort(),
     openProviderSettings() {

@@ -15,7 +15,7 @@ import {
   type UnsavedChangesGuard,
 } from '../../hooks/useUnsavedChangesGuard';
 import { selectAiProvider, selectOwnProvider } from '../../store/planner/plannerSlice';
-import { removeOwnProvider, saveOwnProvider } from '../../store/planner/plannerThunks';
+import { removeOwnProvider, saveOwnProvider } from '../../store/planner/ownProviderThunks';
 import type { AppThunk } from '../../store/types';
 
 export interface ProviderForm extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {

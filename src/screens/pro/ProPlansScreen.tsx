@@ -9,8 +9,8 @@ import { StateMessage } from '../../components/states/StateMessage';
 import { AppText } from '../../components/text/AppText';
 import { getYearlySavingPercent } from '../../domain/entitlement/proOffer';
 import { colors } from '../../theme';
-import { FreeFeatures } from './components/FreeFeatures';
 import { PlanCard } from './components/PlanCard';
+import { ProBenefits } from './components/ProBenefits';
 import { PurchaseFooter } from './components/PurchaseFooter';
 import { describeTerms } from './proTexts';
 import { useProPlans } from './useProPlans';
@@ -49,7 +49,7 @@ export function ProPlansScreen(): ReactElement {
         {selectedPrice && (
           <>
             <AppText variant="caption">{describeTerms(selectedPrice, storeName)}</AppText>
-            <FreeFeatures />
+            <ProBenefits />
           </>
         )}
       </PushedScreen>

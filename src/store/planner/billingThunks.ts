@@ -43,7 +43,13 @@ export function refreshEntitlement(): BillingThunk {
 }
 
 export function purchasePro(plan: ProPlan): BillingThunk {
-  return runBillingOperation(billing => billing.purchase(plan));
+  return async dispatch => {
+    // Google Play would sell the other plan to an account whose first purchase is unverified.
+    const outcome = await dispatch(refreshEntitlement());
+    return outcome === 'pro' || outcome === 'unreachable'
+      ? outcome
+      : dispatch(runBillingOperation(billing => billing.purchase(plan)));
+  };
 }
 
 export function restorePro(): BillingThunk {

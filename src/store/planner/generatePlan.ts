@@ -39,7 +39,17 @@ function sendPlanRequest(
   return async (dispatch, getState, { services }) => {
     if (request.provider === 'hosted') {
       const idempotencyKey = dispatch(startAttempt(request, services.config.apiBaseUrl));
-      return services.hostedPlanner.generatePlan(request.body, idempotencyKey, signal);
+      const outcome = await services.hostedPlanner.generatePlan(
+        request.body,
+        idempotencyKey,
+        signal,
+      );
+      // A subscriber gets a 402 until the server has seen this install's receipt.
+      const isProConfirmed =
+        outcome.status === 'proRequired' && (await dispatch(refreshEntitlement())) === 'pro';
+      return isProConfirmed
+        ? services.hostedPlanner.generatePlan(request.body, idempotencyKey, signal)
+        : outcome;
     }
     const provider = selectOwnProvider(getState());
     const apiKey = provider && (await readApiKey(services.secureStore, provider.baseUrl));
@@ -67,10 +77,6 @@ export function generatePlan(
       signal => dispatch(sendPlanRequest(request, signal)),
       cancelSignal,
     );
-    if (outcome.status === 'proRequired') {
-      // The subscription has ended, or the server has not seen this install's receipt.
-      void dispatch(refreshEntitlement());
-    }
     if (outcome.status === 'unusableDraft') {
       dispatch(draftReceived(null));
     }

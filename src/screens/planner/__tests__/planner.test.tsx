@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { selectActiveProgram } from '../../../store/log/logSelectors';
-import { saveOwnProvider } from '../../../store/planner/plannerThunks';
+import { saveOwnProvider } from '../../../store/planner/ownProviderThunks';
 
 async function renderPlanner(outcome = 'draft') {
   const app = await renderApp({ scenario: 'two-workouts' });
@@ -58,6 +58,25 @@ describe('request', () => {
     expect(screen.getByLabelText('Your request')).toHaveDisplayValue('Three days');
   });
 
+  it('shows the planner as unavailable while the keychain is locked', async () => {
+    const { services } = await renderPlanner();
+    services.secureStore.isAvailable = false;
+
+    await pressControl('Generate');
+
+    expect(await screen.findByText('Planner unavailable')).toBeOnTheScreen();
+  });
+
+  it('replaces Retry with Generate when a part is left out', async () => {
+    await renderPlanner('unavailable');
+    await pressControl('Generate');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await pressControl(/Lifts/, 'checkbox');
+
+    expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+  });
+
   it('aborts the request on Cancel', async () => {
     const { network } = await renderPlanner('timeout');
     await pressControl('Generate');
@@ -89,6 +108,16 @@ describe('draft', () => {
     await pressControl(label);
 
     expect(selectActiveProgram(store.getState()).name).toBe(expected);
+  });
+
+  it('restores a discarded draft on Undo', async () => {
+    await renderPlanner();
+    await pressControl('Generate');
+    await pressControl('Discard');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Three-Day Full Body')).toBeOnTheScreen();
   });
 
   it('shows an adjustment as changes', async () => {

@@ -7,7 +7,7 @@ import { convertWeight } from '../../../domain/weight/convertWeight';
 import type { Weight, WeightUnit } from '../../../domain/weight/weight';
 import type { ApiSchemas } from '../../api/apiClient';
 
-// These limits keep a request under the server's 64 KB.
+// At five sets a result, these limits keep a request under the server's 64 KB.
 const MAX_LIFT_COUNT = 50;
 const MAX_RESULT_COUNT = 4;
 const MAX_SET_COUNT = 20;

@@ -64,6 +64,21 @@ it('verifies a purchase once the server is reachable again', async () => {
   expect(selectProStatus(store.getState())).toBe('active');
 });
 
+it('buys no second plan while the first purchase is unverified', async () => {
+  const { store, services, network } = await createPlannerStore();
+  network.isReachable = false;
+  await store.dispatch(purchasePro('yearly'));
+
+  expect(await store.dispatch(purchasePro('monthly'))).toBe('unreachable');
+  expect(services.storeClient.subscription).toBe('trial');
+});
+
+it('buys a plan after a subscription has expired', async () => {
+  const { store } = await createPlannerStore({ subscription: 'expired' });
+
+  expect(await store.dispatch(purchasePro('monthly'))).toBe('pro');
+});
+
 it.each([
   ['our server', ({ plannerNetwork }) => (plannerNetwork.isReachable = false)],
   [

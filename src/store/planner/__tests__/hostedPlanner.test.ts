@@ -65,6 +65,18 @@ it.each([
   expect(await app.generatePlan()).toBe(expected);
 });
 
+it('sends a subscriber’s receipt after a 402 and repeats the request', async () => {
+  const app = await createPlannerStore({ scenario: 'comeback', subscription: 'active' });
+  app.network.queuedResponses.push(buildErrorResponse(402, 'pro_required'));
+
+  expect(await app.generatePlan()).toBe('drafted');
+  expect(app.network.requests.map(({ url }) => new URL(url).pathname)).toEqual([
+    '/plan',
+    '/entitlement',
+    '/plan',
+  ]);
+});
+
 it('sends nothing after three workouts without Pro', async () => {
   const app = await createPlannerStore({ scenario: 'comeback' });
 

@@ -3,7 +3,7 @@ import { createPlannerStore } from '../../../../test/support/plannerStore';
 import { COACH_PROMPT, PLAN_OUTPUT_SCHEMA } from '../../../services/api/coachPrompt.generated';
 import { exportRawValues } from '../../../storage/database/recovery';
 import { flushSettings } from '../../persistence/storageThunks';
-import { removeOwnProvider, saveOwnProvider } from '../plannerThunks';
+import { removeOwnProvider, saveOwnProvider } from '../ownProviderThunks';
 
 const CONNECTION = {
   presetId: 'custom',
