@@ -1,4 +1,9 @@
-import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  useNavigationContainerRef,
+  type StaticParamList,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../hooks/storeHooks';
@@ -15,6 +20,7 @@ import { settingsScreens } from './routes/settingsRoutes';
 import { syncScreens } from './routes/syncRoutes';
 import { transferScreens } from './routes/transferRoutes';
 import { workoutScreens } from './routes/workoutRoutes';
+import { useAppLinks } from './useAppLinks';
 
 function useHasCompletedOnboarding(): boolean {
   return useAppSelector(state => selectDeviceSettings(state).hasCompletedOnboarding);
@@ -59,5 +65,7 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator(): ReactElement {
-  return <Navigation theme={NAVIGATION_THEME} />;
+  const navigationRef = useNavigationContainerRef();
+  useAppLinks(navigationRef);
+  return <Navigation ref={navigationRef} theme={NAVIGATION_THEME} />;
 }

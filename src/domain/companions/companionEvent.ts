@@ -1,0 +1,48 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../record/storedRecord';
+import { setLogSchema } from '../session/session';
+import type { ActiveWorkout } from '../workout/activeWorkout';
+import { skipRest } from '../workout/timers';
+
+// Swift omits a nil property.
+const setValuesSchema = z.object({
+  weight: setLogSchema.shape.weight.default(null),
+  reps: setLogSchema.shape.reps,
+  seconds: setLogSchema.shape.seconds.default(null),
+});
+
+const baseSchema = z.object({ id: idSchema, workoutId: idSchema, timestamp: timestampSchema });
+const restSchema = baseSchema.extend({ restStartedAt: timestampSchema });
+
+const companionEventSchema = z.discriminatedUnion('type', [
+  baseSchema.extend({ type: z.literal('log'), setId: idSchema, values: setValuesSchema }),
+  baseSchema.extend({ type: z.literal('undo'), setId: idSchema }),
+  restSchema.extend({ type: z.literal('extendRest'), restEndsAt: timestampSchema }),
+  restSchema.extend({ type: z.literal('skipRest') }),
+  baseSchema.extend({ type: z.literal('finish') }),
+]);
+
+/** An action on the watch or in the Live Activity. */
+export type CompanionEvent = z.infer<typeof companionEventSchema>;
+type RestEvent = Extract<CompanionEvent, { restStartedAt: number }>;
+
+/** Parses the inbox, oldest first. An unreadable event is left out, so it stays unacknowledged. */
+export function parseCompanionEvents(inboxJson: string): CompanionEvent[] {
+  const items: unknown[] = JSON.parse(inboxJson);
+  const events = items.flatMap(item => companionEventSchema.safeParse(item).data ?? []);
+  return sortBy(events, ['timestamp']);
+}
+
+/** An extension holds an absolute end time, so repeated and reordered events give one result. */
+export function applyRestEvent(workout: ActiveWorkout, event: RestEvent): ActiveWorkout {
+  const { rest } = workout;
+  if (rest?.startedAt !== event.restStartedAt) {
+    return workout;
+  }
+  if (event.type === 'skipRest') {
+    return skipRest(workout);
+  }
+  const endsAt = event.restEndsAt;
+  return endsAt > rest.endsAt ? { ...workout, rest: { ...rest, endsAt } } : workout;
+}

@@ -1,0 +1,56 @@
+import {
+  applyRestEvent,
+  parseCompanionEvents,
+  type CompanionEvent,
+} from '../../domain/companions/companionEvent';
+import { resolveSetId } from '../../domain/companions/plannedIds';
+import type { Session } from '../../domain/session/session';
+import type { AppThunk } from '../types';
+import { finishWorkout, receiveSetEvent, updateWorkout } from '../workout/workoutThunks';
+import { publishSchedule, publishWorkout } from './publishSnapshots';
+import { resolveEventSession } from './resolveEventSession';
+
+function applyEvent(session: Session, event: CompanionEvent): AppThunk {
+  switch (event.type) {
+    case 'log':
+    case 'undo':
+      return receiveSetEvent({
+        ...event,
+        sessionId: session.id,
+        setId: resolveSetId(session, event.setId),
+      });
+    case 'extendRest':
+    case 'skipRest':
+      return updateWorkout(workout => applyRestEvent(workout, event));
+    case 'finish':
+      return finishWorkout(session.id, event.timestamp);
+  }
+}
+
+/**
+ * Saves the events in the native inbox and then acknowledges them. A failed write rejects before
+ * any acknowledgement; applying an event again changes nothing.
+ */
+export function processInbox(): AppThunk {
+  return async (dispatch, _getState, { services: { companionBridge } }) => {
+    const processedEvents: CompanionEvent[] = [];
+    for (const event of parseCompanionEvents(await companionBridge.readInbox())) {
+      const resolution = await dispatch(resolveEventSession(event));
+      if (resolution.status === 'found') {
+        await dispatch(applyEvent(resolution.session, event));
+      }
+      if (resolution.status !== 'deferred') {
+        processedEvents.push(event);
+      }
+    }
+    if (processedEvents.length === 0) {
+      return;
+    }
+    // The watch stops replaying an acknowledged event, so its snapshots must already include it.
+    if (processedEvents.some(({ type }) => type === 'finish')) {
+      await dispatch(publishSchedule());
+    }
+    await dispatch(publishWorkout());
+    await companionBridge.acknowledgeEvents(processedEvents.map(({ id }) => id));
+  };
+}
