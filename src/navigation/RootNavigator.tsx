@@ -2,6 +2,7 @@ import {
   createStaticNavigation,
   DarkTheme,
   useNavigationContainerRef,
+  type ParamListBase,
   type StaticParamList,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -65,7 +66,7 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator(): ReactElement {
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   useAppLinks(navigationRef);
   return <Navigation ref={navigationRef} theme={NAVIGATION_THEME} />;
 }

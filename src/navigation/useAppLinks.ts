@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useServices } from '../hooks/useServices';
@@ -9,9 +9,7 @@ const TODAY_URL = 'ironsage://today';
 const WORKOUT_URL = 'ironsage://workout';
 
 /** Follows the links of the widgets and the Live Activity. A link never changes data. */
-export function useAppLinks(
-  navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
-): void {
+export function useAppLinks(navigation: NavigationContainerRef<ParamListBase>): void {
   const { appLinks } = useServices();
   const hasTabs = useAppSelector(state => selectDeviceSettings(state).hasCompletedOnboarding);
   const hasActiveWorkout = useAppSelector(state => selectActiveWorkout(state) !== null);

@@ -1,11 +1,13 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { StorageWriteError } from '../../storage/database/storageErrors';
-import { lifecycleChanged, selectLifecycle } from '../device/deviceStatusSlice';
+import { lifecycleChanged } from '../device/deviceStatusSlice';
 import { selectTrainingContext } from '../log/logSelectors';
 import { appLaunched, selectIsLaunched } from '../persistence/storageSlice';
 import { selectSchedule } from '../schedule/scheduleSelectors';
 import type { StartListening } from '../types';
 import { activeWorkoutChanged } from '../workout/workoutSlice';
+import { debounceInForeground } from './debounceInForeground';
+import { registerLiveSessionListener } from './liveSessionListener';
 import { processInbox } from './processInbox';
 import { publishSchedule, publishWorkout, selectWorkoutSnapshot } from './publishSnapshots';
 
@@ -32,13 +34,9 @@ function registerSnapshotListeners(startListening: StartListening): void {
       (isScheduleTrigger(action) ||
         selectSchedule(previousState) !== selectSchedule(state) ||
         selectTrainingContext(previousState) !== selectTrainingContext(state)),
-    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
-      cancelActiveListeners();
-      // Timers stop in the background.
-      if (selectLifecycle(getState()) !== 'background') {
-        await delay(SCHEDULE_DEBOUNCE_MS);
-      }
-      await dispatch(publishSchedule());
+    effect: async (_action, listener) => {
+      await debounceInForeground(listener, SCHEDULE_DEBOUNCE_MS);
+      await listener.dispatch(publishSchedule());
     },
   });
 }
@@ -73,4 +71,5 @@ function registerInboxListeners(startListening: StartListening): void {
 export function registerCompanionListeners(startListening: StartListening): void {
   registerSnapshotListeners(startListening);
   registerInboxListeners(startListening);
+  registerLiveSessionListener(startListening);
 }

@@ -1,0 +1,77 @@
+import { serializeSnapshot, type WorkoutSnapshot } from '../../domain/companions/snapshots';
+import { CloudError, isCloudError } from '../../services/sync/CloudError';
+import type { CloudStore } from '../../services/sync/CloudStore';
+import { createTaskQueue } from '../../utils/taskQueue';
+import { selectDeviceSettings } from '../device/deviceSettingsSlice';
+import { selectIsOnline } from '../device/deviceStatusSlice';
+import { selectIsLaunched } from '../persistence/storageSlice';
+import type { AppThunk, RootState, StartListening } from '../types';
+import { debounceInForeground } from './debounceInForeground';
+import { selectWorkoutSnapshot } from './publishSnapshots';
+
+const RECORD_NAME = 'session';
+/** CloudKit throttles rapid requests. */
+const DEBOUNCE_MS = 1000;
+const RETRY_DELAY_MS = 15_000;
+
+/** Returns undefined while this device must not write to iCloud. */
+function selectLiveWorkout(state: RootState): WorkoutSnapshot | null | undefined {
+  return selectIsLaunched(state) && selectDeviceSettings(state).logSync
+    ? selectWorkoutSnapshot(state)
+    : undefined;
+}
+
+async function saveLiveRecord(cloudStore: CloudStore, payload: string): Promise<void> {
+  const records = [{ name: RECORD_NAME, payload }];
+  try {
+    await cloudStore.saveRecords('live', records, 'overwrite');
+  } catch (error) {
+    if (isCloudError(error, 'encryptionKeyReset')) {
+      await cloudStore.deleteZone('live');
+    } else if (!isCloudError(error, 'zoneNotFound')) {
+      throw error;
+    }
+    await cloudStore.createZone('live');
+    await cloudStore.saveRecords('live', records, 'overwrite');
+  }
+}
+
+function publishLiveSession(): AppThunk {
+  return async (_dispatch, getState, { services: { cloudStore, clock } }) => {
+    const workout = selectLiveWorkout(getState());
+    if (workout !== undefined) {
+      await saveLiveRecord(cloudStore, serializeSnapshot({ publishedAt: clock.now(), workout }));
+    }
+  };
+}
+
+/** Mirrors the workout in progress to the record that the TV reads. */
+export function registerLiveSessionListener(startListening: StartListening): void {
+  // The queue stops an older snapshot from overwriting a newer one.
+  const runTask = createTaskQueue();
+  startListening({
+    predicate: (_action, state, previousState) => {
+      const previousWorkout = selectLiveWorkout(previousState);
+      const workout = selectLiveWorkout(state);
+      // A device that had no workout must not clear the record of the device that has one.
+      return workout !== previousWorkout && Boolean(workout ?? previousWorkout);
+    },
+    effect: async (_action, listener) => {
+      const { condition, delay, dispatch, getState } = listener;
+      await debounceInForeground(listener, DEBOUNCE_MS);
+      while (true) {
+        if (!selectIsOnline(getState())) {
+          await condition((_nextAction, state) => selectIsOnline(state));
+        }
+        try {
+          return await runTask(() => dispatch(publishLiveSession()));
+        } catch (error) {
+          if (!(error instanceof CloudError)) {
+            throw error;
+          }
+          await delay(Math.max(RETRY_DELAY_MS, error.retryAfterMs));
+        }
+      }
+    },
+  });
+}
