@@ -1,10 +1,11 @@
 import { serializeSnapshot, type WorkoutSnapshot } from '../../domain/companions/snapshots';
-import { CloudError, isCloudError } from '../../services/sync/CloudError';
-import type { CloudStore } from '../../services/sync/CloudStore';
+import { CloudError } from '../../services/sync/CloudError';
+import { requestInZone } from '../../services/sync/requestInZone';
+import { AccountChangedError, verifyAccount } from '../../storage/sync/syncAccount';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { selectDeviceSettings } from '../device/deviceSettingsSlice';
 import { selectIsOnline } from '../device/deviceStatusSlice';
 import { selectIsLaunched } from '../persistence/storageSlice';
+import { selectCanPublishToCloud } from '../sync/syncSelectors';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { debounceInForeground } from './debounceInForeground';
 import { selectWorkoutSnapshot } from './publishSnapshots';
@@ -16,31 +17,21 @@ const RETRY_DELAY_MS = 15_000;
 
 /** Returns undefined while this device must not write to iCloud. */
 function selectLiveWorkout(state: RootState): WorkoutSnapshot | null | undefined {
-  return selectIsLaunched(state) && selectDeviceSettings(state).logSync
+  return selectIsLaunched(state) && selectCanPublishToCloud(state)
     ? selectWorkoutSnapshot(state)
     : undefined;
 }
 
-async function saveLiveRecord(cloudStore: CloudStore, payload: string): Promise<void> {
-  const records = [{ name: RECORD_NAME, payload }];
-  try {
-    await cloudStore.saveRecords('live', records, 'overwrite');
-  } catch (error) {
-    if (isCloudError(error, 'encryptionKeyReset')) {
-      await cloudStore.deleteZone('live');
-    } else if (!isCloudError(error, 'zoneNotFound')) {
-      throw error;
-    }
-    await cloudStore.createZone('live');
-    await cloudStore.saveRecords('live', records, 'overwrite');
-  }
-}
-
 function publishLiveSession(): AppThunk {
-  return async (_dispatch, getState, { services: { cloudStore, clock } }) => {
+  return async (_dispatch, getState, context) => {
+    const { cloudStore, clock } = context.services;
     const workout = selectLiveWorkout(getState());
     if (workout !== undefined) {
-      await saveLiveRecord(cloudStore, serializeSnapshot({ publishedAt: clock.now(), workout }));
+      await verifyAccount(context);
+      const payload = serializeSnapshot({ publishedAt: clock.now(), workout });
+      await requestInZone(cloudStore, 'live', () =>
+        cloudStore.saveRecords('live', [{ name: RECORD_NAME, payload }], 'overwrite'),
+      );
     }
   };
 }
@@ -66,6 +57,9 @@ export function registerLiveSessionListener(startListening: StartListening): voi
         try {
           return await runTask(() => dispatch(publishLiveSession()));
         } catch (error) {
+          if (error instanceof AccountChangedError) {
+            return;
+          }
           if (!(error instanceof CloudError)) {
             throw error;
           }

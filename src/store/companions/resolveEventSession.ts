@@ -6,6 +6,7 @@ import {
 } from '../../domain/companions/plannedIds';
 import { createPlannedSession } from '../../domain/session/createSession';
 import type { Session } from '../../domain/session/session';
+import { hasDoneSet } from '../../domain/statistics/movementHistory';
 import { createActiveWorkout } from '../../domain/workout/activeWorkout';
 import {
   activeSessionDocument,
@@ -22,6 +23,15 @@ type SessionResolution =
   | { status: 'deferred' }
   /** The workout was discarded, is no longer planned or was not the last to finish. */
   | { status: 'obsolete' };
+
+/** A day that ended without a saved set is still planned, so a later event starts it again. */
+function isLateEvent(session: Session, { workoutId, timestamp }: CompanionEvent): boolean {
+  const isRestart =
+    workoutId !== session.id &&
+    !session.exercises.some(hasDoneSet) &&
+    timestamp > Math.max(session.updatedAt, session.endedAt ?? 0);
+  return hasWorkoutId(session, workoutId) && !isRestart;
+}
 
 function createEventSession(
   state: RootState,
@@ -51,14 +61,15 @@ export function resolveEventSession(event: CompanionEvent): AppThunk<Promise<Ses
   return (_dispatch, getState, { database, services }) =>
     database.transact<SessionResolution>(async transaction => {
       const activeWorkout = selectActiveWorkout(getState());
-      const workout = [activeWorkout, await transaction.read(finishedWorkoutDocument)].find(
-        candidate => candidate && hasWorkoutId(candidate.session, event.workoutId),
-      );
-      if (workout) {
-        return { status: 'found', session: workout.session };
+      if (activeWorkout && hasWorkoutId(activeWorkout.session, event.workoutId)) {
+        return { status: 'found', session: activeWorkout.session };
+      }
+      const finishedSession = (await transaction.read(finishedWorkoutDocument))?.session;
+      if (finishedSession && isLateEvent(finishedSession, event)) {
+        return { status: 'found', session: finishedSession };
       }
       const session = createEventSession(getState(), event, services.createId);
-      if (!session) {
+      if (!session || 'restStartedAt' in event) {
         return { status: 'obsolete' };
       }
       if (activeWorkout) {

@@ -129,6 +129,27 @@ describe('companion events', () => {
     expect([getPublishedWorkout(app), app.services.companionBridge.inbox]).toEqual([null, []]);
   });
 
+  it.each([
+    ['discarded', () => discardWorkout()],
+    ['finished without a set', sessionId => finishWorkout(sessionId)],
+  ])('start a planned workout again after it was %s', async (_name, endWorkout) => {
+    const app = await createCompanionStore();
+    const { session } = await startPlannedWorkout(app);
+    await app.store.dispatch(endWorkout(session.id));
+
+    await deliverEvents(app, logEvent);
+
+    expect(listLoggedReps(getPublishedWorkout(app))).toEqual([9]);
+  });
+
+  it('start no workout when they only change a rest', async () => {
+    const app = await createCompanionStore();
+
+    await deliverEvents(app, skipRestEvent);
+
+    expect(getPublishedWorkout(app)).toBeNull();
+  });
+
   it('are applied once another workout in progress ends', async () => {
     const app = await createCompanionStore();
     const { session } = await app.store.dispatch(startWorkout({ kind: 'empty' }));

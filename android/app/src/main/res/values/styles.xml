@@ -13,4 +13,14 @@
     <style name="AppTheme" parent="BaseAppTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
+
+    <style name="WidgetLine" parent="">
+        <item name="android:layout_width">wrap_content</item>
+        <item name="android:layout_height">wrap_content</item>
+        <item name="android:ellipsize">end</item>
+        <item name="android:maxLines">1</item>
+        <item name="android:textColor">@color/text_primary</item>
+        <item name="android:textSize">13sp</item>
+        <item name="android:textStyle">bold</item>
+    </style>
 </resources>

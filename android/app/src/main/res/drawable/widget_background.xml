@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <gradient android:angle="315" android:startColor="@color/card" android:endColor="@color/action_dark" />
+    <corners android:radius="22dp" />
+</shape>
