@@ -17,12 +17,16 @@ interface Output {
 }
 
 interface GlobalOptions extends ImportOptions {
-  logFile: string;
+  logFile?: string;
   json?: boolean;
 }
 
 function openLog(program: Command): LoadLog {
   const options = program.opts<GlobalOptions>();
+  // Commander's `requiredOption` would report this in place of a mistyped command.
+  if (!options.logFile) {
+    throw new UsageError('Pass --log-file with the path of a backup or a CSV.');
+  }
   // `npm run` moves to the package's directory and keeps the caller's in INIT_CWD.
   return createLogLoader(resolve(process.env.INIT_CWD ?? '.', options.logFile), options);
 }
@@ -36,7 +40,10 @@ function parseValue(schema: z.core.$ZodType, text: string): unknown {
 }
 
 function addQueryCommand(program: Command, query: Query, { writeOut }: Output): void {
-  const command = program.command(query.command).description(query.description);
+  const command = program
+    .command(query.command)
+    .summary(query.description.replace(/\. .*/, '.'))
+    .description(query.description);
   for (const [name, schema] of Object.entries<z.ZodType>(query.inputSchema.shape)) {
     const description = schema.description ?? '';
     if (schema instanceof z.ZodOptional) {
@@ -45,7 +52,10 @@ function addQueryCommand(program: Command, query: Query, { writeOut }: Output): 
         parseValue(schema.unwrap(), text),
       );
     } else {
-      command.argument(`<${name}>`, description, text => parseValue(schema, text));
+      // Variadic, so that a name of several words needs no quotes.
+      command.argument(`<${name}...>`, description, (word, earlierWords) =>
+        parseValue(schema, `${earlierWords ?? ''} ${word}`),
+      );
     }
   }
   command.action(async () => {
@@ -64,7 +74,7 @@ function createProgram(output: Output): Command {
   const program = new Command('npm run -s cli --')
     .description('Query an Ironsage backup, or a CSV from Strong, Hevy or FitNotes. Read-only.')
     .version(version)
-    .requiredOption('--log-file <file>', 'The backup or CSV to read')
+    .option('--log-file <file>', 'The backup or CSV to read (required)')
     .addOption(
       new Option('--unit <unit>', 'Weight unit of a file that states none').choices(
         weightUnitSchema.options,

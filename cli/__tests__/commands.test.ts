@@ -23,7 +23,9 @@ it.each([
   [['records'], /Plank +Longest time +60 s +2026-07-04/],
   [['targets', '--date', '2026-06-10'], /Wednesday +Upper +Bench Press +2 × 8 · 62.5 kg +\w+/],
   [['volume'], /2026-06-01 +1 +3 +938/],
-  [['food'], /No results/],
+  [['food'], /no food log/],
+  [['sessions', '--from', '2027-01-01'], /No results/],
+  [['exercise', 'assisted', 'pull', 'up'], /^Assisted Pull-Up/],
   [['--help'], /summary[^]*mcp/],
 ])('prints text for %j', async (args, pattern) => {
   expect(await runCommand('--log-file', HEVY_PATH, ...args)).toEqual({
@@ -73,7 +75,9 @@ describe('errors', () => {
     ],
     ['YYYY-MM-DD', HEVY_PATH, ['sessions', '--from', '2026-02-30']],
     ['must not be after', HEVY_PATH, ['volume', '--from', '2026-07-01', '--to', '2026-06-01']],
-    ['--limit', HEVY_PATH, ['records', '--limit', 'ten']],
+    ['an integer of at least 1', HEVY_PATH, ['records', '--limit', 'ten']],
+    ['an integer of at least 0', HEVY_PATH, ['records', '--offset', '-1']],
+    ['Pass --log-file', '', ['summary']],
     ['No logged exercise', HEVY_PATH, ['exercise', 'snatch']],
     ['Viking Pull; Viking Push', rowsPath, ['exercise', 'viking']],
     ['unknown command', HEVY_PATH, ['delete']],

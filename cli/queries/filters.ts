@@ -10,8 +10,16 @@ export const dateRangeSchema = z.strictObject({
 });
 
 export const pageSchema = z.strictObject({
-  limit: z.int().min(1).optional().describe('Maximum number of results'),
-  offset: z.int().min(0).optional().describe('Number of results to skip'),
+  limit: z
+    .int('Expected an integer of at least 1')
+    .min(1)
+    .optional()
+    .describe('Maximum number of results'),
+  offset: z
+    .int('Expected an integer of at least 0')
+    .min(0)
+    .optional()
+    .describe('Number of results to skip'),
 });
 
 export const listSchema = dateRangeSchema.extend(pageSchema.shape);

@@ -34,18 +34,20 @@ export const foodQuery: Query<typeof listSchema> = {
     return {
       data: { goals: log.preferences.nutritionGoals, totalCount: dates.length, days },
       formatText: () =>
-        formatTable(
-          ['Date', 'Calories', 'Protein (g)', 'Carbs (g)', 'Fat (g)', 'Water (ml)'],
-          days.map(({ date, kcal, protein, carbs, fat, waterMl }) => [
-            date,
-            kcal,
-            protein,
-            carbs,
-            fat,
-            waterMl,
-          ]),
-          dates.length,
-        ),
+        log.food.length + log.water.length === 0
+          ? 'This file has no food log.'
+          : formatTable(
+              ['Date', 'Calories', 'Protein (g)', 'Carbs (g)', 'Fat (g)', 'Water (ml)'],
+              days.map(({ date, kcal, protein, carbs, fat, waterMl }) => [
+                date,
+                kcal,
+                protein,
+                carbs,
+                fat,
+                waterMl,
+              ]),
+              dates.length,
+            ),
     };
   },
 };

@@ -1,5 +1,6 @@
 import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { ab2str, binaryLikeToArrayBuffer } from 'react-native-quick-crypto';
 import type { DocumentPicker, PickedDocument } from '../../services/transfer/DocumentPicker';
 
 /** Returns the path of a copy of `uri`, which on Android is a `content:` URI. */
@@ -14,6 +15,17 @@ async function copyToCache(uri: string): Promise<string> {
   return decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
 }
 
+/** Decodes natively. `readFile` decodes UTF-8 in JavaScript, which takes seconds for a large backup. */
+async function readUtf8File(path: string): Promise<string> {
+  const bytes = binaryLikeToArrayBuffer(await readFile(path, 'base64'), 'base64');
+  const text = ab2str(bytes, 'utf8');
+  // JSI leaves the result for invalid bytes unspecified, so the text could be truncated.
+  if (binaryLikeToArrayBuffer(text, 'utf8').byteLength !== bytes.byteLength) {
+    throw new Error(`The file at path "${path}" is not valid UTF-8`);
+  }
+  return text;
+}
+
 async function openPicker(): Promise<PickedDocument> {
   // No type filter: providers label CSV files with many different MIME types.
   const [{ uri, name, size }] = await pick();
@@ -22,7 +34,7 @@ async function openPicker(): Promise<PickedDocument> {
   return {
     name: name ?? 'Your file',
     byteCount: size ?? (await stat(await getCopyPath())).size,
-    readText: async () => readFile(await getCopyPath(), 'utf8'),
+    readText: async () => readUtf8File(await getCopyPath()),
     async release() {
       if (copyPath) {
         await unlink(copyPath);

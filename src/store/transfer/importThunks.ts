@@ -17,8 +17,9 @@ import {
   saveImportRecords,
   type ImportReceipt,
 } from '../../storage/transfer/importRepository';
-import { deviceSettingsChanged } from '../device/deviceSettingsSlice';
+import { deviceSettingsChanged, selectDeviceSettings } from '../device/deviceSettingsSlice';
 import { runTransaction } from '../log/logThunks';
+import { draftChanged } from '../onboarding/onboardingSlice';
 import { flushSettings } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 
@@ -72,9 +73,17 @@ export function reviewLogFile(
   };
 }
 
+/** During onboarding, the file's unit becomes the preselected answer. */
 export function saveImport(review: ImportReview): AppThunk<Promise<ImportReceipt>> {
-  return (_dispatch, _getState, { database, services }) =>
-    database.transact(transaction => saveImportRecords(transaction, review, services.createId));
+  return async (dispatch, getState, { database, services }) => {
+    const receipt = await database.transact(transaction =>
+      saveImportRecords(transaction, review, services.createId),
+    );
+    if (!selectDeviceSettings(getState()).hasCompletedOnboarding) {
+      dispatch(draftChanged({ answers: { units: review.unit }, updatedAt: receipt.importedAt }));
+    }
+    return receipt;
+  };
 }
 
 export function undoImport(receipt: ImportReceipt): AppThunk {

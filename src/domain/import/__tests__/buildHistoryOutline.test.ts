@@ -22,6 +22,11 @@ function buildWeeklySessions(firstDate, name, movementIds, exercise = {}) {
   );
 }
 
+function buildSingleSession(dayOffset, name, movementId) {
+  const exercises = [buildSessionExercise({ movementId })];
+  return buildSession({ name, date: addDays(MONDAY, dayOffset), exercises });
+}
+
 function buildDays(...sessions) {
   return buildHistoryOutline(sessions.flat(), buildMovementLibrary([]), DEFAULT_PREFERENCES)?.days;
 }
@@ -47,6 +52,46 @@ it('separates and renames routines that share a default name', () => {
     buildWeeklySessions(THURSDAY, 'Evening Workout', ['front-squat']),
   );
   expect(days.map(day => day.name)).toEqual(['Chest', 'Legs']);
+});
+
+it('adds a letter to routines that share a name', () => {
+  const days = buildDays(
+    buildWeeklySessions(MONDAY, 'Push', ['bench-press']),
+    buildWeeklySessions(THURSDAY, 'Push', ['overhead-press']),
+  );
+  expect(days.map(day => day.name)).toEqual(['Push A', 'Push B']);
+});
+
+it('replaces a long title that was used once with the muscle group', () => {
+  const [day] = buildDays(
+    buildSingleSession(0, 'Day 12 of the cut and still going', 'bench-press'),
+  );
+  expect(day.name).toBe('Chest');
+});
+
+it('covers each muscle group when no workout repeats', () => {
+  const days = buildDays(
+    buildSingleSession(0, 'Workout', 'front-squat'),
+    buildSingleSession(2, 'Workout', 'pull-up'),
+    buildSingleSession(7, 'Workout', 'dumbbell-bench-press'),
+    buildSingleSession(11, 'Workout', 'bench-press'),
+  );
+  expect(days.map(day => day.name)).toEqual(['Legs', 'Back', 'Chest']);
+});
+
+it('leaves a rest day between workouts when no weekday is usual', () => {
+  const days = buildDays(
+    [0, 3, 8, 11].map(offset => buildSingleSession(offset, 'Full', 'deadlift')),
+  );
+  expect(days.map(day => day.weekday)).toEqual([1, 4]);
+});
+
+it('keeps consecutive weekdays that are usual', () => {
+  const days = buildDays(
+    buildWeeklySessions(MONDAY, 'Upper', ['bench-press']),
+    buildWeeklySessions(addDays(MONDAY, 1), 'Lower', ['front-squat']),
+  );
+  expect(days.map(day => day.weekday)).toEqual([1, 2]);
 });
 
 it('repeats a routine that is done twice a week', () => {
@@ -82,6 +127,12 @@ it('takes the set count and rep range from the heaviest working sets', () => {
     restSec: 150,
     startingWeight: null,
   });
+});
+
+it('plans two sets for a pyramid with one heavy set', () => {
+  const sets = [40, 60, 80].map(value => buildSet({ weight: buildWeight(value) }));
+  const [day] = buildDays(buildWeeklySessions(MONDAY, 'Push', ['bench-press'], { sets }));
+  expect(day.exercises[0].setCount).toBe(2);
 });
 
 it('clamps reps and rest to the limits of a plan', () => {

@@ -18,6 +18,8 @@ it.each([
   '9 мар. 2026 г., 18:05',
   '9 3月 2026, 18:05',
   '2026年3月9日 下午6:05',
+  '2026-03-09 18 h 05',
+  '9 Μαρ 2026, 6:05 μ.μ.',
   '46090.753472222',
 ])('parses %s as 9 March 2026 at 18:05', cell => {
   expect(parseDateTime(cell, 'mdy')).toEqual({
@@ -27,7 +29,7 @@ it.each([
   });
 });
 
-it.each(['en-GB', 'es', 'pt-BR', 'fr', 'de', 'it', 'nl', 'sv', 'da', 'nb', 'pl', 'ru', 'tr', 'ca'])(
+it.each('en-GB es pt-BR fr de it nl ca cs da el hu nb pl ro ru sv tr uk'.split(' '))(
   'parses each abbreviated month of the locale %s',
   locale => {
     const dates = Array.from({ length: 12 }, (_, index) => new Date(2026, index, 9, 12));

@@ -52,6 +52,17 @@ describe('samples', () => {
     expect(exercises[2]).toMatchObject({ name: 'Squat, High Bar', category: 'Legs' });
   });
 
+  it('reads each weight from whichever unit’s column is filled', async () => {
+    const { sets } = await parseHistory(
+      [
+        'Date,Exercise,Category,Weight (kg),Weight (lbs),Reps',
+        '2026-06-03,Deadlift,Back,100,220.46,5',
+        '2026-06-03,Deadlift,Back,,225,5',
+      ].join('\n'),
+    );
+    expect(sets.map(set => formatWeight(set.weight))).toEqual(['100 kg', '225 lb']);
+  });
+
   it('asks for the unit when the file states none', async () => {
     expect(await parseLogFile(readSample('strong-ios-french'))).toMatchObject({
       status: 'ambiguous',
@@ -73,6 +84,7 @@ describe('a file saved by a spreadsheet', () => {
     ['empty rows', text => text.replaceAll('\n', '\n,,,\n\n')],
     ['mixed line ends', text => text.replace('\n', '\r\n').replace(/8\.5\n/, '8.5\r')],
     ['spaces after separators', text => text.replaceAll('"', '').replaceAll(',', ', ')],
+    ['each row in one cell', text => text.replace(/.+/g, row => `"${row.replaceAll('"', '""')}"`)],
     ['an added column', text => text.replace(/^(?=.)/gm, 'x,')],
     ['units in the weight cells', text => text.replaceAll('62.5', '62.5 kg')],
     ['a retyped workout name', text => text.replace(/"Upper"(?=.*Pull Up)/, 'upper.')],
@@ -100,6 +112,13 @@ describe('a file saved by a spreadsheet', () => {
   ])('takes the date order from %s', async (_name, date, options) => {
     const { workouts } = await parseHistory(buildStrongCsv({ date: '6/3/26' }, { date }), options);
     expect(workouts[0].date).toBe('2026-06-03');
+  });
+
+  it('reads day-first dates with two-digit years', async () => {
+    const { workouts } = await parseHistory(
+      buildStrongCsv({ date: '26/12/25' }, { date: '14/01/26' }),
+    );
+    expect(workouts.map(workout => workout.date)).toEqual(['2025-12-26', '2026-01-14']);
   });
 });
 
@@ -133,6 +152,15 @@ describe('faulty rows', () => {
     expect([...exercises[0].notes]).toEqual(['Slow\nPause']);
   });
 
+  it('accepts a truncated emoji in a note', async () => {
+    expect((await parseHistory(buildStrongCsv({ note: 'Easy\uFFFD' }))).sets).toHaveLength(1);
+  });
+
+  it('truncates a long name without splitting an emoji', async () => {
+    const { workouts } = await parseHistory(buildStrongCsv({ workout: `${'a'.repeat(79)}🔥` }));
+    expect(workouts[0].name).toBe('a'.repeat(79));
+  });
+
   it('imports a 234-hour workout with no duration', async () => {
     const { workouts } = await parseHistory(buildStrongCsv({ duration: '234h 10m' }));
     expect(workouts[0].durationSec).toBeNull();
@@ -151,6 +179,12 @@ describe('refusals', () => {
   it.each([
     ['an empty file', ' \n', 'empty'],
     ['a binary file', 'PK\u0003\u0004\0\0', 'UTF-8'],
+    ['a word in another encoding', buildStrongCsv({ workout: 'Oberk\uFFFDrper' }), 'UTF-8'],
+    [
+      'dates that start with a two-digit year',
+      buildStrongCsv({ date: '26/06/03' }, { date: '26/07/04' }),
+      'four-digit years',
+    ],
     ['a bank statement', 'Date,Payee,Amount\n2026-06-03,Gym,30', 'Exercise Name, Weight, Reps'],
     [
       'an export without reps',

@@ -25,8 +25,8 @@ export interface Layout {
   headerLineNumber: number;
   /** The field of each header cell; undefined for a column that is not read. */
   fields: Array<Field | undefined>;
-  /** The unit that the weight header states. */
-  unit: WeightUnit | undefined;
+  /** Each weight column, with the unit that its header states. FitNotes for iOS has one per unit. */
+  weightColumns: Array<{ index: number; unit: WeightUnit | undefined }>;
 }
 
 interface HeaderMatch extends Pick<Layout, 'source' | 'fields'> {
@@ -83,6 +83,12 @@ function matchHeadersByPosition(headers: string[], dataRows: string[][]): Header
   return order && { source: 'Strong', fields, missingHeaders: [] };
 }
 
+function listWeightColumns(headers: string[], fields: Layout['fields']): Layout['weightColumns'] {
+  return headers.flatMap((header, index) =>
+    fields[index] === 'weight' ? { index, unit: parseUnit(header) } : [],
+  );
+}
+
 /** Finds the header row, its delimiter and its columns. Reads only the start of `text`. */
 export function detectLayout(text: string): Layout | ImportRefusal {
   const lines = text.slice(0, MAX_PREAMBLE_LENGTH).split('\n', MAX_PREAMBLE_LINE_COUNT);
@@ -94,8 +100,9 @@ export function detectLayout(text: string): Layout | ImportRefusal {
         matchHeadersByPosition(headers, rows.slice(index + 1)) ?? matchHeadersByName(headers);
       const { source, fields, missingHeaders } = match;
       if (missingHeaders.length === 0) {
-        const unit = parseUnit(headers[fields.indexOf('weight')] ?? '');
-        return { status: 'detected', source, delimiter, headerLineNumber: index + 1, fields, unit };
+        const weightColumns = listWeightColumns(headers, fields);
+        const headerLineNumber = index + 1;
+        return { status: 'detected', source, delimiter, headerLineNumber, fields, weightColumns };
       }
       partialMatches.push(match);
     }

@@ -2,21 +2,25 @@ import { ca } from 'date-fns/locale/ca';
 import { cs } from 'date-fns/locale/cs';
 import { da } from 'date-fns/locale/da';
 import { de } from 'date-fns/locale/de';
+import { el } from 'date-fns/locale/el';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
+import { hu } from 'date-fns/locale/hu';
 import { it } from 'date-fns/locale/it';
 import { nb } from 'date-fns/locale/nb';
 import { nl } from 'date-fns/locale/nl';
 import { pl } from 'date-fns/locale/pl';
 import { pt } from 'date-fns/locale/pt';
+import { ro } from 'date-fns/locale/ro';
 import { ru } from 'date-fns/locale/ru';
 import { sv } from 'date-fns/locale/sv';
 import { tr } from 'date-fns/locale/tr';
+import { uk } from 'date-fns/locale/uk';
 import { once } from 'es-toolkit';
 import { splitWords } from '../../movement/nameTokens';
 
-const LOCALES = [enUS, es, pt, fr, de, it, nl, ca, cs, da, nb, pl, ru, sv, tr];
+const LOCALES = [enUS, es, pt, fr, de, it, nl, ca, cs, da, el, hu, nb, pl, ro, ru, sv, tr, uk];
 const MONTH_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 const MIN_PREFIX_LENGTH = 3;
 

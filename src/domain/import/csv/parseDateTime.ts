@@ -14,10 +14,11 @@ type DateParts = [year: number, month: number, day: number];
 
 const MAX_CELL_LENGTH = 80;
 const YEAR_RANGE = { min: 1970, max: 2099 };
-const TIME_PATTERN = /(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?:\s?(?:z|[+-]\d\d:?\d\d))?/i;
+const TIME_PATTERN =
+  /(\d\d?)(?::|\s?h\s?)(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?:\s?(?:z|[+-]\d\d:?\d\d))?/i;
 const DOTTED_TIME_PATTERN = /\s(\d\d?)\.(\d\d)(?:\.(\d\d))?$/;
-const AFTERNOON_PATTERN = /(^|[^a-z])p\.?\s?m\b|下午|晚上|午後|오후/i;
-const MORNING_PATTERN = /(^|[^a-z])a\.?\s?m\b|上午|凌晨|午前|오전/i;
+const AFTERNOON_PATTERN = /(^|[^a-z])p\.?\s?m\b|μ\.?μ|下午|晚上|午後|오후/i;
+const MORNING_PATTERN = /(^|[^a-z])a\.?\s?m\b|π\.?μ|上午|凌晨|午前|오전/i;
 
 /** A spreadsheet's serial number counts days from 30 December 1899. */
 const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
@@ -80,24 +81,4 @@ export function parseDateTime(cell: string, order: DateOrder): DateTime | null {
   }
   const timestamp = new Date(year, month - 1, day, hour, minute, second).getTime();
   return { date: toLocalDate(timestamp), timestamp, hasTime: time !== null };
-}
-
-/**
- * Returns the order under which more of `cells` are dates. On a tie, `ambiguousCell` is one that
- * the two orders read differently.
- */
-export function detectDateOrder(cells: string[]): { order: DateOrder; ambiguousCell?: string } {
-  let dayFirstMargin = 0;
-  let ambiguousCell: string | undefined;
-  for (const cell of cells.filter(text => /^\D{0,20}\d\d?[-/\s]\d\d?[-/\s]\d/.test(text))) {
-    const dayFirst = parseDateTime(cell, 'dmy');
-    const monthFirst = parseDateTime(cell, 'mdy');
-    dayFirstMargin += Number(dayFirst !== null) - Number(monthFirst !== null);
-    if (dayFirst?.date !== monthFirst?.date) {
-      ambiguousCell ??= cell;
-    }
-  }
-  return dayFirstMargin === 0
-    ? { order: 'dmy', ambiguousCell }
-    : { order: dayFirstMargin > 0 ? 'dmy' : 'mdy' };
 }

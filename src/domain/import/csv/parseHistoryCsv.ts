@@ -1,4 +1,5 @@
 import { memoize, uniq } from 'es-toolkit';
+import type { WeightUnit } from '../../weight/weight';
 import {
   NOT_UTF8_REFUSAL,
   refuseFile,
@@ -7,12 +8,14 @@ import {
   type ImportOptions,
   type ImportQuestion,
   type ImportRefusal,
+  type ImportSource,
   type ProgressListener,
   type SkippedRow,
 } from '../importedHistory';
 import { hasDecimalComma, parseDuration } from './cellValues';
+import { detectDateOrder, findShortYearFirstCell } from './dateOrder';
 import { detectLayout, type Layout } from './detectLayout';
-import { detectDateOrder, parseDateTime } from './parseDateTime';
+import { parseDateTime } from './parseDateTime';
 import { createSetRowParser, quoteCell } from './parseSetRow';
 import { createRowReader, type NamedRow } from './rowReader';
 import { splitRows } from './splitRows';
@@ -40,6 +43,18 @@ async function readRows(
   return rows;
 }
 
+/**
+ * U+FFFD replaces bytes that are not UTF-8. Outside a word, a lift's name and a date it is accepted,
+ * because an original export can hold a truncated emoji.
+ */
+function hasUndecodableText(text: string, rows: NamedRow[]): boolean {
+  return (
+    text.includes('\uFFFD') &&
+    (/[a-z]\uFFFD+[a-z]/i.test(text) ||
+      rows.some(row => row.exercise?.includes('\uFFFD') || row.date?.includes('\uFFFD')))
+  );
+}
+
 function describeUnreadableRow(row: NamedRow): string {
   if (!row.isAligned) {
     return 'The row’s cells don’t line up with the columns';
@@ -50,9 +65,14 @@ function describeUnreadableRow(row: NamedRow): string {
   return row.date ? `${quoteCell(row.date)} isn’t a date` : 'No date';
 }
 
-function parseRows(rows: NamedRow[], { source, unit }: Layout, dateOrder: DateOrder): CsvResult {
+function parseRows(
+  rows: NamedRow[],
+  source: ImportSource,
+  dateOrder: DateOrder,
+  defaultUnit: WeightUnit | undefined,
+): CsvResult {
   const usesDecimalComma = uniq(rows.map(row => row.weight ?? '')).some(hasDecimalComma);
-  const parseSetRow = createSetRowParser(unit, usesDecimalComma);
+  const parseSetRow = createSetRowParser(defaultUnit, usesDecimalComma);
   const readDateTime = memoize((cell?: string) => parseDateTime(cell ?? '', dateOrder));
   const collector = createWorkoutCollector((row, start) => {
     const end = readDateTime(row.endDate);
@@ -102,16 +122,22 @@ export async function parseHistoryCsv(
     return layout;
   }
   const rows = await readRows(text, layout, onProgress);
-  // U+FFFD replaces bytes that are not UTF-8. In a lift's name it would split that lift's history.
-  if (rows.some(row => row.exercise?.includes('\uFFFD') || row.date?.includes('\uFFFD'))) {
+  if (hasUndecodableText(text, rows)) {
     return NOT_UTF8_REFUSAL;
   }
-  const { order, ambiguousCell } = detectDateOrder(uniq(rows.map(row => row.date ?? '')));
+  const dateCells = uniq(rows.map(row => row.date ?? ''));
+  const shortYearCell = findShortYearFirstCell(dateCells);
+  if (shortYearCell) {
+    return refuseFile(
+      `The year in dates such as ${quoteCell(shortYearCell)} is unclear. Choose the original export, or save it with four-digit years.`,
+    );
+  }
+  const { order, ambiguousCell } = detectDateOrder(dateCells);
   const dateOrder = ambiguousCell ? options.dateOrder : order;
   if (!dateOrder) {
     const lineNumber = rows.find(row => row.date === ambiguousCell)?.lineNumber ?? 0;
     const example = quoteCell(ambiguousCell);
     return { status: 'ambiguous', option: 'dateOrder', lineNumber, example };
   }
-  return parseRows(rows, { ...layout, unit: layout.unit ?? options.unit }, dateOrder);
+  return parseRows(rows, layout.source, dateOrder, options.unit);
 }

@@ -12,8 +12,12 @@ export interface NamedRow extends Partial<Record<Field, string>> {
 }
 
 /** Creates the function that names a row's cells after the columns of `layout`. */
-export function createRowReader({ source, fields }: Layout): (row: CsvRow) => NamedRow {
-  // A repeated field, such as a weight in two units, is read from its first column.
+export function createRowReader({
+  source,
+  fields,
+  weightColumns,
+}: Layout): (row: CsvRow) => NamedRow {
+  // A repeated field is read from its first column.
   const columns = fields.flatMap((field, index) =>
     field && fields.indexOf(field) === index ? { field, index } : [],
   );
@@ -45,6 +49,11 @@ export function createRowReader({ source, fields }: Layout): (row: CsvRow) => Na
     };
     for (const { field, index } of columns) {
       namedRow[field] = cells[index]?.trim() || undefined;
+    }
+    const weightColumn = weightColumns.find(({ index }) => cells[index]?.trim());
+    if (weightColumn) {
+      namedRow.weight = cells[weightColumn.index]?.trim();
+      namedRow.weightUnit ??= weightColumn.unit;
     }
     return Object.assign(namedRow, splitWeight(namedRow.weight ?? ''));
   };

@@ -15,8 +15,15 @@ interface TableShape {
 
 const DATE_PATTERN = /\d[-/.]\w{1,3}[-/.]\d|\b(19|20)\d\d\b/;
 
-export function splitCells(text: string, delimiter: string): string[][] {
+function parseCsv(text: string, delimiter: string): string[][] {
   return new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, false).data;
+}
+
+/** A spreadsheet that expects another delimiter saves a row as one quoted cell, which is split too. */
+export function splitCells(text: string, delimiter: string): string[][] {
+  return parseCsv(text, delimiter).flatMap(cells =>
+    cells.length === 1 && cells[0]?.includes(delimiter) ? parseCsv(cells[0], delimiter) : [cells],
+  );
 }
 
 function hasOddQuoteCount(line: string): boolean {

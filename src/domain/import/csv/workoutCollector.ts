@@ -11,6 +11,8 @@ import type { NamedRow } from './rowReader';
 /** A longer workout was left running. */
 const MAX_DURATION_SEC = 12 * 3600;
 const MAX_NAME_CATEGORY_COUNT = 2;
+/** The first half of an emoji that truncation split. */
+const TRAILING_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 interface WorkoutDraft {
   workout: ImportedWorkout;
@@ -36,7 +38,12 @@ function getOrCreate<T>(map: Map<string, T>, key: string, createValue: () => T):
 }
 
 function normalizeName(cell: string): string {
-  return unescapeFormula(cell).replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH).trim().normalize();
+  return unescapeFormula(cell)
+    .replace(/\s+/g, ' ')
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(TRAILING_SURROGATE_PATTERN, '')
+    .trim()
+    .normalize();
 }
 
 /** Exports also write a line break as a backslash and an n. */

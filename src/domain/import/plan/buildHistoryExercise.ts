@@ -12,6 +12,8 @@ import { getRepsOrSeconds, getSetWeight, isCountedSet } from '../../statistics/s
 const MIN_RANGE_WIDTH = { reps: 2, seconds: 15 };
 /** A plan prescribes every set at the top weight, and many exports do not mark their warm-ups. */
 const MIN_TOP_WEIGHT_SHARE = 0.85;
+/** A pyramid has one set near its top weight, which alone would be far less work. */
+const MIN_PYRAMID_SET_COUNT = 2;
 
 export type PlanPreferences = Pick<Preferences, 'goal' | 'units'>;
 
@@ -34,10 +36,11 @@ function listTopWeightReps(exercise: SessionExercise): number[] {
   return sets.filter(set => getSetWeight(set) === topWeight).map(getRepsOrSeconds);
 }
 
-function countHeavySets(exercise: SessionExercise): number {
+function countPlannedSets(exercise: SessionExercise): number {
   const weights = listWorkingSets(exercise).map(getSetWeight);
   const topWeight = exercise.loadType === 'external' ? weights.reduce((a, b) => Math.max(a, b)) : 0;
-  return weights.filter(weight => weight >= topWeight * MIN_TOP_WEIGHT_SHARE).length;
+  const heavySetCount = weights.filter(weight => weight >= topWeight * MIN_TOP_WEIGHT_SHARE).length;
+  return Math.max(heavySetCount, Math.min(weights.length, MIN_PYRAMID_SET_COUNT));
 }
 
 /** Derives the sets, rep range and rest of `movement` from `results`, which each have a working set. */
@@ -55,7 +58,7 @@ export function buildHistoryExercise(
   return {
     ...getDefaultExerciseSettings(movement, goal, units),
     movementId: movement.id,
-    setCount: clampTo('setCount', median(results.map(countHeavySets))),
+    setCount: clampTo('setCount', median(results.map(countPlannedSets))),
     repMin: clampTo(measure, repMin),
     repMax: clampTo(measure, Math.max(repMax, repMin + MIN_RANGE_WIDTH[measure])),
     restSec: clampTo('restSec', median(results.map(result => result.restSec))),

@@ -1,33 +1,21 @@
-import { maxBy, uniqBy } from 'es-toolkit';
-import { WEEKDAYS, type Weekday } from '../../calendar/localDate';
-import type { Movement } from '../../movement/movement';
-import { MUSCLE_GROUP_LABELS } from '../../movement/movementLabels';
+import { compact, maxBy, uniq, uniqBy } from 'es-toolkit';
+import { WEEKDAYS } from '../../calendar/localDate';
 import type { MovementLibrary } from '../../movement/movementLibrary';
-import { listMuscleGroups } from '../../movement/trainedMuscles';
 import type { OutlineDay, ProgramOutline } from '../../program/programOutline';
-import { createProgramOutlineSchema, nameSchema } from '../../program/programValidation';
+import { createProgramOutlineSchema } from '../../program/programValidation';
 import type { Session } from '../../session/session';
 import { buildHistoryExercise, hasWorkingSet, type PlanPreferences } from './buildHistoryExercise';
-import { findWeeklyRoutines, type Routine } from './findRoutines';
+import { findWeeklyRoutines } from './findRoutines';
+import { getRoutineName } from './getRoutineName';
+import type { Routine } from './routine';
 
 const SAMPLE_SESSION_COUNT = 4;
-const DEFAULT_NAME_PATTERN =
-  /^((early |late )?(morning|midday|afternoon|evening|night) )?workout\W*$/i;
 
-function getDayName({ name }: Session, movements: Movement[]): string {
-  if (nameSchema.safeParse(name).success && !DEFAULT_NAME_PATTERN.test(name)) {
-    return name;
-  }
-  const labels = listMuscleGroups(movements).map(group => MUSCLE_GROUP_LABELS[group]);
-  return labels.slice(0, 2).join(' & ') || 'Workout';
-}
-
-function buildDay(
+function buildDayExercises(
   routine: Routine,
-  weekday: Weekday,
   library: MovementLibrary,
   preferences: PlanPreferences,
-): OutlineDay {
+): Pick<OutlineDay, 'exercises' | 'pairs'> {
   const results = routine
     .slice(0, SAMPLE_SESSION_COUNT)
     .flatMap(session => session.exercises.filter(hasWorkingSet));
@@ -40,11 +28,8 @@ function buildDay(
     const movement = library.get(movementId);
     return movement ? { id, pairId, movement } : [];
   });
-  const movements = entries.map(entry => entry.movement);
   return {
-    name: getDayName(routine[0], movements),
-    weekday,
-    exercises: movements.map(movement =>
+    exercises: entries.map(({ movement }) =>
       buildHistoryExercise(
         movement,
         results.filter(result => result.movementId === movement.id),
@@ -69,10 +54,16 @@ export function buildHistoryOutline(
 ): ProgramOutline | null {
   const week = findWeeklyRoutines(
     sessions.filter(({ exercises }) => exercises.some(hasWorkingSet)),
+    library,
   );
+  const routines = uniq(compact(WEEKDAYS.map(weekday => week.get(weekday))));
   const days = WEEKDAYS.flatMap(weekday => {
     const routine = week.get(weekday);
-    return routine ? buildDay(routine, weekday, library, preferences) : [];
+    if (!routine) {
+      return [];
+    }
+    const name = getRoutineName(routine, routines, library);
+    return { name, weekday, ...buildDayExercises(routine, library, preferences) };
   }).filter(day => day.exercises.length > 0);
   return days.length > 0
     ? createProgramOutlineSchema(library).parse({ name: 'My routine', days })

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import {
@@ -73,6 +74,23 @@ it('keeps a corrected match through a failed save and its retry', async () => {
   await pressControl('Import 1 workout');
   await screen.findByText('Your history is in');
   expect(await readSessions(app)).toMatchObject([{ exercises: [{ movementId: 'sumo-deadlift' }] }]);
+});
+
+it('shows a failed save although the back button was pressed during it', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await openImport();
+  await chooseFile(app, buildStrongCsv({}));
+  await screen.findByText('From Strong');
+  let rejectWrite;
+  jest
+    .spyOn(app.services.keyValueStore, 'setMany')
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectWrite = reject)));
+  await pressControl('Import 1 workout');
+  await waitFor(() => expect(app.services.keyValueStore.setMany).toHaveBeenCalled());
+  const [, pressBack] = addEventListener.mock.calls.at(-1);
+  await act(async () => pressBack());
+  await act(async () => rejectWrite(new Error('ENOSPC')));
+  expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
 });
 
 it('activates the plan built from the history', async () => {

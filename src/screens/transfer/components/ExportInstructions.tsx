@@ -6,9 +6,21 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { colors } from '../../../theme';
 
 const INSTRUCTIONS = [
-  { icon: FileSpreadsheet, label: 'Strong', caption: 'Profile, Settings, then Export Workouts' },
-  { icon: FileSpreadsheet, label: 'Hevy', caption: 'Profile, Settings, then Export & Import Data' },
-  { icon: FileSpreadsheet, label: 'FitNotes', caption: 'Settings, then Spreadsheet Export' },
+  {
+    icon: FileSpreadsheet,
+    label: 'Strong',
+    caption: 'Profile, Settings, then Export Strong Data (Export Data on Android)',
+  },
+  {
+    icon: FileSpreadsheet,
+    label: 'Hevy',
+    caption: 'Profile, Settings, Export & Import Data, then Export Workouts',
+  },
+  {
+    icon: FileSpreadsheet,
+    label: 'FitNotes',
+    caption: 'Settings, Spreadsheet Export, then Workout Data',
+  },
   { icon: Archive, label: 'Ironsage', caption: 'Settings, then Export a backup' },
 ];
 

@@ -43,6 +43,7 @@ export function LiftMatchSheet({
       {...sheetProps}
       title="Match to an exercise"
       caption={lift.name}
+      replacedMovementId={lift.movementId ?? undefined}
       footer={
         lift.movementId && (
           <Button

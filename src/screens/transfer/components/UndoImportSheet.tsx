@@ -34,7 +34,7 @@ export function UndoImportSheet({
     <ConfirmSheet
       {...sheetProps}
       title="Undo this import?"
-      message={`This removes the ${formatCount(receipt.workoutCount, 'workout')} it added, with any edits you made since. Your other workouts and your plans stay.`}
+      message={`This removes the ${formatCount(receipt.workoutCount, 'workout')} it added, with any edits you made since. Your other workouts and your programs stay.`}
       confirmLabel="Remove workouts"
       isDestructive
       isBusy={isSaving}

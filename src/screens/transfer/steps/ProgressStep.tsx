@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing } from '../../../components/charts/ProgressRing';
@@ -15,6 +17,8 @@ const PHASE_TEXTS = {
 export function ProgressStep({ phase, fraction }: ImportProgress): ReactElement {
   const { title, message } = PHASE_TEXTS[phase];
   useAnnouncement(title);
+  // Leaving by Android's back button or the iOS swipe would hide a failed save.
+  usePreventRemove(phase === 'saving' && fraction < 1, noop);
   return (
     <PushedScreen title="Import" isScrollable={false}>
       <View style={styles.content}>

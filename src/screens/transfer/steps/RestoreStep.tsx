@@ -33,7 +33,7 @@ export function RestoreStep({
   const workouts = records.sessions.filter(session => session.status === 'completed');
   const contents = [
     { icon: Dumbbell, label: 'Workouts', caption: formatDateSpan(workouts), items: workouts },
-    { icon: ClipboardList, label: 'Plans', items: records.programs },
+    { icon: ClipboardList, label: 'Programs', items: records.programs },
     { icon: Scale, label: 'Weigh-ins', items: records.bodyWeights },
     { icon: Utensils, label: 'Food entries', items: records.food },
   ];
@@ -47,7 +47,7 @@ export function RestoreStep({
         icon={Archive}
         overline="Ironsage backup"
         title={`Saved ${formatDate(toLocalDate(Date.parse(exportedAt)), 'withYear')}`}
-        message="Your log, plans and training preferences. Photos and keys are never in a backup."
+        message="Your log, programs and training preferences. Photos and keys are never in a backup."
       />
       <ListGroup title="In this backup">
         {contents.map(({ items, ...rowProps }) => (

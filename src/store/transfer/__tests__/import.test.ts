@@ -11,6 +11,7 @@ import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';
 import { readLogRecords } from '../../../storage/transfer/backupRepository';
 import { selectFreeWorkoutsUsed } from '../../log/logSelectors';
+import { selectAnswers } from '../../onboarding/onboardingSelectors';
 import { pickLogFile, reviewLogFile, saveImport, undoImport } from '../importThunks';
 
 let app;
@@ -45,6 +46,11 @@ describe('saving', () => {
       pairId: bench.id,
       sets: [{ weight: { value: '15' } }],
     });
+  });
+
+  it('preselects the file’s unit in onboarding', async () => {
+    await importCsv(app, buildStrongCsv({ weight: '135 lb' }));
+    expect(selectAnswers(app.store.getState()).units).toBe('lb');
   });
 
   it('refuses a file over 50 MB without reading it', async () => {
