@@ -4,8 +4,13 @@ import { selectActiveProgram } from '../log/logSelectors';
 import { flushSettings } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 import { saveAnswers } from './answerThunks';
-import { selectAnswers } from './onboardingSelectors';
-import { destinationChanged, draftChanged, type OnboardingDestination } from './onboardingSlice';
+import { selectAnswers, selectHasExistingSetup } from './onboardingSelectors';
+import {
+  destinationChanged,
+  draftChanged,
+  selectDraftAnswers,
+  type OnboardingDestination,
+} from './onboardingSlice';
 
 export interface CompletionOptions {
   isPlanSkipped?: boolean;
@@ -26,7 +31,11 @@ export function completeOnboarding({
 }: CompletionOptions = {}): AppThunk {
   return async (dispatch, getState) => {
     const planAction = isPlanSkipped || selectActiveProgram(getState()) ? 'keep' : 'create';
-    await dispatch(saveAnswers(selectAnswers(getState()), planAction));
+    const hasAnswers = Object.keys(selectDraftAnswers(getState())).length > 0;
+    // Rewriting restored preferences would outrank another device's edit of them.
+    if (hasAnswers || !selectHasExistingSetup(getState())) {
+      await dispatch(saveAnswers(selectAnswers(getState()), planAction));
+    }
     dispatch(destinationChanged(destination ?? null));
     await dispatch(saveDeviceSettings({ hasCompletedOnboarding: true }));
   };

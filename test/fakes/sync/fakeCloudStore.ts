@@ -76,7 +76,7 @@ export function createFakeCloudStore(connectivity: Connectivity): FakeCloudStore
     getAccountId: () => sendRequest('getAccountId', () => String(accountId)),
     createZone: zone =>
       sendRequest('createZone', () => {
-        store.cloud[`${accountId}/${zone}`] ??= { id: createUuid(), lastSequence: 0, records: {} };
+        store.cloud[`${accountId}/${zone}`] ??= { id: createUuid(), changeLog: [], records: {} };
       }),
     deleteZone: zone =>
       sendRequest('deleteZone', () => {

@@ -11,23 +11,28 @@ import type {
 export interface FakeZone {
   /** Differs after the zone is deleted and created again, which expires its tokens. */
   id: string;
-  lastSequence: number;
+  /** The record name of each write. A record's `sequence` is the index of its latest write. */
+  changeLog: string[];
   records: Record<string, { payload: string; assets: CloudAssets; sequence: number }>;
 }
 
 export function readChangePage(zone: FakeZone, token: string | null, pageSize: number): ChangePage {
-  const [zoneId, sequence] = token ? JSON.parse(token) : [zone.id, 0];
+  const [zoneId, startSequence] = token ? JSON.parse(token) : [zone.id, 0];
   if (zoneId !== zone.id) {
     throw new CloudError('tokenExpired');
   }
-  const changes = Object.entries(zone.records)
-    .filter(([, record]) => record.sequence > sequence)
-    .sort(([, a], [, b]) => a.sequence - b.sequence);
-  const page = changes.slice(0, pageSize);
+  const endSequence = Math.min(startSequence + pageSize, zone.changeLog.length);
+  // As in CloudKit, a page can be short or empty while more follow.
+  const records = zone.changeLog.slice(startSequence, endSequence).flatMap((name, index) => {
+    const record = zone.records[name];
+    return record && record.sequence === startSequence + index
+      ? { name, payload: record.payload }
+      : [];
+  });
   return {
-    records: page.map(([name, { payload }]) => ({ name, payload })),
-    token: JSON.stringify([zone.id, page.at(-1)?.[1].sequence ?? sequence]),
-    hasMore: changes.length > pageSize,
+    records,
+    token: JSON.stringify([zone.id, endSequence]),
+    hasMore: endSequence < zone.changeLog.length,
   };
 }
 
@@ -46,7 +51,7 @@ export function writeRecord(zone: FakeZone, record: RecordSave, policy: SavePoli
   if (policy === 'ifUnchanged' && readTaggedRecords(zone, [name])[0]?.changeTag !== changeTag) {
     return false;
   }
-  zone.lastSequence += 1;
-  zone.records[name] = { payload, assets, sequence: zone.lastSequence };
+  zone.records[name] = { payload, assets, sequence: zone.changeLog.length };
+  zone.changeLog.push(name);
   return true;
 }

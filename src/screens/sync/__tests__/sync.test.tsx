@@ -41,6 +41,7 @@ describe('restoring', () => {
     await restoreFromBanner();
     await pressControl('Go to Today');
 
+    expect(selectPreferences(store.getState())).toEqual(selectPreferences(oldState));
     expect(store.getState().log.programs).toEqual(oldState.log.programs);
     expect(store.getState().log.trainingSummary).toEqual(oldState.log.trainingSummary);
   });

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/states/Banner';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useGetSyncStateQuery } from '../../../store/sync/syncApi';
 import { selectHasRestoreOffer } from '../../../store/sync/syncSelectors';
 import { restoreOfferDismissed } from '../../../store/sync/syncSlice';
+import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { RESTORE_TEXTS } from './restoreTexts';
 
@@ -19,21 +21,27 @@ export function RestoreBanner(): ReactElement | null {
   }
   const { icon, title } = RESTORE_TEXTS[log.isEnabled ? 'restoring' : 'found'];
   return (
-    <Banner
-      isAnnounced={!log.isEnabled}
-      tone="success"
-      icon={icon}
-      title={title}
-      message={
-        log.isEnabled
-          ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far`
-          : 'Get your plan and workouts back from iCloud.'
-      }
-      action={{
-        label: log.isEnabled ? 'View' : 'Restore',
-        onPress: () => navigation.navigate('Restore'),
-      }}
-      onDismiss={() => dispatch(restoreOfferDismissed())}
-    />
+    <View style={styles.banner}>
+      <Banner
+        isAnnounced={!log.isEnabled}
+        tone="success"
+        icon={icon}
+        title={title}
+        message={
+          log.isEnabled
+            ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far`
+            : 'Restore your plan and workouts.'
+        }
+        action={{
+          label: log.isEnabled ? 'View' : 'Restore',
+          onPress: () => navigation.navigate('Restore'),
+        }}
+        onDismiss={() => dispatch(restoreOfferDismissed())}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingTop: spacing.sm },
+});
