@@ -31,6 +31,7 @@ test('exercises', async ({ page }) => {
 
 for (const [state, scenario, exercise] of [
   ['timed', 'trained', 'Plank'],
+  ['assisted', 'trained', 'Assisted Dip'],
   ['one-session', 'two-workouts', 'Bench Press'],
   ['ten-years', 'ten-years', 'Bench Press'],
 ]) {
@@ -55,11 +56,24 @@ test('history and session detail', async ({ page }) => {
   await captureScreen(page, 'session-target-changed');
   await progress.pressButton('Edit date and note');
   await captureScreen(page, 'session-details-form');
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Upper body with paused bench and extra arm work at the hotel');
+  await page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Slept badly and cut it short. '.repeat(4));
+  await progress.pressSheetButton('Save');
+  await captureScreen(page, 'session-long-name');
+  await progress.pressButton('Bench Press options');
+  await captureScreen(page, 'session-exercise-menu');
 });
 
 test('past workout', async ({ page }) => {
   const progress = await ProgressPage.open(page, 'Overview', { scenario: 'first-workout' });
   await captureScreen(page, 'progress-overview-empty');
+  await progress.pressButton('Body weight');
+  await captureScreen(page, 'body-weight-empty');
+  await progress.pressButton('Back');
   await progress.selectOption('Exercises');
   await captureScreen(page, 'progress-exercises-empty');
   await progress.selectOption('History');
@@ -69,6 +83,17 @@ test('past workout', async ({ page }) => {
   await progress.pressSheetButton(/^Upper A/);
   await progress.pressButton('Save workout');
   await captureScreen(page, 'past-workout');
+});
+
+test('loading', async ({ page }) => {
+  const progress = await ProgressPage.open(page, 'History', { storage: 'slow' });
+  await captureScreen(page, 'progress-history-loading');
+  await progress.selectOption('Exercises');
+  await progress.pressButton('Body weight');
+  await captureScreen(page, 'body-weight-loading');
+  await progress.pressButton('Back');
+  await progress.openExercise('Barbell Row');
+  await captureScreen(page, 'progress-exercise-loading');
 });
 
 test('damaged month', async ({ page }) => {

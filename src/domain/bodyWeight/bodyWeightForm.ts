@@ -21,10 +21,11 @@ const LIMITS: Record<WeightUnit, { min: number; max: number }> = {
 export function createBodyWeightFormSchema(
   unit: WeightUnit,
   today: LocalDate,
+  storedDate?: LocalDate,
 ): z.ZodType<BodyWeightValues, BodyWeightFields> {
   const { min, max } = LIMITS[unit];
   return z.object({
-    date: createPastDateSchema(today),
+    date: createPastDateSchema(today, storedDate),
     weight: z.string().transform((text, context) => {
       const input = parseWeightInput(text, unit);
       if (

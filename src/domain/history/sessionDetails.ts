@@ -8,7 +8,7 @@ import type { Session } from '../session/session';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_NOTE_LENGTH = 1000;
-const MIN_DATE = '1970-01-01';
+export const MIN_DATE = '1970-01-01';
 
 /** The fields of the details form. */
 interface SessionDetails {
@@ -20,10 +20,13 @@ interface SessionDetails {
   note: string;
 }
 
-/** Creates the schema of a form's date, which cannot be after `maxDate`. */
-export function createPastDateSchema(maxDate: LocalDate): z.ZodType<LocalDate, LocalDate> {
+/** Creates the schema of a form's date. A `storedDate` from a time zone further east can be tomorrow. */
+export function createPastDateSchema(
+  today: LocalDate,
+  storedDate?: LocalDate,
+): z.ZodType<LocalDate, LocalDate> {
   return localDateSchema
-    .refine(date => date <= maxDate, 'Pick today or an earlier date.')
+    .refine(date => date <= today || date === storedDate, 'Pick today or an earlier date.')
     .refine(date => date >= MIN_DATE, 'Check the year.');
 }
 
@@ -60,7 +63,7 @@ export function createSessionDetailsSchema(
         Math.max(MAX_NAME_LENGTH, stored.name.length),
         `Use at most ${MAX_NAME_LENGTH} characters.`,
       ),
-    date: createPastDateSchema(stored.date > today ? stored.date : today),
+    date: createPastDateSchema(today, stored.date),
     startTime: timeOfDaySchema,
     minutes: z
       .string()
@@ -74,10 +77,10 @@ export function createSessionDetailsSchema(
   });
 }
 
-/** Applies `details`. Timestamps change only with their fields, so a new time zone moves nothing. */
-export function applySessionDetails(session: Session, details: SessionDetails): Session {
+/** Applies `changes`. Timestamps change only with their fields, so a new time zone moves nothing. */
+export function applySessionDetails(session: Session, changes: Partial<SessionDetails>): Session {
   const stored = getSessionDetails(session);
-  const { name, date, startTime, minutes, note } = details;
+  const { name, date, startTime, minutes, note } = { ...stored, ...changes };
   const isSameDate = date === stored.date;
   const startedAt =
     isSameDate && startTime === stored.startTime ? session.startedAt : toTimestamp(date, startTime);

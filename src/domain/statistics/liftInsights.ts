@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '../calendar/localDate';
-import { METRICS } from './metrics';
+import { getProgressSign, METRICS } from './metrics';
 import type { MovementTrend } from './movementTrends';
 
 const ACTIVE_DAY_COUNT = 28;
@@ -14,17 +14,27 @@ export interface LiftInsights {
   stalls: Array<{ trend: MovementTrend; sessionCount: number }>;
 }
 
+function findMaximumIndex(values: number[]): number {
+  return values.indexOf(Math.max(...values));
+}
+
 /**
- * Counts the recent sessions at the latest top weight, from the one with the most reps. Other
- * weights are ignored, because a plan can train one movement in two rep ranges.
+ * Counts the sessions at the latest top weight since the last gain in weight or reps. Other weights
+ * are not counted, because a plan can train one movement in two rep ranges.
  */
-function countSessionsWithoutGain({ summary, latestEntry }: MovementTrend): number {
-  const repCounts = summary.recentEntries
-    .filter(entry => entry.topWeight === latestEntry.topWeight)
-    .map(entry => entry.totalReps / entry.setCount);
-  const [previous = 0, latest = 0] = repCounts.slice(-2);
-  // Reps that are rising again after a reset or a break are no stall.
-  return latest > previous ? 0 : repCounts.length - repCounts.indexOf(Math.max(...repCounts));
+function countSessionsWithoutGain({ metric, summary, latestEntry }: MovementTrend): number {
+  const loads = summary.recentEntries.map(entry => entry.topWeight * getProgressSign(metric));
+  const entries = summary.recentEntries
+    .slice(findMaximumIndex(loads))
+    .filter(entry => entry.topWeight === latestEntry.topWeight);
+  const totalReps = entries.map(entry => entry.totalReps);
+  const lastGainIndex = Math.max(
+    findMaximumIndex(totalReps),
+    findMaximumIndex(entries.map(entry => entry.mostReps)),
+  );
+  const [previous = 0, latest = 0] = totalReps.slice(-2);
+  // Reps that are rising again after a break are no stall.
+  return latest > previous ? 0 : entries.length - lastGainIndex;
 }
 
 function getBestValue({ metric, summary: { bests } }: MovementTrend): number {

@@ -69,6 +69,11 @@ export function getPrimaryMetric(loadType: LoadType, { recentEntries }: Movement
   }
 }
 
+/** Returns -1 when a lower value of `metric` is progress, and otherwise 1. */
+export function getProgressSign(metric: Metric): number {
+  return metric === METRICS.assistance ? -1 : 1;
+}
+
 /** Returns the value of a metric that is one unit on a chart's axis. */
 export function getAxisUnitSize({ quantity }: Metric, unit: WeightUnit): number {
   return quantity === 'weight' || quantity === 'volume' ? MILLIGRAMS_PER_UNIT[unit] : 1;

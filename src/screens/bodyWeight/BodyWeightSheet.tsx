@@ -15,7 +15,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { selectUnits } from '../../store/log/logSelectors';
-import { deleteBodyWeight, saveBodyWeight } from '../../store/progress/bodyWeightThunks';
+import {
+  deleteBodyWeight,
+  restoreBodyWeight,
+  saveBodyWeight,
+} from '../../store/progress/bodyWeightThunks';
 import { colors } from '../../theme';
 import { DateRow } from '../progress/components/DateRow';
 
@@ -41,7 +45,7 @@ export function BodyWeightSheet({
   const initialText = entry ? formatWeightValue(entry.weight, unit) : '';
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { weight: initialText, date: entry?.date ?? today },
-    resolver: zodResolver(createBodyWeightFormSchema(unit, today)),
+    resolver: zodResolver(createBodyWeightFormSchema(unit, today, entry?.date)),
   });
   const date = useController({ control, name: 'date' });
   const replacedEntry = entries.find(
@@ -64,7 +68,7 @@ export function BodyWeightSheet({
       message: 'Weigh-in deleted',
       action: {
         label: 'Undo',
-        onPress: () => undoAction.save(() => dispatch(saveBodyWeight(deletedEntry))),
+        onPress: () => undoAction.save(() => dispatch(restoreBodyWeight(deletedEntry))),
       },
     });
   }

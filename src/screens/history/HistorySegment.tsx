@@ -1,11 +1,9 @@
 import { sumBy } from 'es-toolkit';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement } from 'react';
 import type { TabScrollProps } from '../../components/layout/TabScreen';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { SkeletonList } from '../../components/states/SkeletonList';
-import { StateMessage } from '../../components/states/StateMessage';
 import { SectionHeader } from '../../components/text/SectionHeader';
 import { formatDate } from '../../domain/calendar/formatDate';
 import type { LocalDate } from '../../domain/calendar/localDate';
@@ -17,6 +15,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { GroupedList } from '../progress/components/GroupedList';
 import { ReadFailureBanner } from '../progress/components/ReadFailureBanner';
 import type { ItemSelection } from '../progress/useProgressSelection';
+import { EmptyMonth } from './calendar/EmptyMonth';
 import { MonthCalendar } from './calendar/MonthCalendar';
 import { MonthSwitcher } from './calendar/MonthSwitcher';
 import { SessionRow } from './calendar/SessionRow';
@@ -66,11 +65,7 @@ export function HistorySegment({
         )}
       />
     ) : (
-      <StateMessage
-        icon={CalendarDays}
-        title="No workouts this month"
-        message="Trained without your phone? Tap the day to add it."
-      />
+      <EmptyMonth month={month} onChangeMonth={setMonth} />
     );
   }
 

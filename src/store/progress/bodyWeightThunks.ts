@@ -31,3 +31,8 @@ export function saveBodyWeight(
 export function deleteBodyWeight(entry: BodyWeight): AppThunk {
   return runTransaction(transaction => deleteRecords(transaction, bodyWeights, [entry]));
 }
+
+/** Undoes a deletion without replacing another entry of the same date. */
+export function restoreBodyWeight(entry: BodyWeight): AppThunk {
+  return runTransaction(transaction => saveRecords(transaction, bodyWeights, [entry]));
+}

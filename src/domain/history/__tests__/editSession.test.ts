@@ -43,9 +43,7 @@ describe('applySessionDetails', () => {
     ['2026-12-28', null],
   ])('schedules a session moved to %s for %p', (date, expected) => {
     const session = buildSession({ scheduledFor: '2027-01-04' });
-    expect(applySessionDetails(session, { ...getSessionDetails(session), date }).scheduledFor).toBe(
-      expected,
-    );
+    expect(applySessionDetails(session, { date }).scheduledFor).toBe(expected);
   });
 });
 

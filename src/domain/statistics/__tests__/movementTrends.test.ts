@@ -66,6 +66,10 @@ describe('findLiftInsights', () => {
     ['a stall in one of two alternating rep ranges', '80x5; 60x8; 80x5; 60x9; 80x4', 1, 0],
     ['nothing while reps rise', '60x8; 60x9; 60x10', 0, 0],
     ['nothing while reps rise after a reset', '55x12; 62.5x7; 55x8; 55x9', 0, 0],
+    ['nothing on the first session after a reset', '60x12; 60x12; 62.5x7; 60x8', 0, 0],
+    ['nothing when a set is added', '60x10*2; 60x10*2; 60x10*2 60x8', 0, 0],
+    ['nothing when the best set gains reps', '60x8*3; 60x8*3; 60x10 60x7*2', 0, 0],
+    ['nothing for a light day beside a rising heavy day', '60x8; 80x5; 60x8; 82.5x5; 60x8', 0, 0],
     ['a near record after a weight increase', '60x12; 62.5x8; 62.5x9', 0, 1],
     ['nothing for the same load in another unit', '15.88x10; 35lbx10', 0, 0],
   ])('finds %s', (_name, sessions, stallCount, nearRecordCount) => {

@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { AppText } from '../../../components/text/AppText';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import { addMonths, type LocalMonth } from '../../../domain/calendar/localDate';
+import { MIN_DATE } from '../../../domain/history/sessionDetails';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectTrainingSummary } from '../../../store/log/logSelectors';
 import { colors, getTint, spacing } from '../../../theme';
@@ -60,6 +61,7 @@ export function MonthPickerSheet({
       <Stepper
         label="Year"
         value={year}
+        canDecrement={`${year}-01-01` > MIN_DATE}
         canIncrement={`${year + 1}-01` <= lastMonth}
         onDecrement={() => setYear(year - 1)}
         onIncrement={() => setYear(year + 1)}

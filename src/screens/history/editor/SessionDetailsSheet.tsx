@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { pickBy } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -36,12 +37,15 @@ export function SessionDetailsSheet({
     defaultValues: getSessionDetails(session),
     resolver: zodResolver(createSessionDetailsSchema(session, today)),
   });
+  const { isDirty, dirtyFields } = formState;
   const date = useController({ control, name: 'date' });
   const startTime = useController({ control, name: 'startTime' });
 
   const submitForm = handleSubmit(details =>
     save(async () => {
-      await onEdit('Details saved', current => applySessionDetails(current, details));
+      // An untouched field must not overwrite a change that arrived while the form was open.
+      const changes = pickBy(details, (_value, field) => Boolean(dirtyFields[field]));
+      await onEdit('Details saved', current => applySessionDetails(current, changes));
       sheetProps.onClose();
     }),
   );
@@ -50,7 +54,7 @@ export function SessionDetailsSheet({
     <FormSheet
       title="Workout details"
       submitLabel="Save"
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       isSaving={isSaving}
       error={errorMessage}
       onSubmit={submitForm}

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+import { buildWeight } from '../../../../test/builders/recordBuilders';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { getMonth } from '../../../domain/calendar/localDate';
 import { collections } from '../../../storage/records/collections';
 import { readRecords } from '../../../storage/records/readRecords';
+import { saveBodyWeight } from '../../../store/progress/bodyWeightThunks';
 import { saveSession } from '../../../store/progress/sessionThunks';
 import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
 
@@ -36,6 +39,14 @@ describe('Overview', () => {
   it('shows the weeks trained in a row', async () => {
     await openSegment('Overview', 'trained');
     expect(await screen.findByText('26 weeks in a row')).toBeOnTheScreen();
+  });
+});
+
+describe('the exercise list', () => {
+  it('shows less assistance as progress', async () => {
+    await openSegment('Exercises', 'trained');
+    await fireEvent.changeText(screen.getByLabelText('Search your exercises'), 'assisted dip');
+    expect(await screen.findByLabelText(/^Up \d+%/)).toBeOnTheScreen();
   });
 });
 
@@ -99,6 +110,15 @@ describe('History', () => {
     });
   });
 
+  it('leads from an empty month to the latest month with a workout', async () => {
+    const { services } = await renderApp({ scenario: 'two-workouts' });
+    await act(() => services.clock.advanceTime(60 * millisecondsInDay));
+    await pressControl('Progress', 'tab');
+    await pressControl('History', 'radio');
+    await pressControl('Show January 2027');
+    expect(await screen.findByText('2 workouts')).toBeOnTheScreen();
+  });
+
   it('logs a past workout on a tapped day', async () => {
     await openSegment('History');
     await pressControl('Saturday 2 January');
@@ -157,6 +177,20 @@ describe('Session detail', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept badly');
   });
 
+  it('keeps a note that changes elsewhere while the workout is being renamed', async () => {
+    const app = await openSession();
+    await pressControl('Edit date and note');
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Push');
+    const session = await readSessionOn(app, '2027-01-07');
+    await act(() => app.store.dispatch(saveSession({ ...session, note: 'From the tablet' })));
+    await pressControl('Save');
+    await screen.findByText('Details saved');
+    expect(await readSessionOn(app, '2027-01-07')).toMatchObject({
+      name: 'Push',
+      note: 'From the tablet',
+    });
+  });
+
   it.each([
     ['Workout options', 'Delete workout'],
     ['Bench Press options', 'Remove exercise'],
@@ -196,11 +230,38 @@ describe('Session detail', () => {
 });
 
 describe('Body weight', () => {
-  beforeEach(() => openSegment('Overview', 'no-plan'));
+  let store;
+
+  function saveWeight(date, weightKg) {
+    return act(() => store.dispatch(saveBodyWeight({ date, weight: buildWeight(weightKg) })));
+  }
+
+  beforeEach(async () => {
+    ({ store } = await openSegment('Overview', 'no-plan'));
+  });
 
   it('shows an out-of-range weight as an error at the field', async () => {
     await logWeight('784');
     expect(await screen.findByText(/^Enter a weight from 20 to 500 kg/)).toBeOnTheScreen();
+  });
+
+  it('edits a weigh-in that is dated tomorrow after a flight west', async () => {
+    await saveWeight('2027-01-12', 80);
+    await pressControl('Body weight');
+    await pressControl(/^Tue 12 Jan/);
+    await fireEvent.changeText(await screen.findByLabelText('Weight'), '79');
+    await pressControl('Save');
+    expect(await screen.findByRole('button', { name: /^Tue 12 Jan\s*79/ })).toBeOnTheScreen();
+  });
+
+  it('keeps another weigh-in of the same date when a deletion is undone', async () => {
+    await logWeight('78.4');
+    await pressControl(/^Mon 11 Jan/);
+    await pressControl('Delete weigh-in');
+    await saveWeight('2027-01-11', 79);
+    await pressControl('Undo');
+    await screen.findByRole('button', { name: /^Mon 11 Jan\s*78\.4/ });
+    expect(screen.getByRole('button', { name: /^Mon 11 Jan\s*79/ })).toBeOnTheScreen();
   });
 
   it('restores a deleted weigh-in with Undo', async () => {

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/text/AppText';
 import { TrendLabel } from '../../../components/text/TrendLabel';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { formatPastDate } from '../../../domain/history/formatHistoryDate';
-import { formatPercentChange } from '../../../domain/statistics/metrics';
+import { formatPercentChange, getProgressSign } from '../../../domain/statistics/metrics';
 import type { MovementTrend } from '../../../domain/statistics/movementTrends';
 import { formatTopSet } from '../../../domain/statistics/personalRecords';
 import type { WeightUnit } from '../../../domain/weight/weight';
@@ -29,7 +29,8 @@ export function ExerciseTrendRow({
   isSelected,
   onPress,
 }: ExerciseTrendRowProps): ReactElement {
-  const { movement, summary, latestEntry, values, percentChange } = trend;
+  const { movement, summary, latestEntry, metric, values, percentChange } = trend;
+  const sign = getProgressSign(metric);
   const isNarrow = useIsListNarrow();
   return (
     <Card onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
@@ -41,12 +42,12 @@ export function ExerciseTrendRow({
       <View style={isNarrow ? styles.stackedTrend : styles.trend}>
         <Sparkline
           dates={summary.recentEntries.map(entry => entry.date)}
-          values={values}
+          values={values.map(value => sign * value)}
           color={getMuscleGroupColor(movement.muscleGroup)}
         />
         <View style={styles.change}>
           {percentChange !== null && (
-            <TrendLabel change={percentChange} text={formatPercentChange(percentChange)} />
+            <TrendLabel change={sign * percentChange} text={formatPercentChange(percentChange)} />
           )}
           {values.length === 1 && <AppText variant="footnoteStrong">New</AppText>}
         </View>

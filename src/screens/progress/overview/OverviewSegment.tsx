@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
 import { StatStrip } from '../../../components/cards/StatStrip';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import type { TabScrollProps } from '../../../components/layout/TabScreen';
@@ -27,6 +29,7 @@ export function OverviewSegment({
   onSelectMovement,
   onLogPastWorkout,
 }: OverviewSegmentProps): ReactElement {
+  const navigation = useNavigation();
   const { hasWorkouts, today, unit, recordResults, weeks, ...overview } = useOverview();
   const currentWeek = weeks.at(-1);
   return (
@@ -60,13 +63,20 @@ export function OverviewSegment({
           />
         </>
       ) : (
-        <StateMessage
-          variant="hero"
-          icon={ChartLine}
-          title="No workouts yet"
-          message="Finish a workout and your volume, records and trends start here."
-          action={{ label: 'Log a past workout', onPress: onLogPastWorkout }}
-        />
+        <>
+          <StateMessage
+            variant="hero"
+            icon={ChartLine}
+            title="No workouts yet"
+            message="Finish a workout and your volume, records and trends start here."
+            action={{ label: 'Log a past workout', onPress: onLogPastWorkout }}
+          />
+          <Button
+            variant="secondary"
+            label="Import from Hevy or Strong"
+            onPress={() => navigation.navigate('Import')}
+          />
+        </>
       )}
       <SectionHeader title="Body" />
       <View>
