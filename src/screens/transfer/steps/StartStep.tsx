@@ -34,8 +34,8 @@ export function StartStep({ errorMessage, onChooseFile }: StartStepProps): React
         title="Bring your history"
         message="Your charts and records start full, and Ironsage can build a plan from what you lift. You check everything before it is saved."
       />
-      <ExportInstructions />
       <EarlierImports />
+      <ExportInstructions />
     </PushedScreen>
   );
 }
