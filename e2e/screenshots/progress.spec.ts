@@ -51,7 +51,7 @@ test('history and session detail', async ({ page }) => {
   await progress.pressSheetButton(/^Jan/);
   await progress.pressButton(/^Thursday 7 January/);
   await captureScreen(page, 'session-detail');
-  await progress.pressButton(/^Bench Press, Set 1/);
+  await progress.pressButton(/^Set 1.*Edit Bench Press/);
   await progress.pressSheetButton('Remove set');
   await captureScreen(page, 'session-target-changed');
   await progress.pressButton('Edit date and note');

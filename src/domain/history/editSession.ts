@@ -1,4 +1,6 @@
 import { difference } from 'es-toolkit';
+import type { Movement } from '../movement/movement';
+import { DEFAULT_REST_SEC } from '../program/exerciseDefaults';
 import type { Session, SessionExercise } from '../session/session';
 import type { SetAmounts } from '../session/setInput';
 import { findExercise, type WorkoutSet } from '../workout/activeWorkout';
@@ -34,6 +36,23 @@ export function deleteSet(session: Session, { exercise, set }: WorkoutSet): Sess
   return updateExercise(session, exercise, ({ sets }) => ({
     sets: sets.filter(({ id }) => id !== set.id),
   }));
+}
+
+/** Creates an exercise without sets that progresses no plan entry. */
+export function createEmptyExercise(movement: Movement, id: string): SessionExercise {
+  return {
+    id,
+    exerciseId: null,
+    movementId: movement.id,
+    name: movement.name,
+    loadType: movement.loadType,
+    plan: null,
+    restSec: DEFAULT_REST_SEC,
+    pairId: null,
+    isJustToday: false,
+    note: '',
+    sets: [],
+  };
 }
 
 /** Returns a done set to follow those of `exercise`, and the exercise as it would be with it. */

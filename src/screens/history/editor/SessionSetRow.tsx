@@ -1,7 +1,6 @@
-import { compact } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListItem } from '../../../components/lists/ListItem';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
@@ -20,26 +19,22 @@ interface SessionSetRowProps {
 
 export function SessionSetRow({ entry, unit, onPress }: SessionSetRowProps): ReactElement {
   const { exercise, set } = entry;
-  const setName = formatSetName(entry);
-  const result = formatSet(set, exercise.loadType, unit);
   const effort = set.rpe === null ? null : `RPE ${set.rpe}`;
   const remark = isWeightMissing(set, exercise.loadType) ? 'No weight' : effort;
   return (
-    <ListItem
-      aria-label={compact([exercise.name, setName, result, remark]).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <ListItem onPress={onPress} style={styles.row}>
       <AppText
         variant="caption"
         color={set.kind === 'warmup' ? colors.warmup : undefined}
         style={styles.name}
       >
-        {setName}
+        {formatSetName(entry)}
       </AppText>
-      <Figure value={result} style={styles.result} />
+      <Figure value={formatSet(set, exercise.loadType, unit)} style={styles.result} />
       {remark !== null && <AppText variant="footnoteStrong">{remark}</AppText>}
-      <Pencil size={iconSizes.inline} color={colors.textTertiary} />
+      <View role="img" aria-label={`Edit ${exercise.name}`}>
+        <Pencil size={iconSizes.inline} color={colors.textTertiary} />
+      </View>
     </ListItem>
   );
 }

@@ -1,17 +1,21 @@
 import { useState, type ComponentProps } from 'react';
 import { type SetEditorSheet } from '../../../components/sets/SetEditorSheet';
-import { createNextSet, deleteSet, putSet } from '../../../domain/history/editSession';
+import {
+  createEmptyExercise,
+  createNextSet,
+  deleteSet,
+  putSet,
+} from '../../../domain/history/editSession';
 import type { Movement } from '../../../domain/movement/movement';
 import type { Session, SessionExercise } from '../../../domain/session/session';
 import { toSetAmount } from '../../../domain/session/setInput';
 import { toDisplayWeight } from '../../../domain/weight/convertWeight';
 import type { WorkoutSet } from '../../../domain/workout/activeWorkout';
 import { formatSetName } from '../../../domain/workout/describeWorkout';
-import { createUnplannedExercise } from '../../../domain/workout/unplannedExercises';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useServices } from '../../../hooks/useServices';
-import { selectPreferences, selectTrainingSummary } from '../../../store/log/logSelectors';
+import { selectTrainingSummary, selectUnits } from '../../../store/log/logSelectors';
 
 /** Applies `update` to the session and rejects if that fails. `heading` names the edit for the lifter. */
 export type ApplySessionEdit = (
@@ -29,7 +33,7 @@ interface SetEditor {
 
 export function useSetEditor(onEdit: ApplySessionEdit): SetEditor {
   const { createId } = useServices();
-  const preferences = useAppSelector(selectPreferences);
+  const unit = useAppSelector(selectUnits);
   const { movements } = useAppSelector(selectTrainingSummary);
   const { save, errorMessage, clearError } = useSaveAction('inline');
   const [entry, setEntry] = useState<WorkoutSet | null>(null);
@@ -50,19 +54,12 @@ export function useSetEditor(onEdit: ApplySessionEdit): SetEditor {
   }
 
   function openNewExercise(movement: Movement): void {
-    const exercise = createUnplannedExercise(movement, {
-      preferences,
-      lastExercise: undefined,
-      createId,
-    });
     const latest = movements[movement.id]?.recentEntries.at(-1);
-    const values = latest
-      ? {
-          weight: toDisplayWeight(latest.topWeight, preferences.units),
-          ...toSetAmount(latest.topReps, movement.loadType),
-        }
-      : exercise.sets[0];
-    setEntry(createNextSet({ ...exercise, sets: [] }, createId(), values));
+    const values = latest && {
+      weight: toDisplayWeight(latest.topWeight, unit),
+      ...toSetAmount(latest.topReps, movement.loadType),
+    };
+    setEntry(createNextSet(createEmptyExercise(movement, createId()), createId(), values));
   }
 
   return {

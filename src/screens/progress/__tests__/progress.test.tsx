@@ -141,7 +141,7 @@ describe('History', () => {
 describe('Session detail', () => {
   it('names the target that an edit changed', async () => {
     await openSession();
-    await pressControl(/^Bench Press, Set 1/);
+    await pressControl(/^Set 1.*Edit Bench Press/);
     await pressControl('Remove set');
     expect(await screen.findByText(/Next Bench Press: \d+ → \d+ reps/)).toBeOnTheScreen();
   });
