@@ -12,6 +12,27 @@ test.beforeEach(({ page }) => {
   workout = new WorkoutPage(page);
 });
 
+/** Makes reads of sessions hang or fail once a session has been written. */
+function breakReadsAfterFinish(fault) {
+  const { get, put } = IDBObjectStore.prototype;
+  const isSessionKey = key => String(key).startsWith('sessions:');
+  let isFinished = false;
+  IDBObjectStore.prototype.put = function (value, key) {
+    isFinished ||= isSessionKey(key);
+    return put.call(this, value, key);
+  };
+  IDBObjectStore.prototype.get = function (key) {
+    if (!isFinished || !isSessionKey(key)) {
+      return get.call(this, key);
+    }
+    if (fault === 'error') {
+      throw new Error('Simulated read failure');
+    }
+    // This request never fires an event.
+    return {};
+  };
+}
+
 test('logging sets', async ({ page }) => {
   await openApp(page, { scenario: 'trained' });
   await workout.startToday();
@@ -145,9 +166,27 @@ test('a long name in a day of 20 exercises', async ({ page }) => {
   await captureScreen(page, 'workout-long-overview');
 });
 
-test('bar and plates', async ({ page }) => {
+for (const fault of ['loading', 'error']) {
+  test(`the Summary's ${fault} state`, async ({ page }) => {
+    await openApp(page, { scenario: 'two-workouts' });
+    await workout.startToday();
+    await workout.logSet('Set 1');
+    await page.evaluate(breakReadsAfterFinish, fault);
+    await workout.pressButton('Finish');
+    await workout.pressButton('Finish anyway');
+    await page.getByRole('button', { name: 'Done', exact: true }).waitFor();
+    await captureScreen(page, `summary-${fault}`);
+  });
+}
+
+test('a first workout, its rest length, and bar and plates', async ({ page }) => {
   await openApp(page, { scenario: 'first-workout' });
   await workout.startToday();
+  await captureScreen(page, 'workout-first');
+  await workout.pressExerciseOption('Rest between sets');
+  await page.getByRole('button', { name: 'Increase rest' }).click();
+  await captureScreen(page, 'workout-rest-length');
+  await workout.pressButton('Save');
   await workout.pressExerciseOption('Bar and plates');
   await captureScreen(page, 'bar-and-plates');
 });

@@ -26,3 +26,8 @@ export async function pressControls(...names) {
     await pressControl(name);
   }
 }
+
+/** Renders the Workout screen for a day that has these exercises. */
+export async function renderPlannedWorkout(...exerciseOverrides) {
+  return renderWorkout(await createStoreWithPlan(exerciseOverrides));
+}

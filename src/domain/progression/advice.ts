@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { Exercise } from '../program/exercise';
 import type { SessionExercise } from '../session/session';
 import type { Weight } from '../weight/weight';
+import { MIN_SUGGESTED_RANGE_WIDTH } from './constants';
 import {
   compareWeights,
   findBaseWeight,
@@ -25,8 +26,6 @@ export interface ProgressionAdvice {
   /** Null keeps the exercise's rep range. */
   repRange: RepRange | null;
 }
-
-const MIN_SUGGESTED_RANGE_WIDTH = 2;
 
 function buildLightDayAdvice(sets: EvaluatedSet[], prescription: Prescription): ProgressionAdvice {
   const weight = findBaseWeight(sets, null, prescription);

@@ -13,6 +13,9 @@ export const WEIGHT_TOLERANCE_PERCENTAGE = 10;
 export const MAX_RPE_FOR_INCREASE = 8;
 export const EFFORT_GATE_RPE = 9.5;
 
+/** `repMax` minus `repMin` of a rep range that is derived from what was lifted. */
+export const MIN_SUGGESTED_RANGE_WIDTH = 2;
+
 export const SECONDS_INCREMENT = 5;
 export const MAX_TARGET_REPS = 50;
 export const MAX_TARGET_SECONDS = 3600;

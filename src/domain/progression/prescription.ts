@@ -4,7 +4,7 @@ import type { Exercise } from '../program/exercise';
 import { toMilligrams } from '../weight/milligrams';
 import type { Weight, WeightUnit } from '../weight/weight';
 import { MAX_TARGET_REPS, MAX_TARGET_SECONDS } from './constants';
-import type { Prescription } from './progression';
+import type { Prescription, RepRange } from './progression';
 
 /** The steps that plates, dumbbells and stacks come in. */
 const STANDARD_INCREMENTS: Record<WeightUnit, string[]> = {
@@ -44,6 +44,10 @@ export function buildPrescription(
     increment: convertIncrement(exercise.increment, unit).value,
     minWeight: isBarbellLift ? preferences.barbell[unit].barWeight : '0',
   };
+}
+
+export function isSameRepRange(a: RepRange, b: RepRange): boolean {
+  return a.repMin === b.repMin && a.repMax === b.repMax;
 }
 
 /** Returns the highest rep target. Timed and unloaded bodyweight movements pass `repMax`. */

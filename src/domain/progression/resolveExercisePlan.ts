@@ -11,7 +11,7 @@ import { buildPlan } from './buildPlan';
 import { COMEBACK_DAY_COUNT } from './constants';
 import { createInitialState } from './createInitialState';
 import { getNextState } from './getNextState';
-import { buildPrescription } from './prescription';
+import { buildPrescription, isSameRepRange } from './prescription';
 import type { ExercisePlan, ExerciseState, Prescription, RepRange } from './progression';
 import type { Reason } from './reason';
 import { isWeightRequired, roundToIncrement } from './weightSteps';
@@ -31,7 +31,7 @@ export interface ExercisePlanInput {
 const RANGE_DEPENDENT_CODES: Reason['code'][] = ['highEffort', 'loadSuggested', 'weightLimit'];
 
 function applyRepRange(state: ExerciseState, previous: RepRange, current: RepRange): ExerciseState {
-  if (previous.repMin === current.repMin && previous.repMax === current.repMax) {
+  if (isSameRepRange(previous, current)) {
     return state;
   }
   const targetReps = clamp(state.targetReps, current.repMin, current.repMax);

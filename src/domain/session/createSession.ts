@@ -1,5 +1,6 @@
 import { toLocalDate, type LocalDate } from '../calendar/localDate';
 import { groupDayExercises } from '../program/dayGroups';
+import type { Exercise } from '../program/exercise';
 import type { ProgramDay } from '../program/program';
 import type { ExercisePlan } from '../progression/progression';
 import { planDay, type PlannedExercise, type TrainingContext } from './plannedExercise';
@@ -10,6 +11,10 @@ interface SessionOptions {
   now: number;
   scheduledFor: LocalDate | null;
   createId(): string;
+}
+
+interface ExerciseSource extends Pick<PlannedExercise, 'movement' | 'plan'> {
+  exercise: Pick<Exercise, 'id' | 'restSec'>;
 }
 
 function createWorkingSet({ prescription, target }: ExercisePlan, id: string): SetLog {
@@ -25,7 +30,7 @@ function createWorkingSet({ prescription, target }: ExercisePlan, id: string): S
 
 /** Creates an exercise whose sets are prefilled with the target. */
 export function createSessionExercise(
-  { exercise, movement, plan }: PlannedExercise,
+  { exercise, movement, plan }: ExerciseSource,
   createId: () => string,
 ): SessionExercise {
   return {
@@ -39,7 +44,9 @@ export function createSessionExercise(
     pairId: null,
     isJustToday: false,
     note: '',
-    sets: Array.from({ length: exercise.setCount }, () => createWorkingSet(plan, createId())),
+    sets: Array.from({ length: plan.prescription.setCount }, () =>
+      createWorkingSet(plan, createId()),
+    ),
   };
 }
 

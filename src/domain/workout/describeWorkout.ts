@@ -14,7 +14,7 @@ const SET_NOUNS: Record<SetKind, string> = {
   drop: 'Drop set',
 };
 
-/** Returns the exercise's own unit, or `defaultUnit` when it is unplanned. */
+/** Returns the exercise's own unit, or `defaultUnit` when it has no target. */
 export function getExerciseUnit({ plan }: SessionExercise, defaultUnit: WeightUnit): WeightUnit {
   return plan?.prescription.unit ?? defaultUnit;
 }
@@ -41,7 +41,7 @@ export function findMatchingSet(
   return filterSameSeries(lastSets, entry.set)[getSetNumber(entry) - 1];
 }
 
-/** Formats the target, `3 × 8 · 62.5 kg`, or the set count of an unplanned exercise. */
+/** Formats the target, `3 × 8 · 62.5 kg`, or the set count of an exercise without one. */
 export function describeExercise({ plan, sets }: SessionExercise): string {
   return plan ? formatTarget(plan) : formatCount(sets.filter(isMainSet).length, 'set');
 }

@@ -27,6 +27,18 @@ export function replaceExercise(
   return workout.currentExerciseId === id ? focusExercise(result, replacement.id) : result;
 }
 
+/** Sets the rest of the exercise `id` and of its partner. A running rest keeps its end time. */
+export function setExerciseRest(
+  workout: ActiveWorkout,
+  id: string,
+  restSec: number,
+): ActiveWorkout {
+  const exercises = workout.session.exercises.map(exercise =>
+    exercise.id === id || exercise.pairId === id ? { ...exercise, restSec } : exercise,
+  );
+  return updateSession(workout, { exercises });
+}
+
 /** Takes the unlogged sets of the exercise `id` out of the order. `restoreExercise` undoes it. */
 export function skipExercise(workout: ActiveWorkout, id: string): ActiveWorkout {
   const result = { ...workout, skippedExerciseIds: union(workout.skippedExerciseIds, [id]) };

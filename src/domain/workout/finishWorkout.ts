@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { toLocalDate } from '../calendar/localDate';
 import type { Session, SessionExercise } from '../session/session';
 import { hasDoneSet } from '../statistics/movementHistory';
-import { listSets, type ActiveWorkout } from './activeWorkout';
+import { listSets, updateSession, type ActiveWorkout } from './activeWorkout';
 
 const IDLE_TIMEOUT_MS = 2 * millisecondsInHour;
 
@@ -17,6 +18,15 @@ export function getLastSetTime({ session, setTimestamps }: ActiveWorkout): numbe
 export function getIdleEndTime(workout: ActiveWorkout, now: number): number | null {
   const lastSetTime = getLastSetTime(workout);
   return lastSetTime !== null && now - lastSetTime >= IDLE_TIMEOUT_MS ? lastSetTime : null;
+}
+
+/** Moves the start of a workout to `now` if it has been open for hours without a set. */
+export function restartIdleWorkout(workout: ActiveWorkout, now: number): ActiveWorkout {
+  const { status, startedAt } = workout.session;
+  const isIdle = now - startedAt >= IDLE_TIMEOUT_MS && getLastSetTime(workout) === null;
+  return isIdle && status === 'active'
+    ? updateSession(workout, { startedAt: now, date: toLocalDate(now) })
+    : workout;
 }
 
 /** Drops the unlogged sets, the exercises that leaves empty, and pairings with those. */

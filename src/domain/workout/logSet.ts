@@ -2,6 +2,7 @@ import { without } from 'es-toolkit';
 import type { SetLog } from '../session/session';
 import { isMainSet, isWeightMissing } from '../session/setInput';
 import { findSet, updateSets, type ActiveWorkout, type WorkoutSet } from './activeWorkout';
+import { restartIdleWorkout } from './finishWorkout';
 import { advanceExercise, getRestAfterSet } from './setOrder';
 import { cancelSetTimers, createRest, readStopwatch } from './timers';
 
@@ -61,8 +62,8 @@ export function focusExercise(workout: ActiveWorkout, id: string): ActiveWorkout
 }
 
 /**
- * Logs a set at `now`, starts its rest and moves on to the next set. Returns `workout` itself when
- * the set is unknown, is already logged or lacks a required weight.
+ * Logs a set at `now`, starts its rest and moves on to the next set. A set that is already logged
+ * takes only `edit`. Returns `workout` itself when the set is unknown or lacks a required weight.
  */
 export function logSet(
   workout: ActiveWorkout,
@@ -72,14 +73,16 @@ export function logSet(
 ): ActiveWorkout {
   const entry = findSet(workout.session, setId);
   if (!entry || entry.set.done) {
-    return workout;
+    // The watch can log a set while its editor is open on the phone.
+    return edit.values ? editSet(workout, setId, edit) : workout;
   }
   const { exercise, set } = entry;
   const values = { seconds: readStopwatch(workout, setId, now) ?? set.seconds, ...edit.values };
   if (isWeightMissing({ ...set, ...values }, exercise.loadType)) {
     return workout;
   }
-  const editedWorkout = editSet(focusExercise(workout, exercise.id), setId, { ...edit, values });
+  const focusedWorkout = focusExercise(restartIdleWorkout(workout, now), exercise.id);
+  const editedWorkout = editSet(focusedWorkout, setId, { ...edit, values });
   const rest = createRest(setId, now, getRestAfterSet(editedWorkout, setId));
   return advanceExercise({ ...markSet(editedWorkout, entry, true, now), rest });
 }

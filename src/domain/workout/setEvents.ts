@@ -12,16 +12,19 @@ export interface SetEvent extends Pick<SetEdit, 'values'> {
   timestamp: number;
 }
 
-/** Returns `workout` itself when `event` is a duplicate or precedes the set's latest change. */
+/** Returns `workout` itself when the set is unknown or has changed since `event.timestamp`. */
 export function applySetEvent(workout: ActiveWorkout, event: SetEvent): ActiveWorkout {
   const { type, setId, timestamp, values } = event;
-  if (timestamp <= (workout.setTimestamps[setId] ?? -Infinity)) {
+  const set = findSet(workout.session, setId)?.set;
+  if (!set || timestamp <= (workout.setTimestamps[setId] ?? -Infinity)) {
     return workout;
   }
+  if (set.done === (type === 'log')) {
+    // The timestamp is recorded because the opposite event that preceded this one can still arrive.
+    return { ...workout, setTimestamps: { ...workout.setTimestamps, [setId]: timestamp } };
+  }
   if (type === 'undo') {
-    // The timestamp is recorded for an unlogged set too, because its `log` event can still arrive.
-    const setTimestamps = { ...workout.setTimestamps, [setId]: timestamp };
-    return { ...undoSet(workout, setId, timestamp), setTimestamps };
+    return undoSet(workout, setId, timestamp);
   }
   const result = logSet(workout, setId, timestamp, { values });
   const isLatestSet = timestamp >= (getLastSetTime(workout) ?? timestamp);

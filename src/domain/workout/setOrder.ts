@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 import { groupDayExercises } from '../program/dayGroups';
-import type { Session, SessionExercise } from '../session/session';
+import type { Session, SessionExercise, SetLog } from '../session/session';
 import { findExercise, listSets, type ActiveWorkout, type WorkoutSet } from './activeWorkout';
 
 const MAX_WARMUP_REST_SEC = 60;
@@ -48,8 +48,17 @@ function listWorkingRounds(group: SessionExercise[]): Round[] {
   return rounds;
 }
 
+/** Unlogged warm-ups leave the order once any other set of their exercise is logged. */
+function isWarmingUp({ sets }: SessionExercise): boolean {
+  return sets.every(set => set.kind === 'warmup' || !set.done);
+}
+
+export function findNextSet(exercise: SessionExercise): SetLog | undefined {
+  return exercise.sets.find(set => !set.done && (set.kind !== 'warmup' || isWarmingUp(exercise)));
+}
+
 function listRounds(group: SessionExercise[]): Round[] {
-  const warmupRounds = listSets({ exercises: group })
+  const warmupRounds = listSets({ exercises: group.filter(isWarmingUp) })
     .filter(({ set }) => set.kind === 'warmup')
     .map(warmup => ({
       sets: [warmup],

@@ -11,7 +11,7 @@ import { useGetImprovementsQuery } from '../../store/progress/historyApi';
 
 interface SummaryScreenModel {
   isLoading: boolean;
-  /** Null when the session is unreadable or deleted. */
+  /** Null when the session is deleted, or it or its records cannot be read. */
   session: Session | null;
   records: RecordResult[];
   retryRead(): void;
@@ -54,9 +54,9 @@ export function useSummaryScreen(sessionId: string): SummaryScreenModel {
   const sessionImprovements = improvements.data?.filter(({ entry }) => entry.id === sessionId);
   return {
     isLoading: isLoading || improvements.isLoading,
-    session,
+    session: improvements.isError ? null : session,
     records: listRecordResults(sessionImprovements ?? [], library),
-    retryRead: refetch,
+    retryRead: improvements.isError ? improvements.refetch : refetch,
     closeSummary: useCloseSummary(),
   };
 }

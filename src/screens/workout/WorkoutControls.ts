@@ -3,9 +3,11 @@ import type { ViewInstance } from 'react-native';
 import type { SessionExercise } from '../../domain/session/session';
 import type { WorkoutSet } from '../../domain/workout/activeWorkout';
 
+export type ExerciseSheetName = 'exerciseMenu' | 'reason' | 'swap' | 'pinnedNote' | 'restLength';
+
 export type SheetRequest =
   | { name: 'overview' | 'addExercise' | 'workoutNote' | 'finish' | 'discard' }
-  | { name: 'exerciseMenu' | 'reason' | 'swap' | 'pinnedNote'; exercise: SessionExercise }
+  | { name: ExerciseSheetName; exercise: SessionExercise }
   | { name: 'editSet' | 'firstWeight'; entry: WorkoutSet };
 
 export interface SheetVisibility {
@@ -13,11 +15,19 @@ export interface SheetVisibility {
   onClose: () => void;
 }
 
-/** The unsaved state of the Workout screen, shared by its cards and sheets. */
-export interface WorkoutControls {
+export interface SetSelection {
   selectedSetId: string | null;
   /** The set that was last logged on this screen. */
   loggedSetId: string | null;
+}
+
+export const SetSelectionContext = createContext<SetSelection>({
+  selectedSetId: null,
+  loggedSetId: null,
+});
+
+/** The actions of the Workout screen. The object keeps its identity when the workout changes. */
+export interface WorkoutControls {
   selectSet(setId: string | null): void;
   notifySetLogged(setId: string): void;
   openSheet(request: SheetRequest): void;

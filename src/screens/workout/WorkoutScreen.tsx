@@ -4,21 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from '../../components/layout/DoubleTapGuard';
 import { Page } from '../../components/layout/Page';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { getLastSetTime } from '../../domain/workout/finishWorkout';
-import { sizes, spacing } from '../../theme';
-import { EmptyWorkout } from './components/EmptyWorkout';
-import { ExerciseGroup } from './components/ExerciseGroup';
-import { PreviousSetCard } from './components/PreviousSetCard';
-import { RestAlertBanner } from './components/RestAlertBanner';
-import { RestBar } from './components/RestBar';
-import { UpcomingExercises } from './components/UpcomingExercises';
+import { listSets, type ActiveWorkout } from '../../domain/workout/activeWorkout';
+import { WorkoutContent } from './components/WorkoutContent';
 import { WorkoutHeader } from './components/WorkoutHeader';
 import { useWorkoutScreen } from './hooks/useWorkoutScreen';
+import { RestBar } from './rest/RestBar';
 import { RequestedSheet } from './sheets/RequestedSheet';
-import { WorkoutControlsContext } from './WorkoutControls';
+import { SetSelectionContext, WorkoutControlsContext } from './WorkoutControls';
+
+/** Changes when Done, Undo, Next or Skip puts another control where it was. */
+function getLayoutKey({ session, currentExerciseId, rest }: ActiveWorkout): string {
+  const loggedCount = listSets(session).filter(({ set }) => set.done).length;
+  return [loggedCount, currentExerciseId, rest?.setId].join();
+}
 
 export function WorkoutScreen(): ReactElement | null {
-  const { workout, hasEnded, group, controls, sheet, scrollProps } = useWorkoutScreen();
+  const { workout, hasEnded, controls, selection, sheet, scrollProps } = useWorkoutScreen();
   const insets = useSafeAreaInsets();
   if (!workout) {
     return null;
@@ -29,21 +30,12 @@ export function WorkoutScreen(): ReactElement | null {
         <WorkoutHeader workout={workout} />
         <View style={styles.body}>
           <ScrollBody {...scrollProps}>
-            <View style={styles.column}>
-              <PreviousSetCard workout={workout} group={group} />
-              {group.length > 0 ? (
-                <>
-                  <ExerciseGroup key={group[0]?.id} workout={workout} group={group} />
-                  <UpcomingExercises workout={workout} group={group} />
-                </>
-              ) : (
-                <EmptyWorkout />
-              )}
-              <RestAlertBanner workout={workout} />
-            </View>
+            <SetSelectionContext value={selection}>
+              <WorkoutContent workout={workout} />
+            </SetSelectionContext>
           </ScrollBody>
-          <RestBar rest={workout.rest} />
-          <DoubleTapGuard key={getLastSetTime(workout)} />
+          {workout.rest && <RestBar rest={workout.rest} />}
+          <DoubleTapGuard key={getLayoutKey(workout)} />
         </View>
       </Page>
       {sheet.value && (
@@ -61,11 +53,4 @@ export function WorkoutScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth - 2 * spacing.gutter,
-    flexGrow: 1,
-    alignSelf: 'center',
-    gap: spacing.cardGap,
-  },
 });

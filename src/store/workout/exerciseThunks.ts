@@ -5,11 +5,11 @@ import { planExercise, type PlannedExercise } from '../../domain/session/planned
 import type { Session } from '../../domain/session/session';
 import { findExercise } from '../../domain/workout/activeWorkout';
 import { addExercise, replaceExercise } from '../../domain/workout/editExercises';
-import { createUnplannedExercise } from '../../domain/workout/unplannedExercises';
+import { createUnplannedExercise } from '../../domain/workout/unplannedExercise';
 import { replaceDayExercise } from '../../storage/plan/exerciseRepository';
 import { readLatestMovementResult } from '../../storage/records/sessionRepository';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
-import { selectPreferences, selectTrainingContext } from '../log/logSelectors';
+import { selectTrainingContext } from '../log/logSelectors';
 import type { AppThunk, RootState } from '../types';
 import { selectDayExercises, selectPlanEntry } from './workoutSelectors';
 import { runWorkoutTransaction } from './workoutThunks';
@@ -37,9 +37,9 @@ export function addMovement(movement: Movement, replacedId: string | null = null
         const planned = selectAbsentExercise(getState(), workout.session, movement.id);
         const exercise = planned
           ? createSessionExercise(planned, createId)
-          : createUnplannedExercise(movement, {
-              preferences: selectPreferences(getState()),
-              lastExercise: (await readLatestMovementResult(transaction, movement.id))?.exercise,
+          : createUnplannedExercise(selectTrainingContext(getState()), movement, {
+              date: workout.session.date,
+              lastResult: await readLatestMovementResult(transaction, movement.id),
               replacedExercise: findExercise(workout.session, replacedId),
               createId,
             });

@@ -5,7 +5,7 @@ import { createEmptySession, createPlannedSession } from '../../domain/session/c
 import type { TrainingContext } from '../../domain/session/plannedExercise';
 import type { Session } from '../../domain/session/session';
 import { createActiveWorkout } from '../../domain/workout/activeWorkout';
-import { repeatExercises } from '../../domain/workout/unplannedExercises';
+import { repeatExercises } from '../../domain/workout/repeatExercises';
 import type { Transaction } from '../../storage/database/transaction';
 import { readLatestExerciseResult, readSession } from '../../storage/records/sessionRepository';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';

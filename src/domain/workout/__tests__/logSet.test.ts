@@ -51,6 +51,20 @@ describe('logSet', () => {
     expect(listWeights(logSet(initialWorkout, 'a1', 0, edit))).toEqual(expectedWeights);
   });
 
+  it('applies the edit of a set that is already logged without restarting its rest', () => {
+    const result = logSet(restingWorkout, 'a1', 5000, { values });
+    expect([listWeights(result)[0], result.rest]).toEqual(['40', restingWorkout.rest]);
+  });
+
+  it.each([
+    ['keeps the start for a first set after 1 hour', workout, 1, 0],
+    ['moves the start to a first set after 20 hours', workout, 20, 20],
+    ['keeps the start for a second set after 20 hours', restingWorkout, 20, 0],
+  ])('%s', (_name, initialWorkout, hourCount, expectedHour) => {
+    const { session } = logSet(initialWorkout, 'a2', hourCount * millisecondsInHour);
+    expect(session.startedAt).toBe(expectedHour * millisecondsInHour);
+  });
+
   it('keeps the identity of the other sets', () => {
     expect(getSets(restingWorkout)[1]).toBe(getSets(workout)[1]);
   });

@@ -1,6 +1,12 @@
 import { buildPendingExercise, buildWorkout } from '../../../../test/builders/workoutBuilders';
 import { updateSession } from '../activeWorkout';
-import { addExercise, moveExercise, replaceExercise, skipExercise } from '../editExercises';
+import {
+  addExercise,
+  moveExercise,
+  replaceExercise,
+  setExerciseRest,
+  skipExercise,
+} from '../editExercises';
 import { focusExercise, logSet } from '../logSet';
 import { listRemainingSets } from '../setOrder';
 
@@ -38,6 +44,16 @@ describe('listRemainingSets', () => {
       'puts the warm-ups of a pair first, with a short rest',
       buildWorkout(...buildPair(1, [{ kind: 'warmup' }, {}])),
       'b1:60 a1:0 b2:0',
+    ],
+    [
+      'drops a warm-up once a working set of its exercise is logged',
+      logSet(buildWorkout(...buildPair([{ kind: 'warmup' }, {}, {}], 2)), 'a2', 0),
+      'b1:120 a3:0 b2:0',
+    ],
+    [
+      'gives a changed rest to both halves of a pair',
+      setExerciseRest(pairWorkout, 'a', 45),
+      'a1:0 b1:45 a2:0 b2:45 c1:0',
     ],
     [
       'gives no rest before a drop set',

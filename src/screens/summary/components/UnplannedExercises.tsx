@@ -14,7 +14,7 @@ interface UnplannedExercisesProps {
 export function UnplannedExercises({ exercises }: UnplannedExercisesProps): ReactElement {
   const units = useAppSelector(selectUnits);
   return (
-    <ListGroup title="Outside your plan" caption="No targets">
+    <ListGroup title="Outside your plan">
       {exercises.map(exercise => (
         <ListRow
           key={exercise.id}

@@ -1,9 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
+import { act, screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { buildWeight } from '../../../../test/builders/recordBuilders';
 import { pressControl, relaunchApp } from '../../../../test/support/renderApp';
-import { completeWorkout, createStoreWithPlan } from '../../../../test/support/workoutActions';
-import { logSets, pressControls, renderWorkout } from '../../../../test/support/workoutScreen';
+import {
+  logSets,
+  pressControls,
+  renderPlannedWorkout,
+  renderWorkout,
+} from '../../../../test/support/workoutScreen';
 import { deviceSettingsChanged } from '../../../store/device/deviceSettingsSlice';
 
 async function expectButton(name) {
@@ -14,10 +18,6 @@ async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
-async function renderPlan(...exerciseOverrides) {
-  return renderWorkout(await createStoreWithPlan(exerciseOverrides));
-}
-
 async function resumeAfter({ clock, lifecycle }, durationMs) {
   clock.advanceTime(durationMs);
   await act(() => lifecycle.emit('active'));
@@ -25,7 +25,7 @@ async function resumeAfter({ clock, lifecycle }, durationMs) {
 
 describe('sets', () => {
   it('asks for a first weight and carries 233 lb down unchanged', async () => {
-    await renderPlan({ startingWeight: null, unit: 'lb' });
+    await renderPlannedWorkout({ startingWeight: null, unit: 'lb' });
     await pressControls(/^Set 1,/, 'Done', '2', '3', '3', 'Log set');
     expect(await screen.findByRole('button', { name: /^Set 3,/ })).toHaveTextContent(/233 lb/);
   });
@@ -51,7 +51,7 @@ describe('sets', () => {
   });
 
   it('returns to the previous exercise on Undo', async () => {
-    await renderPlan({ setCount: 1 }, { movementId: 'barbell-row' });
+    await renderPlannedWorkout({ setCount: 1 }, { movementId: 'barbell-row' });
     await logSets(1);
     await pressControl('Undo');
     await expectButton('Options for Bench Press');
@@ -73,7 +73,7 @@ describe('sets', () => {
   });
 
   it('logs the time on the stopwatch', async () => {
-    const { services } = await renderPlan({ movementId: 'plank', startingWeight: null });
+    const { services } = await renderPlannedWorkout({ movementId: 'plank', startingWeight: null });
     await pressControls(/^Set 1,/, 'Start stopwatch');
     await resumeAfter(services, 47_000);
     await pressControl('Done');
@@ -81,7 +81,7 @@ describe('sets', () => {
   });
 
   it('shows the nearest load after a plate is removed in Bar and plates', async () => {
-    await renderPlan({ startingWeight: buildWeight(62.5) });
+    await renderPlannedWorkout({ startingWeight: buildWeight(62.5) });
     await pressControls(
       /^Options for/,
       /Bar and plates/,
@@ -130,45 +130,67 @@ describe('the workout', () => {
   });
 });
 
-describe('the Summary', () => {
-  it('shows a record and the workout note', async () => {
-    const device = await createStoreWithPlan();
-    await completeWorkout(device, { reps: 12 });
-    device.services.clock.advanceTime(millisecondsInWeek);
-    await renderWorkout(device);
-    await pressControls('Overview', /Workout note/);
-    await fireEvent.changeText(await screen.findByLabelText('Note'), 'Felt strong');
-    await pressControl('Save note');
+describe('rest', () => {
+  it.each([
+    ['denied', true, ['alert']],
+    ['denied', false, []],
+    ['granted', true, []],
+  ])(
+    'with notifications %s and sound %s, ends with the sounds %j',
+    async (permission, sound, expectedCues) => {
+      const { store, services } = await renderWorkout();
+      services.notifications.permission = permission;
+      await act(() => store.dispatch(deviceSettingsChanged({ sound })));
+      await logSets(1);
+
+      await resumeAfter(services, 90_000);
+
+      expect(services.sounds.playedCues).toEqual(expectedCues);
+    },
+  );
+
+  it('ends with one haptic while another screen is open', async () => {
+    const { services } = await renderWorkout();
     await logSets(1);
-
-    await pressControls('Finish', 'Finish anyway');
-
-    await expectText('Record · heaviest weight');
-    await expectText('Felt strong');
+    await pressControls(/^Options for/, /Bar and plates/);
+    await resumeAfter(services, 90_000);
+    expect(services.haptics.playedPatterns).toEqual(['medium', 'success']);
   });
 
-  it('holds the target of an exercise marked Just today', async () => {
-    await renderPlan({ setCount: 1 });
+  it('takes the length that was set in the exercise menu', async () => {
+    await renderWorkout();
+    await pressControls(/^Options for/, /Rest between sets/, 'Increase rest', 'Save');
     await logSets(1);
-    await pressControls('Finish', /^Just today/);
-    await pressControl(/Bench Press/, 'switch');
-    await expectText('Next time 1 × 8 · 60 kg');
+    await expectText('1:45 of 1:45');
+  });
+});
+
+describe('rendering', () => {
+  /** A host element gets a new props object each time that it renders. */
+  async function listRenderedTexts(action) {
+    const previousProps = new Set(screen.getAllByText(/./).map(({ props }) => props));
+    await action();
+    return screen
+      .getAllByText(/./)
+      .filter(({ props }) => !previousProps.has(props))
+      .map(({ children }) =>
+        children
+          .filter(child => typeof child === 'string')
+          .join('')
+          .trim(),
+      );
+  }
+
+  it('updates only the clock and the countdown on a tick', async () => {
+    const { services } = await renderPlannedWorkout({}, { movementId: 'barbell-row' });
+    await logSets(1);
+    expect(await listRenderedTexts(() => resumeAfter(services, 1000))).toEqual([]);
   });
 
-  it('continues from a lighter weight when its offer is accepted', async () => {
-    await renderPlan({ setCount: 1 });
-    await pressControls(
-      /^Set 1,/,
-      'Edit',
-      /^Weight,/,
-      '4',
-      '0',
-      'Confirm',
-      'Save',
-      'Done',
-      'Finish',
-    );
-    await pressControl('Continue from 40 kg');
-    await expectText('1 × 8 · 40 kg');
+  it('updates only two rows, the effort keys and the rest bar when a set is logged', async () => {
+    await renderPlannedWorkout({ setCount: 5 }, { movementId: 'barbell-row' });
+    await logSets(1);
+    await pressControl(/^Set 2,/);
+    expect(await listRenderedTexts(() => pressControl('Done'))).toEqual([]);
   });
 });

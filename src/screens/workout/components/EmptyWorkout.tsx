@@ -10,7 +10,7 @@ export function EmptyWorkout(): ReactElement {
     <StateMessage
       icon={Dumbbell}
       title="What’s first?"
-      message="Add exercises as you go. Each one starts from what you lifted last time."
+      message="Add exercises as you go. Each gets a target from what you lifted last time."
       action={{
         label: 'Add exercise',
         icon: Plus,

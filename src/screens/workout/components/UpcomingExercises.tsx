@@ -2,17 +2,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListItem } from '../../../components/lists/ListItem';
 import { AppText } from '../../../components/text/AppText';
 import type { SessionExercise } from '../../../domain/session/session';
-import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { describeExercise } from '../../../domain/workout/describeWorkout';
 import { focusExercise } from '../../../domain/workout/logSet';
-import { listRemainingSets } from '../../../domain/workout/setOrder';
 import { colors, iconSizes, spacing } from '../../../theme';
 import { useFinishRequest } from '../hooks/useFinishRequest';
 import { useWorkoutUpdate } from '../hooks/useWorkoutUpdate';
@@ -20,16 +18,18 @@ import { useWorkoutControls } from '../WorkoutControls';
 import { ExerciseStripe } from './ExerciseStripe';
 
 interface UpcomingExercisesProps {
-  workout: ActiveWorkout;
-  group: SessionExercise[];
+  nextExercise: SessionExercise | undefined;
+  /** No set remains in the workout. */
+  isComplete: boolean;
 }
 
-export function UpcomingExercises({ workout, group }: UpcomingExercisesProps): ReactElement {
+function UnmemoizedUpcomingExercises({
+  nextExercise,
+  isComplete,
+}: UpcomingExercisesProps): ReactElement {
   const { openSheet } = useWorkoutControls();
   const applyUpdate = useWorkoutUpdate();
-  const requestFinish = useFinishRequest(workout);
-  const remainingSets = listRemainingSets(workout);
-  const nextExercise = remainingSets.find(({ exercise }) => !group.includes(exercise))?.exercise;
+  const requestFinish = useFinishRequest();
   return (
     <>
       {nextExercise && (
@@ -49,9 +49,7 @@ export function UpcomingExercises({ workout, group }: UpcomingExercisesProps): R
           </ListItem>
         </ListGroup>
       )}
-      {remainingSets.length === 0 && (
-        <Button icon={Flag} label="Finish workout" onPress={requestFinish} />
-      )}
+      {isComplete && <Button icon={Flag} label="Finish workout" onPress={requestFinish} />}
       <View style={styles.buttons}>
         <Button
           variant="tertiary"
@@ -71,6 +69,8 @@ export function UpcomingExercises({ workout, group }: UpcomingExercisesProps): R
     </>
   );
 }
+
+export const UpcomingExercises = memo(UnmemoizedUpcomingExercises);
 
 const styles = StyleSheet.create({
   text: { flex: 1 },

@@ -1,31 +1,25 @@
-import type { SessionExercise } from '../../../domain/session/session';
-import type { SetAmounts } from '../../../domain/session/setInput';
+import type { Barbell } from '../../../domain/weight/plates';
+import { findExercise } from '../../../domain/workout/activeWorkout';
 import { addSets, type NewSet } from '../../../domain/workout/editSets';
 import { suggestWarmups } from '../../../domain/workout/warmups';
 import { useServices } from '../../../hooks/useServices';
-import { useExerciseDetails } from './useExerciseDetails';
 import { useWorkoutUpdate } from './useWorkoutUpdate';
 
-interface AddSetActions {
-  suggestedWarmups: SetAmounts[];
-  /** A warm-up takes the values of the first suggestion, if there is one. */
-  addSet(kind: NewSet['kind']): void;
-  addSuggestedWarmups(): void;
-}
+type AddSets = (kind: NewSet['kind'], setCount?: number) => Promise<boolean>;
 
-export function useAddSets(exercise: SessionExercise): AddSetActions {
+/** Returns the function that adds sets to the exercise `id`. Warm-ups take the suggested values. */
+export function useAddSets(id: string, barbell: Barbell | null): AddSets {
   const { createId } = useServices();
   const applyUpdate = useWorkoutUpdate();
-  const suggestedWarmups = suggestWarmups(exercise, useExerciseDetails(exercise).barbell);
-
-  function saveSets(kind: NewSet['kind'], setValues: Array<NewSet['values']>): void {
-    const newSets = setValues.map(values => ({ id: createId(), kind, values }));
-    void applyUpdate(workout => addSets(workout, exercise.id, newSets));
-  }
-
-  return {
-    suggestedWarmups,
-    addSet: kind => saveSets(kind, [kind === 'warmup' ? suggestedWarmups[0] : undefined]),
-    addSuggestedWarmups: () => saveSets('warmup', suggestedWarmups),
-  };
+  return (kind, setCount = 1) =>
+    applyUpdate(workout => {
+      const exercise = findExercise(workout.session, id);
+      const suggestions = exercise && kind === 'warmup' ? suggestWarmups(exercise, barbell) : [];
+      const newSets = Array.from({ length: setCount }, (_, index) => ({
+        id: createId(),
+        kind,
+        values: suggestions[index],
+      }));
+      return addSets(workout, id, newSets);
+    });
 }

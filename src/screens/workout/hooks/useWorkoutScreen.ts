@@ -1,10 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { SessionExercise } from '../../../domain/session/session';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
-import { findGroup } from '../../../domain/workout/setOrder';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet, type SheetController } from '../../../hooks/useSheet';
-import type { SheetRequest, WorkoutControls } from '../WorkoutControls';
+import type { SetSelection, SheetRequest, WorkoutControls } from '../WorkoutControls';
 import { useDisplayedWorkout } from './useDisplayedWorkout';
 import { useWorkoutScroll, type WorkoutScroll } from './useWorkoutScroll';
 import { useIdleEndTime } from './workoutClocks';
@@ -12,9 +10,8 @@ import { useIdleEndTime } from './workoutClocks';
 interface WorkoutScreenModel extends Pick<WorkoutScroll, 'scrollProps'> {
   workout: ActiveWorkout | null;
   hasEnded: boolean;
-  /** The exercise on screen, with its superset partner. */
-  group: SessionExercise[];
   controls: WorkoutControls;
+  selection: SetSelection;
   sheet: SheetController<SheetRequest>;
 }
 
@@ -24,13 +21,14 @@ export function useWorkoutScreen(): WorkoutScreenModel {
   const [selectedSetId, selectSet] = useState(workout?.stopwatch?.setId ?? null);
   const [loggedSetId, setLoggedSetId] = useState<string | null>(null);
   const sheet = useSheet<SheetRequest>();
-  const group = workout ? findGroup(workout.session, workout.currentExerciseId) : [];
+  // `open` only calls a state setter, so its first instance stays valid.
+  const [openSheet] = useState(() => sheet.open);
   const { scrollProps, scrollIntoView } = useWorkoutScroll(workout?.currentExerciseId);
 
   const isIdle = useIdleEndTime(workout) !== null;
   const offerToFinish = useEffectEvent(() => {
     if (!sheet.props.isVisible) {
-      sheet.open({ name: 'finish' });
+      openSheet({ name: 'finish' });
     }
   });
   useEffect(() => {
@@ -42,16 +40,18 @@ export function useWorkoutScreen(): WorkoutScreenModel {
     return () => wakeLock.release();
   }, [isIdle, wakeLock]);
 
-  const controls: WorkoutControls = {
-    selectedSetId,
-    loggedSetId,
-    selectSet,
-    notifySetLogged(setId) {
-      selectSet(null);
-      setLoggedSetId(setId);
-    },
-    openSheet: sheet.open,
-    scrollIntoView,
-  };
-  return { workout, hasEnded, group, controls, sheet, scrollProps };
+  const controls = useMemo<WorkoutControls>(
+    () => ({
+      selectSet,
+      notifySetLogged(setId) {
+        selectSet(null);
+        setLoggedSetId(setId);
+      },
+      openSheet,
+      scrollIntoView,
+    }),
+    [openSheet, scrollIntoView],
+  );
+  const selection = { selectedSetId, loggedSetId };
+  return { workout, hasEnded, controls, selection, sheet, scrollProps };
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ComponentProps } from 'react';
+import { useCallback, useLayoutEffect, useRef, type ComponentProps } from 'react';
 import { useWindowDimensions, type ScrollViewInstance, type ViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,19 +28,22 @@ export function useWorkoutScroll(exerciseId: string | null | undefined): Workout
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [exerciseId]);
 
-  function scrollIntoView(view: ViewInstance | null): void {
-    const content = scrollRef.current?.getInnerViewRef();
-    if (!view || !content) {
-      return;
-    }
-    view.measureLayout(content, (_left, top, _width, height) => {
-      const { offset, height: viewportHeight } = viewport.current;
-      const y = Math.max(Math.min(offset, top), top + height + paddingBottom - viewportHeight);
-      if (y !== offset) {
-        scrollRef.current?.scrollTo({ y, animated });
+  const scrollIntoView = useCallback(
+    (view: ViewInstance | null) => {
+      const content = scrollRef.current?.getInnerViewRef();
+      if (!view || !content) {
+        return;
       }
-    });
-  }
+      view.measureLayout(content, (_left, top, _width, height) => {
+        const { offset, height: viewportHeight } = viewport.current;
+        const y = Math.max(Math.min(offset, top), top + height + paddingBottom - viewportHeight);
+        if (y !== offset) {
+          scrollRef.current?.scrollTo({ y, animated });
+        }
+      });
+    },
+    [paddingBottom, animated],
+  );
 
   return {
     scrollIntoView,

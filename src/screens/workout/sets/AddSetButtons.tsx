@@ -1,13 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import type { SessionExercise } from '../../../domain/session/session';
+import type { Barbell } from '../../../domain/weight/plates';
 import { borderWidths, colors, spacing } from '../../../theme';
 import { useAddSets } from '../hooks/useAddSets';
 
 interface AddSetButtonsProps {
-  exercise: SessionExercise;
+  exerciseId: string;
+  barbell: Barbell | null;
 }
 
 const BUTTONS = [
@@ -15,8 +16,8 @@ const BUTTONS = [
   { kind: 'added', label: 'Set' },
 ] as const;
 
-export function AddSetButtons({ exercise }: AddSetButtonsProps): ReactElement {
-  const { addSet } = useAddSets(exercise);
+function UnmemoizedAddSetButtons({ exerciseId, barbell }: AddSetButtonsProps): ReactElement {
+  const addSets = useAddSets(exerciseId, barbell);
   return (
     <View style={styles.row}>
       {BUTTONS.map(({ kind, label }) => (
@@ -27,13 +28,15 @@ export function AddSetButtons({ exercise }: AddSetButtonsProps): ReactElement {
           icon={Plus}
           label={label}
           aria-label={`Add ${label.toLowerCase()}`}
-          onPress={() => addSet(kind)}
+          onPress={() => addSets(kind)}
           style={styles.button}
         />
       ))}
     </View>
   );
 }
+
+export const AddSetButtons = memo(UnmemoizedAddSetButtons);
 
 const styles = StyleSheet.create({
   row: {

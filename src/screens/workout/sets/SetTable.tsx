@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import type { SessionExercise } from '../../../domain/session/session';
 import {
@@ -6,9 +6,10 @@ import {
   formatSetName,
   getSetNumber,
 } from '../../../domain/workout/describeWorkout';
+import { findNextSet } from '../../../domain/workout/setOrder';
 import { applyOpacity, borderWidths, colors, opacities, radii } from '../../../theme';
 import { useExerciseDetails, useLastResult } from '../hooks/useExerciseDetails';
-import { useWorkoutControls } from '../WorkoutControls';
+import { SetSelectionContext, useWorkoutControls } from '../WorkoutControls';
 import { EffortPrompt } from './EffortPrompt';
 import { SetActions } from './SetActions';
 import { SetRow } from './SetRow';
@@ -19,11 +20,12 @@ interface SetTableProps {
 }
 
 export function SetTable({ exercise }: SetTableProps): ReactElement {
-  const { selectedSetId, loggedSetId, selectSet, scrollIntoView } = useWorkoutControls();
+  const { selectSet, scrollIntoView } = useWorkoutControls();
+  const { selectedSetId, loggedSetId } = use(SetSelectionContext);
   const { unit } = useExerciseDetails(exercise);
   const lastSets = useLastResult(exercise)?.exercise.sets ?? [];
   const { sets, loadType } = exercise;
-  const nextSet = sets.find(set => !set.done);
+  const nextSet = findNextSet(exercise);
 
   const nextRowRef = useRef<ViewInstance>(null);
   const showNextRow = useEffectEvent(() => scrollIntoView(nextRowRef.current));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
@@ -10,7 +10,7 @@ interface SetTableHeaderProps {
   loadType: LoadType;
 }
 
-export function SetTableHeader({ loadType }: SetTableHeaderProps): ReactElement {
+function UnmemoizedSetTableHeader({ loadType }: SetTableHeaderProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const columns = [
     { title: 'Set', style: columnStyles.status },
@@ -35,6 +35,8 @@ export function SetTableHeader({ loadType }: SetTableHeaderProps): ReactElement 
     </View>
   );
 }
+
+export const SetTableHeader = memo(UnmemoizedSetTableHeader);
 
 const styles = StyleSheet.create({
   header: { marginHorizontal: spacing.xxs, paddingVertical: spacing.iconGap },

@@ -77,7 +77,10 @@ export function FinishSheet({ workout, ...sheetProps }: FinishSheetProps): React
               key={exercise.id}
               leading={<ExerciseStripe exercise={exercise} />}
               label={exercise.name}
-              value={formatCount(exercise.sets.filter(set => !set.done).length, 'set')}
+              value={formatCount(
+                remainingSets.filter(entry => entry.exercise === exercise).length,
+                'set',
+              )}
             />
           ))}
         </ListGroup>

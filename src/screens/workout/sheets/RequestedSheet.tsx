@@ -11,6 +11,7 @@ import { FinishSheet } from './FinishSheet';
 import { FirstWeightSheet } from './FirstWeightSheet';
 import { OverviewSheet } from './OverviewSheet';
 import { PinnedNoteSheet } from './PinnedNoteSheet';
+import { RestLengthSheet } from './RestLengthSheet';
 import { WorkoutNoteSheet } from './WorkoutNoteSheet';
 
 interface RequestedSheetProps extends SheetVisibility {
@@ -30,6 +31,8 @@ export function RequestedSheet({ request, workout, ...props }: RequestedSheetPro
       return (
         <ExerciseReasonSheet exercise={request.exercise} date={workout.session.date} {...props} />
       );
+    case 'restLength':
+      return <RestLengthSheet exercise={request.exercise} {...props} />;
     case 'pinnedNote':
       return <PinnedNoteSheet exercise={request.exercise} {...props} />;
     case 'swap':

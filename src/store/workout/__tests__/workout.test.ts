@@ -88,6 +88,7 @@ describe('finishWorkout', () => {
   });
 
   it('keeps the start date of a workout that passes midnight', async () => {
+    await dispatch(logWorkoutSet(setIds[0]));
     services.clock.setTime('2027-01-12T00:20:00');
     await completeWorkout(app);
     expect(await readSession(app.database, session.id)).toMatchObject({

@@ -6,9 +6,9 @@ import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { describeExercise, describeProgress } from '../../../domain/workout/describeWorkout';
 import { getRoundProgress } from '../../../domain/workout/setOrder';
 import { formatClock } from '../../../utils/formatDuration';
+import { SlideIn } from '../components/SlideIn';
 import { ExerciseCard } from './ExerciseCard';
 import { PartnerCard } from './PartnerCard';
-import { SlideIn } from './SlideIn';
 
 interface ExerciseGroupProps {
   workout: ActiveWorkout;

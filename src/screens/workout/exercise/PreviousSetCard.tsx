@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/cards/Card';
 import { CheckDisc } from '../../../components/graphics/CheckDisc';
@@ -13,7 +13,7 @@ import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectUnits } from '../../../store/log/logSelectors';
 import { useWorkoutUpdate } from '../hooks/useWorkoutUpdate';
 import { EffortPrompt } from '../sets/EffortPrompt';
-import { useWorkoutControls } from '../WorkoutControls';
+import { SetSelectionContext } from '../WorkoutControls';
 
 interface PreviousSetCardProps {
   workout: ActiveWorkout;
@@ -22,7 +22,7 @@ interface PreviousSetCardProps {
 
 /** Keeps Undo and the effort keys of the last set on screen after its exercise has left it. */
 export function PreviousSetCard({ workout, group }: PreviousSetCardProps): ReactElement | null {
-  const entry = findSet(workout.session, useWorkoutControls().loggedSetId);
+  const entry = findSet(workout.session, use(SetSelectionContext).loggedSetId);
   const units = useAppSelector(selectUnits);
   const applyUpdate = useWorkoutUpdate();
   if (!entry?.set.done || group.includes(entry.exercise)) {

@@ -10,19 +10,19 @@ import type { Rest } from '../../../domain/workout/activeWorkout';
 import { getElapsedSec } from '../../../domain/workout/timers';
 import { borderWidths, colors, getTint, sizes, spacing } from '../../../theme';
 import { formatClock } from '../../../utils/formatDuration';
-import { useRestCountdown } from '../hooks/workoutClocks';
+import { useRemainingRestSec } from '../hooks/workoutClocks';
 import { RestButtons } from './RestButtons';
 
 interface RestBarProps {
-  rest: Rest | null;
+  rest: Rest;
 }
 
 /** Floats over the bottom of the screen while a rest is running. */
 export function RestBar({ rest }: RestBarProps): ReactElement | null {
-  const remainingSec = useRestCountdown(rest);
+  const remainingSec = useRemainingRestSec(rest);
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrowLayout();
-  if (!rest || remainingSec === 0) {
+  if (remainingSec === 0) {
     return null;
   }
   const totalSec = getElapsedSec(rest.startedAt, rest.endsAt);

@@ -4,7 +4,7 @@ import { Banner } from '../../../components/states/Banner';
 import { hasDoneSet } from '../../../domain/statistics/movementHistory';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { useServices } from '../../../hooks/useServices';
-import { useRestAlertPermission } from '../hooks/useRestAlertPermission';
+import { useRestAlertPermission } from './useRestAlertPermission';
 
 interface RestAlertBannerProps {
   workout: ActiveWorkout;

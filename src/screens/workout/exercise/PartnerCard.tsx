@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { Card } from '../../../components/cards/Card';
@@ -13,15 +13,15 @@ import { colors, iconSizes, radii, spacing } from '../../../theme';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
 import { useWorkoutUpdate } from '../hooks/useWorkoutUpdate';
 import { EffortPrompt } from '../sets/EffortPrompt';
-import { useWorkoutControls } from '../WorkoutControls';
+import { SetSelectionContext } from '../WorkoutControls';
 import type { ExerciseCardProps } from './ExerciseCard';
 import { ExerciseHeading } from './ExerciseHeading';
 
 /** The collapsed half of a superset. Pressing it makes it the current exercise. */
-export function PartnerCard(props: ExerciseCardProps): ReactElement {
-  const { id, plan, sets, loadType } = props.exercise;
-  const { unit } = useExerciseDetails(props.exercise);
-  const { loggedSetId, selectedSetId } = useWorkoutControls();
+export function PartnerCard({ exercise, ...headingProps }: ExerciseCardProps): ReactElement {
+  const { id, name, plan, sets, loadType } = exercise;
+  const { movement, unit } = useExerciseDetails(exercise);
+  const { loggedSetId, selectedSetId } = use(SetSelectionContext);
   const applyUpdate = useWorkoutUpdate();
   const loggedSet = sets.find(set => set.id === loggedSetId);
   return (
@@ -33,7 +33,9 @@ export function PartnerCard(props: ExerciseCardProps): ReactElement {
         <ExerciseHeading
           variant="exerciseName"
           trailing={<ChevronDown size={iconSizes.button} color={colors.textSecondary} />}
-          {...props}
+          name={name}
+          movement={movement}
+          {...headingProps}
         />
         <View style={styles.details}>
           {plan && <ReasonChip {...formatReason(plan)} />}

@@ -1,54 +1,61 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Card } from '../../../components/cards/Card';
 import { ReasonChip } from '../../../components/chips/ReasonChip';
 import { AppText } from '../../../components/text/AppText';
+import type { Movement } from '../../../domain/movement/movement';
 import { formatReason } from '../../../domain/progression/presentation/formatReason';
 import type { SessionExercise } from '../../../domain/session/session';
+import { findExercise } from '../../../domain/workout/activeWorkout';
 import { colors, iconSizes, spacing } from '../../../theme';
-import { useExerciseDetails } from '../hooks/useExerciseDetails';
-import { AddSetButtons } from '../sets/AddSetButtons';
-import { SetTable } from '../sets/SetTable';
-import { useWorkoutControls } from '../WorkoutControls';
+import { useWorkoutReader } from '../hooks/useWorkoutReader';
+import { useWorkoutControls, type ExerciseSheetName } from '../WorkoutControls';
 import { ExerciseHeading } from './ExerciseHeading';
 
-export interface ExerciseCardProps {
-  exercise: SessionExercise;
+interface ExerciseCardHeaderProps extends Pick<SessionExercise, 'id' | 'name' | 'plan'> {
+  movement: Movement | undefined;
   caption: string;
   letter?: 'A' | 'B';
 }
 
-export function ExerciseCard(props: ExerciseCardProps): ReactElement {
-  const { exercise } = props;
+function UnmemoizedExerciseCardHeader({
+  id,
+  plan,
+  ...headingProps
+}: ExerciseCardHeaderProps): ReactElement {
   const { openSheet } = useWorkoutControls();
-  const note = useExerciseDetails(exercise).movement?.note;
+  const readWorkout = useWorkoutReader();
+  const note = headingProps.movement?.note;
+
+  function openExerciseSheet(name: ExerciseSheetName): void {
+    const workout = readWorkout();
+    const exercise = workout && findExercise(workout.session, id);
+    if (exercise) {
+      openSheet({ name, exercise });
+    }
+  }
+
   const menuButton = (
     <IconButton
       isLarge
       variant="plain"
       icon={Ellipsis}
-      label={`Options for ${exercise.name}`}
-      onPress={() => openSheet({ name: 'exerciseMenu', exercise })}
+      label={`Options for ${headingProps.name}`}
+      onPress={() => openExerciseSheet('exerciseMenu')}
     />
   );
   return (
-    <Card variant="focused" isPadded={false} style={styles.card}>
-      <ExerciseHeading variant="title" trailing={menuButton} {...props} />
+    <>
+      <ExerciseHeading variant="title" trailing={menuButton} {...headingProps} />
       <View style={styles.details}>
-        {exercise.plan && (
-          <ReasonChip
-            {...formatReason(exercise.plan)}
-            onPress={() => openSheet({ name: 'reason', exercise })}
-          />
-        )}
+        {plan && <ReasonChip {...formatReason(plan)} onPress={() => openExerciseSheet('reason')} />}
         {note ? (
           <AppPressable
             aria-label={`Pinned note: ${note}`}
-            onPress={() => openSheet({ name: 'pinnedNote', exercise })}
+            onPress={() => openExerciseSheet('pinnedNote')}
             style={styles.note}
           >
             <View>
@@ -65,14 +72,13 @@ export function ExerciseCard(props: ExerciseCardProps): ReactElement {
           </AppPressable>
         ) : null}
       </View>
-      <SetTable exercise={exercise} />
-      <AddSetButtons exercise={exercise} />
-    </Card>
+    </>
   );
 }
 
+export const ExerciseCardHeader = memo(UnmemoizedExerciseCardHeader);
+
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.iconGap, paddingTop: spacing.cardGap },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SupersetTag } from '../../../components/chips/SupersetTag';
+import { MuscleStripe } from '../../../components/graphics/MuscleStripe';
 import { AppText } from '../../../components/text/AppText';
-import type { SessionExercise } from '../../../domain/session/session';
+import type { Movement } from '../../../domain/movement/movement';
 import { spacing } from '../../../theme';
-import { ExerciseStripe } from './ExerciseStripe';
 
 interface ExerciseHeadingProps {
-  exercise: SessionExercise;
+  name: string;
+  movement: Movement | undefined;
   variant: 'title' | 'exerciseName';
   caption: string;
   letter?: 'A' | 'B';
@@ -17,7 +18,8 @@ interface ExerciseHeadingProps {
 const MAX_TITLE_LENGTH = 40;
 
 export function ExerciseHeading({
-  exercise,
+  name,
+  movement,
   variant,
   caption,
   letter,
@@ -26,14 +28,14 @@ export function ExerciseHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.content}>
-        <ExerciseStripe exercise={exercise} />
+        <MuscleStripe muscleGroup={movement?.muscleGroup ?? null} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
             <AppText
-              variant={exercise.name.length > MAX_TITLE_LENGTH ? 'exerciseName' : variant}
+              variant={name.length > MAX_TITLE_LENGTH ? 'exerciseName' : variant}
               style={styles.name}
             >
-              {exercise.name}
+              {name}
             </AppText>
             {letter && <SupersetTag letter={letter} isActive={variant === 'title'} />}
           </View>

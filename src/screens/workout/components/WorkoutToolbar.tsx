@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { Overline } from '../../../components/text/Overline';
+import { sizes, spacing } from '../../../theme';
+import { LiveHeartRate } from '../../health/LiveHeartRate';
+import { useFinishRequest } from '../hooks/useFinishRequest';
+import { ElapsedClock } from './ElapsedClock';
+
+interface WorkoutToolbarProps {
+  name: string;
+  startedAt: number;
+}
+
+function UnmemoizedWorkoutToolbar({ name, startedAt }: WorkoutToolbarProps): ReactElement {
+  const navigation = useNavigation();
+  const requestFinish = useFinishRequest();
+  return (
+    <View style={styles.row}>
+      <IconButton isLarge icon={ChevronDown} label="Minimise workout" onPress={navigation.goBack} />
+      <View style={styles.titles}>
+        <Overline hasDot text={`Live · ${name}`} numberOfLines={1} />
+        <ElapsedClock variant="clock" startedAt={startedAt} />
+      </View>
+      <LiveHeartRate />
+      <Button variant="secondary" label="Finish" onPress={requestFinish} style={styles.finish} />
+    </View>
+  );
+}
+
+export const WorkoutToolbar = memo(UnmemoizedWorkoutToolbar);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  finish: { minWidth: sizes.headerButtonWidth },
+});
