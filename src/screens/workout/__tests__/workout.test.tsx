@@ -166,31 +166,31 @@ describe('rest', () => {
 });
 
 describe('rendering', () => {
+  function listTextElements() {
+    return screen.container.queryAll(({ type }) => type === 'Text');
+  }
+
   /** A host element gets a new props object each time that it renders. */
-  async function listRenderedTexts(action) {
-    const previousProps = new Set(screen.getAllByText(/./).map(({ props }) => props));
+  async function describeRenderedText(action) {
+    const previousProps = new Set(listTextElements().map(({ props }) => props));
     await action();
-    return screen
-      .getAllByText(/./)
+    return listTextElements()
       .filter(({ props }) => !previousProps.has(props))
-      .map(({ children }) =>
-        children
-          .filter(child => typeof child === 'string')
-          .join('')
-          .trim(),
-      );
+      .flatMap(({ children }) => children.filter(child => typeof child === 'string'))
+      .join(' ')
+      .replace(/\s+/g, ' ');
   }
 
   it('updates only the clock and the countdown on a tick', async () => {
     const { services } = await renderPlannedWorkout({}, { movementId: 'barbell-row' });
     await logSets(1);
-    expect(await listRenderedTexts(() => resumeAfter(services, 1000))).toEqual([]);
+    expect(await describeRenderedText(() => resumeAfter(services, 1000))).toEqual([]);
   });
 
   it('updates only two rows, the effort keys and the rest bar when a set is logged', async () => {
     await renderPlannedWorkout({ setCount: 5 }, { movementId: 'barbell-row' });
     await logSets(1);
     await pressControl(/^Set 2,/);
-    expect(await listRenderedTexts(() => pressControl('Done'))).toEqual([]);
+    expect(await describeRenderedText(() => pressControl('Done'))).toEqual([]);
   });
 });
