@@ -8,7 +8,8 @@ const REAL_WORKOUTS = [
   { date: '2027-01-25', weight: 45, reps: [10, 10, 8], expectedTarget: '3 × 9 · 45 kg' },
 ];
 
-const DOUBLE_TAP_INTERVAL_MS = 120;
+const DOUBLE_TAP_INTERVAL_MS = 300;
+const CLOCK_PAUSE_OFFSET_MS = 5000;
 
 let workout;
 
@@ -20,7 +21,10 @@ async function doubleTapButton(page, name) {
   const button = page.getByRole('button', { name, exact: true });
   await button.click({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
+  // With the page's timers paused, a slow machine cannot stretch the interval between the taps.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_OFFSET_MS);
   await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: DOUBLE_TAP_INTERVAL_MS / 2 });
+  await page.clock.resume();
 }
 
 test('gives the next targets for a real lifter’s first three workouts', async ({ page }) => {
@@ -49,7 +53,8 @@ test('resumes the workout and its rest after a relaunch', async ({ page }) => {
 
 test.describe('a double tap', () => {
   test.beforeEach(async ({ page }) => {
-    await openApp(page, { scenario: 'two-workouts' });
+    await page.clock.install();
+    await openApp(page, { scenario: 'trained' });
     await workout.startToday();
   });
 

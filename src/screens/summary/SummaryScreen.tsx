@@ -31,7 +31,8 @@ export function SummaryScreen({ route }: StaticScreenProps<{ sessionId: string }
         {isLoading && (
           <>
             <Skeleton height={sizes.ringLarge} radius={radii.hero} />
-            <SkeletonList label="Loading your summary" />
+            <Skeleton height={sizes.tileLarge} radius={radii.card} />
+            <SkeletonList label="Loading your summary" rowCount={6} />
           </>
         )}
         {!isLoading && session && (
