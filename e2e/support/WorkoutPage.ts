@@ -7,12 +7,6 @@ export class WorkoutPage extends PlanEditorPage {
     await this.pressButton('Start');
   }
 
-  async startOther(name) {
-    await this.pressRow('Do another workout');
-    await this.pressSheetRow(name);
-    await this.waitForSheetsToClose();
-  }
-
   async typeOnKeypad(value) {
     for (const key of String(value)) {
       await this.pressButton(key === '.' ? 'Decimal point' : key);
