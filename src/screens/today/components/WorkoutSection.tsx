@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { useAppSelector } from '../../../hooks/storeHooks';
@@ -17,7 +18,14 @@ interface WorkoutSectionProps {
 }
 
 export function WorkoutSection({ today }: WorkoutSectionProps): ReactElement {
-  const overview = useAppSelector(state => selectTodayOverview(state, today));
+  const isFocused = useIsFocused();
+  // Sets that are logged while another screen covers Today do not render it.
+  const overview = useAppSelector(
+    state => selectTodayOverview(state, today),
+    (previous, next) =>
+      previous === next ||
+      (!isFocused && previous.kind === 'inProgress' && next.kind === 'inProgress'),
+  );
   if (overview.kind === 'noPlan') {
     return <NoPlanState completedSession={overview.session} />;
   }
