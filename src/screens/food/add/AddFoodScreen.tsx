@@ -80,7 +80,7 @@ export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElem
           <FoodResults key={`${state.category}:${search.query}`} {...state} library={library} />
         </View>
       ) : (
-        <SkeletonList label="Loading your foods" />
+        <SkeletonList label="Loading your foods" rowCount={8} />
       )}
       <AddFoodSheets {...state} />
     </PushedScreen>

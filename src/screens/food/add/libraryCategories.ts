@@ -7,7 +7,6 @@ import {
   type FoodLibrary,
   type LibraryItem,
 } from '../../../domain/nutrition/foodLibrary';
-import { MEAL_LABELS } from '../../../domain/nutrition/meals';
 
 export type LibraryCategory = keyof FoodLibrary;
 
@@ -26,7 +25,7 @@ const COMMON_FOOD_CAPTION = 'Typical values';
 
 export function listCategoryOptions({ recents, frequents }: FoodLibrary): CategoryOption[] {
   const options: CategoryOption[] = [
-    { category: 'recents', label: recents.length > 0 ? 'Recent' : 'Staples' },
+    { category: 'recents', label: recents.length > 0 ? 'Recent' : 'Suggested' },
     { category: 'frequents', label: 'Frequent' },
     { category: 'savedMeals', label: 'Meals' },
     { category: 'customFoods', label: 'My foods' },
@@ -48,7 +47,7 @@ export function listItemGroups(
       return [
         { title: 'Recent', items: recents },
         {
-          title: `${MEAL_LABELS[meal]} · staples`,
+          title: `Ideas for ${meal}`,
           caption: COMMON_FOOD_CAPTION,
           items: differenceBy(staples, recents, food => food.foodId),
         },

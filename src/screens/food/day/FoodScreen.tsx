@@ -4,13 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TabScreen } from '../../../components/layout/TabScreen';
+import { Skeleton } from '../../../components/states/Skeleton';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { FoodEntry, Meal } from '../../../domain/nutrition/food';
 import { MEAL_LABELS, MEALS } from '../../../domain/nutrition/meals';
 import { sumNutrients } from '../../../domain/nutrition/nutrients';
 import { formatKcal } from '../../../domain/nutrition/portion';
-import { colors } from '../../../theme';
+import { colors, radii, sizes } from '../../../theme';
 import { ActionRow } from '../components/ActionRow';
 import type { RowGroup } from '../components/GroupedList';
 import { PortionRow } from '../components/PortionRow';
@@ -21,6 +22,11 @@ import { FoodSheets } from './FoodSheets';
 import { useFoodScreen } from './useFoodScreen';
 
 type FoodScreenProps = StaticScreenProps<{ date?: LocalDate } | undefined>;
+
+function createSkeletonGroup(meal: Meal): RowGroup {
+  const footer = <Skeleton height={sizes.listRow} radius={radii.card} />;
+  return { title: MEAL_LABELS[meal], rows: [], footer };
+}
 
 export function FoodScreen({ route }: FoodScreenProps): ReactElement {
   const { date, dayState, goals, sheets, changeDate, openAddFood } = useFoodScreen(
@@ -73,7 +79,9 @@ export function FoodScreen({ route }: FoodScreenProps): ReactElement {
       onEditGoals={() => sheets.goals.open()}
     />
   );
-  const groups = day ? MEALS.map(meal => createMealGroup(meal, day.entries)) : [];
+  const groups = dayState.failure
+    ? []
+    : MEALS.map(meal => (day ? createMealGroup(meal, day.entries) : createSkeletonGroup(meal)));
 
   return (
     <>
