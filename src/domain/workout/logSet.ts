@@ -4,7 +4,7 @@ import { isMainSet, isWeightMissing } from '../session/setInput';
 import { findSet, updateSets, type ActiveWorkout, type WorkoutSet } from './activeWorkout';
 import { restartIdleWorkout } from './finishWorkout';
 import { advanceExercise, getRestAfterSet } from './setOrder';
-import { cancelSetTimers, createRest, readStopwatch } from './timers';
+import { cancelSetTimers, createRest } from './timers';
 
 export interface SetEdit {
   values?: Partial<Omit<SetLog, 'id' | 'done'>>;
@@ -77,12 +77,11 @@ export function logSet(
     return edit.values ? editSet(workout, setId, edit) : workout;
   }
   const { exercise, set } = entry;
-  const values = { seconds: readStopwatch(workout, setId, now) ?? set.seconds, ...edit.values };
-  if (isWeightMissing({ ...set, ...values }, exercise.loadType)) {
+  if (isWeightMissing({ ...set, ...edit.values }, exercise.loadType)) {
     return workout;
   }
   const focusedWorkout = focusExercise(restartIdleWorkout(workout, now), exercise.id);
-  const editedWorkout = editSet(focusedWorkout, setId, { ...edit, values });
+  const editedWorkout = editSet(focusedWorkout, setId, edit);
   const rest = createRest(setId, now, getRestAfterSet(editedWorkout, setId));
   return advanceExercise({ ...markSet(editedWorkout, entry, true, now), rest });
 }

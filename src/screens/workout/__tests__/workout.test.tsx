@@ -80,6 +80,19 @@ describe('sets', () => {
     expect(await screen.findByRole('button', { name: /^Set 1, logged/ })).toHaveTextContent(/47 s/);
   });
 
+  it('logs the stopwatch time of the first attempt on Retry', async () => {
+    const { services } = await renderPlannedWorkout({ movementId: 'plank', startingWeight: null });
+    await pressControls(/^Set 1,/, 'Start stopwatch');
+    await resumeAfter(services, 47_000);
+    jest.spyOn(services.keyValueStore, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+    await pressControl('Done');
+    await resumeAfter(services, 5000);
+
+    await pressControl('Retry');
+
+    expect(await screen.findByRole('button', { name: /^Set 1, logged/ })).toHaveTextContent(/47 s/);
+  });
+
   it('shows the nearest load after a plate is removed in Bar and plates', async () => {
     await renderPlannedWorkout({ startingWeight: buildWeight(62.5) });
     await pressControls(

@@ -8,9 +8,12 @@ import { PlateDiagram } from '../../../components/sets/PlateDiagram';
 import { isRateable, isWeightMissing } from '../../../domain/session/setInput';
 import type { WorkoutSet } from '../../../domain/workout/activeWorkout';
 import { undoSet } from '../../../domain/workout/logSet';
+import { readStopwatch } from '../../../domain/workout/timers';
+import { useServices } from '../../../hooks/useServices';
 import { colors, spacing } from '../../../theme';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
 import { useLogSet } from '../hooks/useLogSet';
+import { useWorkoutReader } from '../hooks/useWorkoutReader';
 import { useWorkoutUpdate } from '../hooks/useWorkoutUpdate';
 import { useWorkoutControls } from '../WorkoutControls';
 import { SetEffortPicker } from './SetEffortPicker';
@@ -27,13 +30,18 @@ export function SetActions({ entry }: SetActionsProps): ReactElement {
   const { openSheet, scrollIntoView } = useWorkoutControls();
   const { barbell } = useExerciseDetails(exercise);
   const { logSet } = useLogSet(entry);
+  const { clock } = useServices();
+  const readWorkout = useWorkoutReader();
   const applyUpdate = useWorkoutUpdate();
 
   function submitSet(): void {
     if (isWeightMissing(set, exercise.loadType)) {
       openSheet({ name: 'firstWeight', entry });
     } else {
-      void logSet();
+      // The stopwatch is read now, so that Retry after a failed save logs the same time.
+      const workout = readWorkout();
+      const seconds = workout && readStopwatch(workout, set.id, clock.now());
+      void logSet(seconds === null ? undefined : { values: { seconds } });
     }
   }
 
