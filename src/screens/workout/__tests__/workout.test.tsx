@@ -201,4 +201,21 @@ describe('rendering', () => {
       'Rest 1:29 · Upper A 00:01 00:01 Rest 1:29 of 1:30',
     );
   });
+
+  it('updates only two rows, the effort keys and the rest when a set is logged', async () => {
+    await renderPlannedWorkout({ setCount: 5 }, { movementId: 'barbell-row' });
+    await logSets(1);
+    await pressControl(/^Set 2,/);
+    const expectedTexts = {
+      resumeBar: 'Rest 1:30 · Upper A Bench Press · 60 kg × 8 00:00',
+      loggedRow: '– 60 kg 8 –',
+      effortKeys: 'Effort · optional 6 7 8 9 10 +0.5',
+      nextRow: '3 – 60 kg 8 –',
+      restBar: 'Rest 1:30 of 1:30',
+    };
+
+    const renderedText = await describeRenderedText(() => pressControl('Done'));
+
+    expect(renderedText).toBe(Object.values(expectedTexts).join(' '));
+  });
 });

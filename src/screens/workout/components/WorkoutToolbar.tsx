@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Overline } from '../../../components/text/Overline';
 import { sizes, spacing } from '../../../theme';
 import { LiveHeartRate } from '../../health/LiveHeartRate';
@@ -17,13 +18,14 @@ interface WorkoutToolbarProps {
 
 function UnmemoizedWorkoutToolbar({ name, startedAt }: WorkoutToolbarProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const requestFinish = useFinishRequest();
   return (
     <View style={styles.row}>
       <IconButton isLarge icon={ChevronDown} label="Minimise workout" onPress={navigation.goBack} />
       <View style={styles.titles}>
         <Overline hasDot text={`Live · ${name}`} numberOfLines={1} />
-        <ElapsedClock variant="clock" startedAt={startedAt} />
+        <ElapsedClock variant={isNarrow ? 'stepperValue' : 'clock'} startedAt={startedAt} />
       </View>
       <LiveHeartRate />
       <Button variant="secondary" label="Finish" onPress={requestFinish} style={styles.finish} />
