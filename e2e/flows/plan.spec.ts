@@ -68,3 +68,13 @@ test('asks before another day replaces unsaved edits in the detail pane', async 
 
   await expect(editor.getField('Name')).toHaveValue('Lower A');
 });
+
+test('returns the detail pane to the first day when an added day is deleted', async ({ page }) => {
+  await page.setViewportSize(TABLET);
+  await editor.addDay('Arms', 'Saturday');
+  await editor.saveDay();
+  await editor.pressButton('Delete day');
+  await editor.pressButton('Delete');
+
+  await expect(editor.getField('Name')).toHaveValue('Upper A');
+});

@@ -43,7 +43,7 @@ test('day editor', async ({ page }) => {
   const editor = await openPlan(page);
   await editor.pressRow('Upper A');
   await captureScreen(page, 'plan-day-editor');
-  await editor.pressRow('Day:');
+  await editor.openWeekdaySheet();
   await captureScreen(page, 'plan-weekday');
   await editor.pressButton('Close');
   await editor.pressButton('Options for Barbell Row');

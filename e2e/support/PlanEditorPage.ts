@@ -62,11 +62,15 @@ export class PlanEditorPage {
     await this.waitForSheetsToClose();
   }
 
+  async openWeekdaySheet() {
+    await this.page.getByRole('button', { name: /^Day [A-Z]/ }).click();
+  }
+
   /** Opens the editor on a new day. `weekday` is a full name, such as `Monday`. */
   async addDay(name, weekday) {
     await this.pressRow('Add day');
     await this.getField('Name').fill(name);
-    await this.pressRow('Day:');
+    await this.openWeekdaySheet();
     await this.pressSheetRow(weekday, 'radio');
     await this.waitForSheetsToClose();
   }

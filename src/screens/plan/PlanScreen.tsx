@@ -78,11 +78,11 @@ export function PlanScreen(): ReactElement {
 
   return (
     <>
-      {!isWide && draft?.isDirty ? (
-        editor
-      ) : (
-        <ListDetailLayout list={list} detail={editor ?? emptyDetail} />
-      )}
+      <ListDetailLayout
+        list={list}
+        detail={editor ?? emptyDetail}
+        narrowPane={draft?.isDirty ? 'detail' : 'list'}
+      />
       <DiscardChangesSheet {...discardSheetProps} />
     </>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useIsWideLayout } from '../../components/layout/useIsWideLayout';
 import type { DiscardChangesSheetProps } from '../../components/sheets/DiscardChangesSheet';
 import { sortByWeekday } from '../../domain/program/program';
@@ -8,6 +7,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { selectActiveProgramRecords } from '../../store/plan/planSelectors';
 import { useDayDraft, type DayDraft } from './dayEditor/useDayDraft';
+import { useDaySelection } from './useDaySelection';
 
 interface PlanScreenState {
   isWide: boolean;
@@ -25,9 +25,8 @@ export function usePlanScreen(): PlanScreenState {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const records = useAppSelector(selectActiveProgramRecords);
-  const [selection, setSelection] = useState<{ programId: string; dayId: string } | null>(null);
   const programId = records?.program.id;
-  const selectedDayId = selection?.programId === programId ? selection?.dayId : undefined;
+  const [selectedDayId, selectDay] = useDaySelection(records);
   const draft = useDayDraft(
     records,
     selectedDayId ?? sortByWeekday(records?.program.days ?? [])[0]?.id,
@@ -35,8 +34,8 @@ export function usePlanScreen(): PlanScreenState {
   const guard = useUnsavedChangesGuard(draft?.isDirty ?? false);
 
   // Pins the default day once it is edited, because a new weekday can change which day is first.
-  if (programId && draft?.isDirty && !selectedDayId) {
-    setSelection({ programId, dayId: draft.day.id });
+  if (draft?.isDirty && !selectedDayId) {
+    selectDay(draft.day.id);
   }
 
   function leaveDraft(action: () => void): void {
@@ -53,7 +52,7 @@ export function usePlanScreen(): PlanScreenState {
     if (!isWide) {
       navigation.navigate('DayEditor', { programId, dayId });
     } else if (dayId !== draft?.day.id) {
-      leaveDraft(() => setSelection({ programId, dayId }));
+      leaveDraft(() => selectDay(dayId));
     }
   }
 
@@ -63,7 +62,7 @@ export function usePlanScreen(): PlanScreenState {
     draft,
     discardSheetProps: guard.sheetProps,
     openDay,
-    clearSelection: () => setSelection(null),
+    clearSelection: () => selectDay(undefined),
     leaveDraft,
   };
 }

@@ -39,7 +39,9 @@ export function ProgramCard({
           ) : (
             <Overline text="Not active" color={colors.textSecondary} />
           )}
-          <AppText variant="heroTitle">{program.name}</AppText>
+          <AppText variant="heroTitle" numberOfLines={3}>
+            {program.name}
+          </AppText>
         </View>
         <ProgramMenu program={program} {...menuProps} />
       </View>

@@ -20,7 +20,6 @@ export function DayFields({ draft }: DayFieldsProps): ReactElement {
   const surface = useControlSurface();
   const isNarrow = useIsNarrowLayout();
   const weekdaySheet = useSheet();
-  const weekdayName = formatWeekday(draft.day.weekday, 'weekday');
 
   return (
     <View style={styles.row}>
@@ -34,15 +33,11 @@ export function DayFields({ draft }: DayFieldsProps): ReactElement {
         onChangeText={name => draft.applyDayEdit(day => ({ ...day, name }))}
         style={styles.name}
       />
-      <AppPressable
-        aria-label={`Day: ${weekdayName}`}
-        onPress={() => weekdaySheet.open()}
-        style={[styles.weekday, surface]}
-      >
+      <AppPressable onPress={() => weekdaySheet.open()} style={[styles.weekday, surface]}>
         <View>
           <AppText variant="overline">Day</AppText>
           <AppText variant="input">
-            {isNarrow ? formatWeekday(draft.day.weekday, 'shortWeekday') : weekdayName}
+            {formatWeekday(draft.day.weekday, isNarrow ? 'shortWeekday' : 'weekday')}
           </AppText>
         </View>
         <ChevronDown size={iconSizes.row} color={colors.textSecondary} />
