@@ -9,7 +9,6 @@ import { logSlice, type LogState } from './log/logSlice';
 import type { PersistSlice } from './persistence/slicePersistence';
 import { storageApi } from './persistence/storageApi';
 import { storageSlice, type StorageState } from './persistence/storageSlice';
-import { createCompanionReducers, type CompanionSlices } from './companions/companionReducers';
 import { createFoodReducers, type FoodSlices } from './food/foodReducers';
 import { createOnboardingReducers, type OnboardingSlices } from './onboarding/onboardingReducers';
 import { createPhotoReducers, type PhotoSlices } from './photos/photoReducers';
@@ -18,14 +17,7 @@ import { createSyncReducers, type SyncSlices } from './sync/syncReducers';
 import { createWorkoutReducers, type WorkoutSlices } from './workout/workoutReducers';
 
 export interface RootState
-  extends
-    CompanionSlices,
-    FoodSlices,
-    OnboardingSlices,
-    PhotoSlices,
-    PlannerSlices,
-    SyncSlices,
-    WorkoutSlices {
+  extends FoodSlices, OnboardingSlices, PhotoSlices, PlannerSlices, SyncSlices, WorkoutSlices {
   deviceSettings: DeviceSettings;
   deviceStatus: DeviceStatus;
   log: LogState;
@@ -40,7 +32,6 @@ export function createRootReducer(persistSlice: PersistSlice): Reducer<RootState
     log: logSlice.reducer,
     storage: storageSlice.reducer,
     storageApi: storageApi.reducer,
-    ...createCompanionReducers(persistSlice),
     ...createFoodReducers(persistSlice),
     ...createOnboardingReducers(persistSlice),
     ...createPhotoReducers(persistSlice),
