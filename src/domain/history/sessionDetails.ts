@@ -1,7 +1,7 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { formatNumber } from '../../utils/formatNumber';
-import { localDateSchema, toTimestamp, type LocalDate } from '../calendar/localDate';
+import { localDateSchema, toLocalDate, toTimestamp, type LocalDate } from '../calendar/localDate';
 import { timeOfDaySchema, toTimeOfDay, type TimeOfDay } from '../calendar/timeOfDay';
 import { listSurroundingDates } from '../schedule/plannedWorkouts';
 import type { Session } from '../session/session';
@@ -51,10 +51,11 @@ export function getSessionDetails({
 /** Creates the form's schema. It accepts the values that `session` already has. */
 export function createSessionDetailsSchema(
   session: Session,
-  today: LocalDate,
+  now: number,
 ): z.ZodType<SessionDetails, SessionDetails> {
   const stored = getSessionDetails(session);
-  return z.object({
+  const today = toLocalDate(now);
+  const fieldsSchema = z.object({
     name: z
       .string()
       .trim()
@@ -75,6 +76,14 @@ export function createSessionDetailsSchema(
       ),
     note: createNoteSchema(stored.note),
   });
+  // A start later today would rank above the next workout, and so decide the targets after it.
+  return fieldsSchema.refine(
+    ({ date, startTime }) => {
+      const isUnchanged = date === stored.date && startTime === stored.startTime;
+      return isUnchanged || date !== today || startTime <= toTimeOfDay(now);
+    },
+    { path: ['startTime'], message: 'Pick a start time that has already passed.' },
+  );
 }
 
 /** Applies `changes`. Timestamps change only with their fields, so a new time zone moves nothing. */

@@ -3,6 +3,7 @@ import {
   buildSessionExercise,
   buildSet,
 } from '../../../../test/builders/recordBuilders';
+import { toTimestamp } from '../../calendar/localDate';
 import { deleteSet } from '../editSession';
 import { fillMissingWeights } from '../pastSession';
 import {
@@ -48,6 +49,17 @@ describe('applySessionDetails', () => {
 });
 
 describe('createSessionDetailsSchema', () => {
+  const now = toTimestamp('2027-01-11', '12:00');
+
+  it.each([
+    ['12:00', true],
+    ['12:01', false],
+  ])('validates a start today at %s as %p', (startTime, expected) => {
+    const session = buildSession();
+    const details = { ...getSessionDetails(session), date: '2027-01-11', startTime };
+    expect(createSessionDetailsSchema(session, now).safeParse(details).success).toBe(expected);
+  });
+
   it.each([
     ['name', ' '],
     ['date', '2027-01-12'],
@@ -57,7 +69,7 @@ describe('createSessionDetailsSchema', () => {
     ['note', 'x'.repeat(1001)],
   ])('rejects an invalid %s (case %#)', (field, text) => {
     const session = buildSession();
-    const { error } = createSessionDetailsSchema(session, '2027-01-11').safeParse({
+    const { error } = createSessionDetailsSchema(session, now).safeParse({
       ...getSessionDetails(session),
       [field]: text,
     });
@@ -67,8 +79,7 @@ describe('createSessionDetailsSchema', () => {
   it('accepts the unchanged values of an imported session beyond the limits', () => {
     const session = buildSession({ name: 'x'.repeat(100), note: 'x'.repeat(2000), startedAt: 0 });
     expect(
-      createSessionDetailsSchema(session, '2027-01-11').safeParse(getSessionDetails(session))
-        .success,
+      createSessionDetailsSchema(session, now).safeParse(getSessionDetails(session)).success,
     ).toBe(true);
   });
 });

@@ -13,8 +13,8 @@ import {
   getSessionDetails,
 } from '../../../domain/history/sessionDetails';
 import type { Session } from '../../../domain/session/session';
-import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useServices } from '../../../hooks/useServices';
 import { DateRow } from '../../progress/components/DateRow';
 import { TimeRow } from '../../settings/components/TimeRow';
 import type { ApplySessionEdit } from './useSetEditor';
@@ -31,14 +31,14 @@ export function SessionDetailsSheet({
   onEdit,
   ...sheetProps
 }: SessionDetailsSheetProps): ReactElement {
-  const today = useCurrentDate();
+  const { clock } = useServices();
   const { save, isSaving, errorMessage } = useSaveAction('inline');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: getSessionDetails(session),
-    resolver: zodResolver(createSessionDetailsSchema(session, today)),
+    resolver: zodResolver(createSessionDetailsSchema(session, clock.now())),
   });
   const { isDirty, dirtyFields } = formState;
-  const date = useController({ control, name: 'date' });
+  const date = useController({ control, name: 'date', rules: { deps: 'startTime' } });
   const startTime = useController({ control, name: 'startTime' });
 
   const submitForm = handleSubmit(details =>
@@ -76,7 +76,7 @@ export function SessionDetailsSheet({
           onChange={startTime.field.onChange}
         />
       </ListGroup>
-      <FieldError message={date.fieldState.error?.message} />
+      <FieldError message={(date.fieldState.error ?? startTime.fieldState.error)?.message} />
       <FormTextField
         control={control}
         name="minutes"
