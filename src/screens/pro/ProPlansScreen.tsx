@@ -49,7 +49,7 @@ export function ProPlansScreen(): ReactElement {
         {selectedPrice && (
           <>
             <AppText variant="caption">{describeTerms(selectedPrice, storeName)}</AppText>
-            <ProBenefits />
+            <ProBenefits variant="plain" />
           </>
         )}
       </PushedScreen>

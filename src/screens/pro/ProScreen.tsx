@@ -19,7 +19,9 @@ export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): 
   const { heading, isPro, canOpenPlans, hasFinishedWorkout, actions, openPlans, goBack } =
     useProOffer(route.params.source);
   const isIntro = route.params.source === 'summary';
-  const secondaryAction = isIntro ? { label: 'Not now', onPress: goBack } : actions.restoreAction;
+  const secondaryAction = isIntro
+    ? { label: 'Not now', onPress: goBack }
+    : { ...actions.restoreAction, label: 'Restore purchases' };
   const footer = (
     <>
       <BillingNotice actions={actions} />
@@ -38,7 +40,7 @@ export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): 
   const content = (
     <>
       <ProHeading {...heading} />
-      <ProBenefits />
+      <ProBenefits variant="hero" />
       <FreeFeatures />
     </>
   );

@@ -53,7 +53,7 @@ export function useBillingActions(): BillingActions {
     outcome,
     isPurchasing: runningOperation === 'purchase',
     purchase: plan => runOperation('purchase', purchasePro(plan)),
-    restoreAction: createAction('Restore purchases', 'restore', restorePro()),
+    restoreAction: createAction('Restore', 'restore', restorePro()),
     verifyAction: createAction('Retry', 'verify', refreshEntitlement()),
     manageAction: createLinkAction('Manage subscription', billing.store.managementUrl),
     termsAction: createLinkAction('Terms', billing.store.termsUrl),

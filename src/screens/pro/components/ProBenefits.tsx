@@ -10,6 +10,10 @@ import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
 import { colors, iconSizes, sizes, spacing } from '../../../theme';
 
+interface ProBenefitsProps {
+  variant: 'hero' | 'plain';
+}
+
 const BENEFITS = [
   {
     icon: Sparkles,
@@ -24,9 +28,9 @@ const BENEFITS = [
   { icon: KeyRound, title: 'No key needed', caption: 'Nothing to set up, still no account' },
 ];
 
-export function ProBenefits(): ReactElement {
+export function ProBenefits({ variant }: ProBenefitsProps): ReactElement {
   return (
-    <Card variant="hero" style={styles.card}>
+    <Card variant={variant} style={styles.card}>
       <View style={styles.row}>
         <Logo />
         <View style={styles.text}>
