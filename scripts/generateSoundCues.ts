@@ -1,5 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { getCueFileName, SOUND_CUES, type SoundCue } from '../src/services/photos/Sounds';
+import { getCueFileName, SOUND_CUES, type SoundCue } from '../src/services/device/Sounds';
 
 /** The iOS project bundles the same files by reference. */
 const OUTPUT_DIRECTORY = 'android/app/src/main/res/raw';

@@ -1,4 +1,4 @@
-import { asyncNoop, identity, noop } from 'es-toolkit';
+import { asyncNoop, identity } from 'es-toolkit';
 import { createCipher } from '../../src/services/photos/cipher';
 import type { PhotoFileStore } from '../../src/services/photos/PhotoFileStore';
 import type { PhotoServices } from '../../src/services/photos/PhotoServices';
@@ -25,6 +25,5 @@ export function createDevPhotoServices({ parameters }: DevContext): PhotoService
     decodeImage: decodeBrowserImage,
     photoFileStore: parameters.photos === 'damaged' ? truncateSidePhotos(fileStore) : fileStore,
     privacyCover: { setEnabled: asyncNoop },
-    sounds: { play: noop, playAlert: noop },
   };
 }

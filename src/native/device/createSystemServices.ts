@@ -9,6 +9,7 @@ import { deviceHaptics } from './haptics';
 import { deviceLifecycle } from './lifecycle';
 import { deviceNotifications } from './notifications';
 import { deviceSecureStore } from './secureStore';
+import { deviceSounds } from './sounds';
 
 export function createSystemServices(): SystemServices {
   return {
@@ -21,6 +22,7 @@ export function createSystemServices(): SystemServices {
     lifecycle: deviceLifecycle,
     notifications: deviceNotifications,
     secureStore: deviceSecureStore,
+    sounds: deviceSounds,
     systemLinks: {
       openSettings: () => Linking.openSettings(),
       openUrl: url => Linking.openURL(url),

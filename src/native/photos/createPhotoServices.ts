@@ -9,7 +9,6 @@ import { decodeDeviceImage } from './decodeDeviceImage';
 import { DeviceCameraView } from './DeviceCameraView';
 import { deviceMotionSensor } from './motionSensor';
 import { devicePhotoFileStore } from './photoFileStore';
-import { deviceSounds } from './sounds';
 
 export function createPhotoServices(_base: BaseServices): PhotoServices {
   return {
@@ -21,6 +20,5 @@ export function createPhotoServices(_base: BaseServices): PhotoServices {
     motionSensor: deviceMotionSensor,
     photoFileStore: devicePhotoFileStore,
     privacyCover: NativePrivacyCover,
-    sounds: deviceSounds,
   };
 }

@@ -6,6 +6,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { Lifecycle } from './Lifecycle';
 import type { Notifications } from './Notifications';
 import type { SecureStore } from './SecureStore';
+import type { Sounds } from './Sounds';
 import type { SystemLinks } from './SystemLinks';
 import type { WakeLock } from './WakeLock';
 
@@ -21,6 +22,7 @@ export interface SystemServices {
   lifecycle: Lifecycle;
   notifications: Notifications;
   secureStore: SecureStore;
+  sounds: Sounds;
   systemLinks: SystemLinks;
   wakeLock: WakeLock;
 }

@@ -6,7 +6,6 @@ import type { DecodeImage } from './DecodedImage';
 import type { MotionSensor } from './MotionSensor';
 import type { PhotoFileStore } from './PhotoFileStore';
 import type { PrivacyCover } from './PrivacyCover';
-import type { Sounds } from './Sounds';
 
 export interface PhotoServices {
   biometrics: Biometrics;
@@ -17,5 +16,4 @@ export interface PhotoServices {
   motionSensor: MotionSensor;
   photoFileStore: PhotoFileStore;
   privacyCover: PrivacyCover;
-  sounds: Sounds;
 }

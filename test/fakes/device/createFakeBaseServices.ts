@@ -4,6 +4,7 @@ import type { DateTimePickerProps } from '../../../src/services/device/DateTimeP
 import type { TextFile } from '../../../src/services/device/FileSharing';
 import type { HapticPattern } from '../../../src/services/device/Haptics';
 import type { LifecycleState } from '../../../src/services/device/Lifecycle';
+import type { SoundCue } from '../../../src/services/device/Sounds';
 import { createEmitter } from '../../../src/utils/emitter';
 import { createFakeClock } from './fakeClock';
 import { createFakeConnectivity } from './fakeConnectivity';
@@ -31,6 +32,7 @@ export function createFakeBaseServices() {
   };
   const sharedFiles: TextFile[] = [];
   const playedPatterns: HapticPattern[] = [];
+  const playedCues: Array<SoundCue | 'alert'> = [];
   const openedUrls: string[] = [];
 
   return {
@@ -55,6 +57,11 @@ export function createFakeBaseServices() {
     lifecycle: createEmitter<LifecycleState>(),
     notifications: createFakeNotifications(),
     secureStore: createFakeSecureStore(),
+    sounds: {
+      playedCues,
+      play: (cue: SoundCue) => playedCues.push(cue),
+      playAlert: () => playedCues.push('alert'),
+    },
     systemLinks: {
       openedUrls,
       async openSettings() {

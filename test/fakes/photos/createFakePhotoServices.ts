@@ -4,7 +4,6 @@ import type { Pose } from '../../../src/domain/photos/photoSet';
 import type { Acceleration } from '../../../src/domain/photos/shutter';
 import { createCipher } from '../../../src/services/photos/cipher';
 import type { DecodedImage } from '../../../src/services/photos/DecodedImage';
-import type { SoundCue } from '../../../src/services/photos/Sounds';
 import { createEmitter } from '../../../src/utils/emitter';
 import type { FakeBaseServices } from '../device/createFakeBaseServices';
 import { createFakeBiometrics } from './fakeBiometrics';
@@ -13,7 +12,6 @@ import { createFakePhotoFileStore } from './fakePhotoFileStore';
 
 export function createFakePhotoServices(_base: FakeBaseServices) {
   const decodedImages: Array<{ jpeg: Bytes; isDisposed: boolean }> = [];
-  const playedCues: Array<SoundCue | 'alert'> = [];
   const privacyCover = {
     isEnabled: false,
     async setEnabled(isEnabled: boolean) {
@@ -41,10 +39,5 @@ export function createFakePhotoServices(_base: FakeBaseServices) {
     motionSensor: createEmitter<Acceleration>(),
     photoFileStore: createFakePhotoFileStore(),
     privacyCover,
-    sounds: {
-      playedCues,
-      play: (cue: SoundCue) => playedCues.push(cue),
-      playAlert: () => playedCues.push('alert'),
-    },
   };
 }

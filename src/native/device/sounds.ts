@@ -1,7 +1,7 @@
 import { memoize, once } from 'es-toolkit';
 import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
-import { getCueFileName, type SoundCue, type Sounds } from '../../services/photos/Sounds';
+import { getCueFileName, type SoundCue, type Sounds } from '../../services/device/Sounds';
 
 // A sound that failed to load ignores `play`.
 function loadSound(cue: SoundCue): Promise<Sound> {
