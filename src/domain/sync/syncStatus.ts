@@ -55,7 +55,9 @@ export function formatEventTime(timestamp: number, today: LocalDate): string {
 
 export function describeSyncStatus(status: ChannelStatus, today: LocalDate): string {
   if (!status.isEnabled) {
-    return status.wasZoneDeleted ? 'Turned off: the iCloud copy was deleted' : 'Off';
+    return status.wasZoneDeleted
+      ? 'Turned off: the iCloud copy was deleted'
+      : 'Off · not backed up';
   }
   if (status.failure) {
     return FAILURE_LABELS[status.failure] + (status.hasPendingChanges ? ' · changes waiting' : '');

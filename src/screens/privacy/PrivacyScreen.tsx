@@ -51,7 +51,7 @@ export function PrivacyScreen(): ReactElement {
           icon={Archive}
           iconColor={colors.textChart}
           label="Phone backups and transfers"
-          caption="Can include your log, but never your photos."
+          caption="Never include your photos. They may include your log, but don’t count on it."
         />
         {isAppleDevice && (
           <ListRow

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Tv from 'lucide-react-native/icons/tv';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
@@ -10,6 +11,7 @@ import { selectLastFoodSearchAt } from '../../store/food/foodSearchSlice';
 import { selectLastReceiptTransmission } from '../../store/planner/entitlementSlice';
 import { selectAiProvider, selectLastPlanTransmission } from '../../store/planner/plannerSlice';
 import { useGetSyncStateQuery } from '../../store/sync/syncApi';
+import { selectSync } from '../../store/sync/syncSlice';
 
 /** One kind of data that can leave the phone. */
 export interface Disclosure {
@@ -25,6 +27,7 @@ export interface Disclosure {
 export function useDisclosures(): Disclosure[] {
   const { cloudStore } = useServices();
   const { data: sync } = useGetSyncStateQuery();
+  const { liveSessionSentAt } = useAppSelector(selectSync);
   const foodSearchAt = useAppSelector(selectLastFoodSearchAt);
   const isHosted = useAppSelector(selectAiProvider) === 'hosted';
   const planTransmission = useAppSelector(selectLastPlanTransmission);
@@ -36,8 +39,15 @@ export function useDisclosures(): Disclosure[] {
       title: 'Your log',
       recipient: 'To your private iCloud',
       description:
-        'Plans, workouts, food, body weights and training settings, while iCloud sync is on. The workout in progress goes too, for your Apple TV. We can’t read any of it.',
+        'Plans, workouts, food, water, body weights and training settings, while iCloud sync is on. We can’t read any of it. Turning sync off leaves that copy in iCloud.',
       sentAt: sync?.log.lastSentAt,
+    },
+    {
+      icon: Tv,
+      title: 'The workout in progress',
+      recipient: 'To your private iCloud',
+      description: 'Its sets and rest timer, for your Apple TV, while iCloud sync is on.',
+      sentAt: liveSessionSentAt,
     },
     {
       icon: Camera,

@@ -10,7 +10,7 @@ import {
 import { readSyncState, unbindAccount, type StoredSyncState } from '../../storage/sync/syncState';
 import { deviceSettingsChanged } from '../device/deviceSettingsSlice';
 import type { AppThunk } from '../types';
-import { syncRequested } from './syncSlice';
+import { logSyncToggled, syncRequested } from './syncSlice';
 
 /** The sync switches are stored with their queue. This copies them into the device settings. */
 export function loadSyncSettings(): AppThunk<Promise<StoredSyncState>> {
@@ -36,7 +36,10 @@ function changeSyncSettings(change: TransactionBody<void>): AppThunk {
 }
 
 export function setLogSync(isEnabled: boolean): AppThunk {
-  return changeSyncSettings(transaction => setLogSyncEnabled(transaction, isEnabled));
+  return async dispatch => {
+    await dispatch(changeSyncSettings(transaction => setLogSyncEnabled(transaction, isEnabled)));
+    dispatch(logSyncToggled(isEnabled));
+  };
 }
 
 export function enablePhotoSync(): AppThunk {

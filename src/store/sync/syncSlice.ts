@@ -1,8 +1,13 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { timestampSchema } from '../../domain/record/storedRecord';
 import type { SyncResult } from '../../storage/sync/syncAllChannels';
 
-export const persistedSyncSchema = z.object({ isRestoreOfferDismissed: z.boolean() });
+export const persistedSyncSchema = z.object({
+  isRestoreOfferDismissed: z.boolean(),
+  isSyncOfferDismissed: z.boolean(),
+  liveSessionSentAt: timestampSchema.nullable(),
+});
 
 export interface SyncState extends z.infer<typeof persistedSyncSchema> {
   isSyncing: boolean;
@@ -15,6 +20,8 @@ export interface SyncState extends z.infer<typeof persistedSyncSchema> {
 
 const initialState: SyncState = {
   isRestoreOfferDismissed: false,
+  isSyncOfferDismissed: false,
+  liveSessionSentAt: null,
   isSyncing: false,
   failures: {},
   consecutiveFailureCount: 0,
@@ -39,9 +46,26 @@ export const syncSlice = createSlice({
     restoreOfferDismissed(state) {
       state.isRestoreOfferDismissed = true;
     },
+    syncOfferDismissed(state) {
+      state.isSyncOfferDismissed = true;
+    },
+    /** Disabling declines the offer. Enabling resets it, for when sync later turns itself off. */
+    logSyncToggled(state, { payload: isEnabled }: PayloadAction<boolean>) {
+      state.isSyncOfferDismissed = !isEnabled;
+    },
+    liveSessionSent(state, { payload: sentAt }: PayloadAction<number>) {
+      state.liveSessionSentAt = sentAt;
+    },
   },
   selectors: { selectSync: state => state },
 });
 
-export const { syncStarted, syncSettled, restoreOfferDismissed } = syncSlice.actions;
+export const {
+  syncStarted,
+  syncSettled,
+  restoreOfferDismissed,
+  syncOfferDismissed,
+  logSyncToggled,
+  liveSessionSent,
+} = syncSlice.actions;
 export const { selectSync } = syncSlice.selectors;
