@@ -6,6 +6,7 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { selectIsOnline } from '../device/deviceStatusSlice';
 import { selectIsLaunched } from '../persistence/storageSlice';
 import { selectCanPublishToCloud } from '../sync/syncSelectors';
+import { liveSessionSent, selectSync } from '../sync/syncSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { debounceInForeground } from './debounceInForeground';
 import { selectWorkoutSnapshot } from './publishSnapshots';
@@ -23,12 +24,13 @@ function selectLiveWorkout(state: RootState): WorkoutSnapshot | null | undefined
 }
 
 function publishLiveSession(): AppThunk {
-  return async (_dispatch, getState, context) => {
+  return async (dispatch, getState, context) => {
     const { cloudStore, clock } = context.services;
     const workout = selectLiveWorkout(getState());
     if (workout !== undefined) {
       await verifyAccount(context);
       const payload = serializeSnapshot({ publishedAt: clock.now(), workout });
+      dispatch(liveSessionSent(clock.now()));
       await requestInZone(cloudStore, 'live', () =>
         cloudStore.saveRecords('live', [{ name: RECORD_NAME, payload }], 'overwrite'),
       );
@@ -40,6 +42,8 @@ function publishLiveSession(): AppThunk {
 export function registerLiveSessionListener(startListening: StartListening): void {
   // The queue stops an older snapshot from overwriting a newer one.
   const runTask = createTaskQueue();
+  // A rate limit outlasts the effect that received it, which the next set cancels.
+  let retryAt = 0;
   startListening({
     predicate: (_action, state, previousState) => {
       const previousWorkout = selectLiveWorkout(previousState);
@@ -49,7 +53,12 @@ export function registerLiveSessionListener(startListening: StartListening): voi
     },
     effect: async (_action, listener) => {
       const { condition, delay, dispatch, getState } = listener;
+      const { clock } = listener.extra.services;
       await debounceInForeground(listener, DEBOUNCE_MS);
+      const rateLimitMs = Math.max(retryAt, selectSync(getState()).retryAt) - clock.now();
+      if (rateLimitMs > 0) {
+        await delay(rateLimitMs);
+      }
       while (true) {
         if (!selectIsOnline(getState())) {
           await condition((_nextAction, state) => selectIsOnline(state));
@@ -63,6 +72,7 @@ export function registerLiveSessionListener(startListening: StartListening): voi
           if (!(error instanceof CloudError)) {
             throw error;
           }
+          retryAt = clock.now() + error.retryAfterMs;
           await delay(Math.max(RETRY_DELAY_MS, error.retryAfterMs));
         }
       }

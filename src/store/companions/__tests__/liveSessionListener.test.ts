@@ -20,6 +20,16 @@ async function readLiveRecord({ services }, delayMs = 1000) {
   return record && JSON.parse(record.payload);
 }
 
+async function startRateLimitedWorkout(app, retryAfterMs) {
+  app.services.cloudStore.beforeRequest = () => {
+    throw new CloudError('rateLimited', { retryAfterMs });
+  };
+  const workout = await startPlannedWorkout(app);
+  await jest.advanceTimersByTimeAsync(1000);
+  app.services.cloudStore.beforeRequest = undefined;
+  return workout;
+}
+
 describe('live session record', () => {
   it('holds the workout after a set is logged', async () => {
     const app = await createSyncedStore();
@@ -75,15 +85,20 @@ describe('live session record', () => {
 
   it('is retried only after the delay that iCloud asks for', async () => {
     const app = await createSyncedStore();
-    app.services.cloudStore.beforeRequest = () => {
-      throw new CloudError('rateLimited', { retryAfterMs: 30_000 });
-    };
-    await startPlannedWorkout(app);
-    await jest.advanceTimersByTimeAsync(1000);
 
-    app.services.cloudStore.beforeRequest = undefined;
+    await startRateLimitedWorkout(app, 30_000);
 
     expect(await readLiveRecord(app, 20_000)).toBeUndefined();
     expect((await readLiveRecord(app, 10_000)).data.workout.name).toBe('Upper A');
+  });
+
+  it('is not written during that delay when another set is logged', async () => {
+    const app = await createSyncedStore();
+    const { setIds } = await startRateLimitedWorkout(app, 30_000);
+
+    await app.store.dispatch(logWorkoutSet(setIds[0]));
+
+    expect(await readLiveRecord(app, 20_000)).toBeUndefined();
+    expect((await readLiveRecord(app, 20_000)).data.workout).toEqual(getPublishedWorkout(app));
   });
 });
