@@ -60,3 +60,24 @@ export function interceptRequest({ cloudStore }, hook, method, action) {
     }
   };
 }
+
+/** Returns two devices with photo sync on that both hold `set`. */
+export async function createSharedSet() {
+  const phone = createSyncDevice();
+  const tablet = createSyncDevice(phone.cloud);
+  const set = await phone.savePhotoSet();
+  for (const device of [phone, tablet]) {
+    await device.enablePhotoSync();
+    await device.runSync();
+  }
+  return { phone, tablet, set };
+}
+
+export function listCloudSetIds({ cloud }, accountId) {
+  return Object.keys(getCloudRecords(cloud, 'photos', accountId)).filter(name => name !== 'vault');
+}
+
+export async function readImageStatus({ photoVault }, set) {
+  photoVault.unlock();
+  return (await photoVault.loadImage(set, { pose: 'back', size: 'full' })).status;
+}

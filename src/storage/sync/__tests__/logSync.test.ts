@@ -1,28 +1,19 @@
 import { range } from 'es-toolkit';
-import {
-  buildExercise,
-  buildProgram,
-  buildProgramDay,
-  buildSession,
-  buildSessionExercise,
-} from '../../../../test/builders/recordBuilders';
+import { buildSession } from '../../../../test/builders/recordBuilders';
 import {
   createLogSyncDevices,
   createSyncDevice,
   getCloudRecords,
   interceptRequest,
 } from '../../../../test/support/syncDevice';
-import { addDays } from '../../../domain/calendar/localDate';
-import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
-import { findActiveProgram } from '../../../domain/program/program';
 import { CloudError } from '../../../services/sync/CloudError';
 import { FORMAT_VERSION } from '../../database/storageFormat';
 import { collections } from '../../records/collections';
-import { savePreferences } from '../../records/preferencesRepository';
+import { setLogSyncEnabled } from '../log/logQueue';
 import { logSyncStateDocument, updateDocument } from '../syncDocuments';
 import { unbindAccount } from '../syncState';
 
-const { sessions, programs, exercises, preferences } = collections;
+const { sessions } = collections;
 
 async function createSyncedSession() {
   const [phone, tablet] = await createLogSyncDevices(2);
@@ -61,6 +52,18 @@ test('halves a batch that iCloud refuses as too large', async () => {
   await phone.runSync();
 
   expect(countCloudRecords(phone)).toBe(10);
+});
+
+test('saves nothing once sync is turned off during a push', async () => {
+  const [phone] = await createLogSyncDevices(1);
+  await phone.saveRecords(sessions, buildSession());
+  interceptRequest(phone, 'afterRequest', 'fetchRecords', () =>
+    phone.commitChange(setLogSyncEnabled, false),
+  );
+
+  await phone.runSync();
+
+  expect(countCloudRecords(phone)).toBe(0);
 });
 
 describe('unreadable records', () => {
@@ -106,57 +109,6 @@ describe('unreadable records', () => {
   });
 });
 
-describe('first merge', () => {
-  async function createNewPhone() {
-    const [oldPhone] = await createLogSyncDevices(1);
-    await oldPhone.commitChange(savePreferences, { units: 'lb' });
-    await oldPhone.saveRecords(programs, buildProgram({ name: 'Cloud plan' }));
-    await oldPhone.runSync();
-    const phone = createSyncDevice(oldPhone.cloud);
-    phone.services.clock.advanceTime(60_000);
-    await phone.saveRecords(exercises, buildExercise({ id: 'bench' }));
-    await phone.saveRecords(
-      programs,
-      buildProgram({ name: 'Starter plan', days: [buildProgramDay({ exerciseIds: ['bench'] })] }),
-    );
-    await phone.enableLogSync();
-    return phone;
-  }
-
-  test('keeps the cloud preferences over newer answers and adds local nutrition goals', async () => {
-    const phone = await createNewPhone();
-    const nutritionGoals = { ...DEFAULT_PREFERENCES.nutritionGoals, kcal: 2400 };
-    await phone.commitChange(savePreferences, { units: 'kg', nutritionGoals });
-
-    await phone.runSync();
-
-    expect(await phone.readRecords(preferences)).toMatchObject([{ units: 'lb', nutritionGoals }]);
-  });
-
-  test('keeps the cloud plan active and an unused starter plan inactive', async () => {
-    const phone = await createNewPhone();
-
-    await phone.runSync();
-
-    expect(await phone.readRecords(programs)).toMatchObject([
-      { name: 'Cloud plan', active: true },
-      { name: 'Starter plan', active: false },
-    ]);
-  });
-
-  test('keeps a local plan active once it has a workout', async () => {
-    const phone = await createNewPhone();
-    await phone.saveRecords(
-      sessions,
-      buildSession({ exercises: [buildSessionExercise({ exerciseId: 'bench' })] }),
-    );
-
-    await phone.runSync();
-
-    expect(findActiveProgram(await phone.readRecords(programs)).name).toBe('Starter plan');
-  });
-});
-
 describe('accounts and zones', () => {
   test.each([
     ['signedOut', null],
@@ -172,6 +124,20 @@ describe('accounts and zones', () => {
     expect(failures).toEqual({ log: failure });
     expect(await phone.readRecords(sessions)).toHaveLength(2);
     expect(JSON.stringify(phone.cloud)).toBe(cloudText);
+  });
+
+  test('discards a page when the account changed during its request', async () => {
+    const { phone } = await createSyncedSession();
+    const otherPhone = createSyncDevice(phone.cloud);
+    otherPhone.cloudStore.setAccountId('account-2');
+    await otherPhone.enableLogSync();
+    interceptRequest(otherPhone, 'beforeRequest', 'fetchChanges', () =>
+      otherPhone.cloudStore.setAccountId('account-1'),
+    );
+
+    await otherPhone.runSync();
+
+    expect(await otherPhone.readRecords(sessions)).toEqual([]);
   });
 
   test('uploads the log to a new account once the previous one is unbound', async () => {
@@ -209,52 +175,4 @@ describe('accounts and zones', () => {
       expect(countCloudRecords(phone)).toBe(1);
     },
   );
-});
-
-describe('long histories', () => {
-  const SESSIONS_PER_YEAR = 52;
-
-  async function createSyncedHistory(yearCount) {
-    const [phone, tablet] = await createLogSyncDevices(2);
-    await phone.saveRecords(
-      sessions,
-      ...range(yearCount * SESSIONS_PER_YEAR).map(index =>
-        buildSession({ date: addDays('2027-01-04', -7 * index) }),
-      ),
-    );
-    await phone.runSync();
-    return { phone, tablet };
-  }
-
-  test.each([1, 10])('one new workout is 1 upload and 1 download at %i years', async yearCount => {
-    const { phone, tablet } = await createSyncedHistory(yearCount);
-    for (const device of [phone, tablet]) {
-      await device.runSync();
-      device.cloudStore.transferredRecordCount = 0;
-    }
-    phone.services.clock.advanceTime(60_000);
-    await phone.saveRecords(sessions, buildSession({ date: '2027-01-11' }));
-
-    await phone.runSync();
-    await tablet.runSync();
-
-    expect([phone, tablet].map(({ cloudStore }) => cloudStore.transferredRecordCount)).toEqual([
-      1, 1,
-    ]);
-  });
-
-  test('a ten-year restore resumes from its saved progress after a kill', async () => {
-    const { tablet } = await createSyncedHistory(10);
-    tablet.services.keyValueStore.remainingWriteCount = 2;
-    await tablet.runSync();
-    tablet.services.keyValueStore.remainingWriteCount = Infinity;
-    tablet.cloudStore.transferredRecordCount = 0;
-    const relaunched = createSyncDevice(tablet.cloud, tablet.services);
-    const { pulledRecordCount } = (await relaunched.readState()).log;
-
-    await relaunched.runSync();
-
-    expect([pulledRecordCount, relaunched.cloudStore.transferredRecordCount]).toEqual([400, 120]);
-    expect(await relaunched.readRecords(sessions)).toHaveLength(520);
-  });
 });

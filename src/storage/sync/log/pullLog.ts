@@ -51,6 +51,8 @@ async function applyPage(transaction: Transaction, { records, token }: ChangePag
 export async function pullLog(context: SyncContext): Promise<boolean> {
   while (await isLogSyncEnabled(context.database)) {
     const page = await fetchNextPage(context);
+    // The account can change during the request.
+    await verifyAccount(context);
     await context.database.transact(transaction => applyPage(transaction, page));
     if (!page.hasMore) {
       return true;

@@ -7,7 +7,7 @@ import { removeOperations } from '../pendingOperations';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
 import { logSyncStateDocument, updateDocument } from '../syncDocuments';
-import { listLogPushes, readQueuedVersions } from './logQueue';
+import { isLogSyncEnabled, listLogPushes, readQueuedVersions } from './logQueue';
 import { decodeLogRecord, encodeLogRecord, getRecordName, type LogVersion } from './logRecords';
 
 /** The versions to push, by operation id. */
@@ -42,7 +42,7 @@ async function pushVersions(context: SyncContext, versions: LogVersion[]): Promi
     return shouldSave ? [{ ...record, changeTag: remoteRecord?.changeTag }] : [];
   });
   await verifyAccount(context);
-  if (saves.length > 0) {
+  if (saves.length > 0 && (await isLogSyncEnabled(context.database))) {
     await context.database.transact(transaction =>
       updateDocument(transaction, logSyncStateDocument, { lastSentAt: transaction.now }),
     );

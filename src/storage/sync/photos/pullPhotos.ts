@@ -3,8 +3,8 @@ import { PHOTO_FORMAT_VERSION } from '../../../domain/photos/photoFile';
 import { parsePayload } from '../../../domain/sync/parsePayload';
 import { catchMissingZone, isCloudError } from '../../../services/sync/CloudError';
 import type { CloudRecord } from '../../../services/sync/CloudStore';
-import { readDeviceKey, unwrapSetKey } from '../../photos/photoKeys';
-import { findPhotoSet, readPhotoIndex } from '../../photos/photoSetRepository';
+import { readPhotoIndex } from '../../photos/photoSetRepository';
+import { hasLocalCopy } from '../../photos/transferPhotos';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
 import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
@@ -45,14 +45,9 @@ async function pullZone(
   }
 }
 
-async function canOpenSet({ database, services }: SyncContext, setId: string): Promise<boolean> {
-  const set = await findPhotoSet(database, setId);
-  return Boolean(set && (await unwrapSetKey(services, set, await readDeviceKey(services))));
-}
-
 async function downloadSet(context: SyncContext, { name, payload }: CloudRecord): Promise<void> {
   const { cloudStore } = context.services;
-  if (name === VAULT_RECORD_NAME || (await canOpenSet(context, name))) {
+  if (name === VAULT_RECORD_NAME || (await hasLocalCopy(context, name))) {
     return;
   }
   if ((await catchMissingZone(cloudStore.fetchRecords('photoTombstones', [name])))?.length) {
@@ -77,14 +72,14 @@ async function downloadSet(context: SyncContext, { name, payload }: CloudRecord)
 
 /**
  * True after an app update that reads a newer format, and on a phone restored from a device
- * backup, which holds the token and the sets but neither their files nor their key.
+ * backup, which holds the token and the sets but not their files.
  */
 async function needsFullPull(context: SyncContext): Promise<boolean> {
   const { outdatedFormatVersion } = await context.database.read(photoSyncStateDocument);
   const oldestSet = (await readPhotoIndex(context.database)).at(-1);
   return (
     (outdatedFormatVersion ?? PHOTO_FORMAT_VERSION) < PHOTO_FORMAT_VERSION ||
-    (oldestSet !== undefined && !(await canOpenSet(context, oldestSet.id)))
+    (oldestSet !== undefined && !(await hasLocalCopy(context, oldestSet.id)))
   );
 }
 

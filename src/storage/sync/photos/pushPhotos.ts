@@ -1,6 +1,5 @@
-import { isEqual } from 'es-toolkit';
-import { catchMissingZone } from '../../../services/sync/CloudError';
-import type { CloudStore } from '../../../services/sync/CloudStore';
+import { attemptAsync, isEqual, uniq } from 'es-toolkit';
+import { catchMissingZone, isCloudError } from '../../../services/sync/CloudError';
 import { requestInBatches } from '../../../services/sync/requestInBatches';
 import { requestInZone } from '../../../services/sync/requestInZone';
 import type { DocumentReader } from '../../database/document';
@@ -12,55 +11,80 @@ import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
 import { encodePhotoRecord } from './photoRecords';
 import { isPhotoSyncEnabled, restartPhotoSync } from './photoSyncSettings';
 
-function saveTombstones(cloudStore: CloudStore, setIds: string[]): Promise<void> {
-  const tombstones = setIds.map(name => ({ name, payload: '{}' }));
-  return requestInBatches(tombstones, batch =>
-    requestInZone(cloudStore, 'photoTombstones', () =>
+function saveTombstones(context: SyncContext, setIds: string[]): Promise<void> {
+  const { cloudStore } = context.services;
+  // CloudKit rejects a request that names a record twice.
+  const tombstones = uniq(setIds).map(name => ({ name, payload: '{}' }));
+  return requestInBatches(tombstones, async batch => {
+    await verifyAccount(context);
+    await requestInZone(cloudStore, 'photoTombstones', () =>
       cloudStore.saveRecords('photoTombstones', batch, 'overwrite'),
-    ),
-  );
+    );
+  });
 }
 
-/** Deletes before it saves tombstones, because a full iCloud accepts no new record. */
+/**
+ * Saves the tombstones first, because a device that finds the zone deleted stops pulling them. A
+ * full iCloud accepts them only after the deletions have freed space.
+ */
 export async function pushPhotoDeletions(context: SyncContext): Promise<void> {
   const { database, services } = context;
   const { cloudStore } = services;
   const { operations } = await database.read(pendingOperationsDocument);
-  for (const deletion of operations.filter(operation => operation.kind === 'photoDelete')) {
-    const { photoSetId, tombstoneIds } = deletion.payload;
+  const deletions = operations.filter(operation => operation.kind === 'photoDelete');
+  if (deletions.length === 0) {
+    return;
+  }
+  const tombstoneIds = deletions.flatMap(({ payload }) => payload.tombstoneIds);
+  const [tombstoneError] = await attemptAsync(() => saveTombstones(context, tombstoneIds));
+  if (tombstoneError && !isCloudError(tombstoneError, 'quotaExceeded')) {
+    throw tombstoneError;
+  }
+  for (const { photoSetId } of deletions.map(({ payload }) => payload)) {
     await verifyAccount(context);
     await catchMissingZone(
       photoSetId ? cloudStore.deleteRecord('photos', photoSetId) : cloudStore.deleteZone('photos'),
     );
-    await saveTombstones(cloudStore, tombstoneIds);
-    await database.transact(async transaction => {
-      await removeOperations(transaction, operation => isEqual(operation, deletion));
-      if (photoSetId === null) {
-        await restartPhotoSync(transaction, await isPhotoSyncEnabled(transaction));
-      }
-    });
   }
-}
-
-/** Resolves false when the set has no cloud copy and this device cannot open it. */
-async function uploadSet(context: SyncContext, setId: string): Promise<boolean> {
-  const { cloudStore } = context.services;
-  const [cloudCopy] = await cloudStore.fetchRecords('photos', [setId]);
-  const set = cloudCopy ? null : await context.photoVault.exportSet(setId);
-  if (set) {
-    await verifyAccount(context);
-    await context.database.transact(transaction =>
-      updateDocument(transaction, photoSyncStateDocument, { lastSentAt: transaction.now }),
+  if (tombstoneError) {
+    await saveTombstones(context, tombstoneIds);
+  }
+  await database.transact(async transaction => {
+    await removeOperations(transaction, operation =>
+      deletions.some(deletion => isEqual(operation, deletion)),
     );
-    await cloudStore.saveRecords('photos', [encodePhotoRecord(set)], 'ifUnchanged');
-  }
-  return Boolean(cloudCopy ?? set);
+    if (deletions.some(({ payload }) => payload.photoSetId === null)) {
+      await restartPhotoSync(transaction, await isPhotoSyncEnabled(transaction));
+    }
+  });
 }
 
 async function isQueued(reader: DocumentReader, operationId: string): Promise<boolean> {
   return (await reader.read(pendingOperationsDocument)).operations.some(
     ({ id }) => id === operationId,
   );
+}
+
+/** Resolves whether the set has a cloud copy afterwards. */
+async function uploadSet(
+  context: SyncContext,
+  setId: string,
+  operationId: string,
+): Promise<boolean> {
+  const { cloudStore } = context.services;
+  if ((await cloudStore.fetchRecords('photos', [setId])).length > 0) {
+    return true;
+  }
+  const set = await context.photoVault.exportSet(setId);
+  await verifyAccount(context);
+  if (!set || !(await isQueued(context.database, operationId))) {
+    return false;
+  }
+  await context.database.transact(transaction =>
+    updateDocument(transaction, photoSyncStateDocument, { lastSentAt: transaction.now }),
+  );
+  await cloudStore.saveRecords('photos', [encodePhotoRecord(set)], 'ifUnchanged');
+  return true;
 }
 
 export async function pushPhotoUploads(context: SyncContext): Promise<void> {
@@ -70,7 +94,7 @@ export async function pushPhotoUploads(context: SyncContext): Promise<void> {
     // Turning sync off drops the remaining uploads while this loop runs.
     if (await isQueued(database, upload.id)) {
       const { photoSetId } = upload.payload;
-      const hasCloudCopy = await uploadSet(context, photoSetId);
+      const hasCloudCopy = await uploadSet(context, photoSetId, upload.id);
       await database.transact(transaction =>
         hasCloudCopy
           ? completePhotoUpload(transaction, photoSetId, photoSetId)

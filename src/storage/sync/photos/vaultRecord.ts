@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { parsePayload } from '../../../domain/sync/parsePayload';
 import { catchMissingZone } from '../../../services/sync/CloudError';
+import type { TaggedRecord } from '../../../services/sync/CloudStore';
 import { requestInZone } from '../../../services/sync/requestInZone';
 import type { Transaction } from '../../database/transaction';
 import { verifyAccount } from '../syncAccount';
@@ -22,15 +23,24 @@ async function leaveDeletedZone(transaction: Transaction): Promise<void> {
   });
 }
 
+export async function fetchVaultRecord({
+  services,
+}: SyncContext): Promise<TaggedRecord | undefined> {
+  return (
+    await catchMissingZone(services.cloudStore.fetchRecords('photos', [VAULT_RECORD_NAME]))
+  )?.[0];
+}
+
 /**
  * Syncs the zone's generation and Show on TV. If the zone that this device joined was deleted,
  * photo sync turns off, so that no photo returns to iCloud unless the lifter asks.
  */
-export async function syncVaultRecord(context: SyncContext): Promise<void> {
+export async function syncVaultRecord(
+  context: SyncContext,
+  record: TaggedRecord | undefined,
+): Promise<void> {
   const { database, services } = context;
   const { cloudStore, createId } = services;
-  const [record] =
-    (await catchMissingZone(cloudStore.fetchRecords('photos', [VAULT_RECORD_NAME]))) ?? [];
   await verifyAccount(context);
   const remote = record && parsePayload(vaultSchema, record.payload);
   const state = await database.read(photoSyncStateDocument);
