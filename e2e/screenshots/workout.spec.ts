@@ -60,6 +60,10 @@ test('logging sets', async ({ page }) => {
   await captureScreen(page, 'workout-record');
   await workout.fillSet('Set 1', {});
   await captureScreen(page, 'workout-edit-logged-set');
+  await openApp(page, { scenario: 'trained', now: '2027-01-11T18:45:00Z' });
+  await captureScreen(page, 'workout-second-hour');
+  await workout.pressExerciseOption('History and records');
+  await captureScreen(page, 'workout-exercise-history');
 });
 
 test('a superset and the Summary', async ({ page }) => {

@@ -13,10 +13,18 @@ export class WorkoutPage extends PlanEditorPage {
     }
   }
 
+  /** Playwright scrolls the page when it retries a click that the double-tap guard intercepted. */
+  async waitForTapGuard() {
+    await this.page.waitForFunction(
+      () => !document.elementFromPoint(1, innerHeight / 2).ariaHidden,
+    );
+  }
+
   async logSet(name) {
     await this.pressRow(`${name},`);
     await this.pressButton('Done');
     await expect(this.page.getByRole('button', { name: 'Done', exact: true })).toBeHidden();
+    await this.waitForTapGuard();
   }
 
   async logSets(setCount) {

@@ -23,7 +23,7 @@ interface SummaryHeroProps {
 const MAX_LARGE_TITLE_LENGTH = 10;
 
 function describeVolumeChange({ percentage, previousDate }: VolumeChange): string {
-  const date = formatDate(previousDate, 'short');
+  const date = formatDate(previousDate, 'short').replace(' ', '\u00a0');
   return percentage === 0
     ? `Same volume as ${date}`
     : `${Math.abs(percentage)}% ${percentage > 0 ? 'more' : 'less'} volume than ${date}`;
