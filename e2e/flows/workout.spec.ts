@@ -73,6 +73,7 @@ test.describe('a double tap', () => {
   }
 
   test('of Undo leaves an earlier set unlogged', async ({ page }) => {
+    await workout.openExercise('Dumbbell Curl');
     await workout.logSets(2);
     await workout.pressRow('Set 1,');
 

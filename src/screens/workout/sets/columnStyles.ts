@@ -11,7 +11,7 @@ export const columnStyles = {
     paddingHorizontal: spacing.sm,
   },
   status: { width: sizes.dayDisc },
-  last: { flex: 5 },
+  last: { flex: 5.5 },
   weight: { flex: 6 },
   amount: { flex: 4, textAlign: 'center' },
   effort: { width: workoutSizes.effortColumn },
