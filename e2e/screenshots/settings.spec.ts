@@ -27,10 +27,10 @@ test('gym days sheet', async ({ page }) => {
   await captureScreen(page, 'settings-gym-days');
 });
 
-for (const label of ['Goal', 'Equipment']) {
+for (const label of ['Training goal', 'Equipment', 'Nutrition goals']) {
   test(`${label} sheet`, async ({ page }) => {
     await openSettings(page);
     await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
-    await captureScreen(page, `settings-${label.toLowerCase()}`);
+    await captureScreen(page, `settings-${label.toLowerCase().replace(' ', '-')}`);
   });
 }

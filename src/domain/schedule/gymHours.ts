@@ -28,14 +28,21 @@ export function isWithinGymHours(
   return hasStartedToday || (gymDays.includes(getWeekday(addDays(date, -1))) && time < gymEnd);
 }
 
+/** Returns the local date, or the previous one while its gym hours run past midnight. */
+export function getGymDate(gymHours: GymHours, now: number): LocalDate {
+  const today = toLocalDate(now);
+  const isPastMidnight = isWithinGymHours(gymHours, now) && toTimeOfDay(now) < gymHours.gymStart;
+  return isPastMidnight ? addDays(today, -1) : today;
+}
+
 /**
- * Returns the date of workout one: today within gym hours, and otherwise the date on which gym
- * hours next start. With no gym days it is today.
+ * Returns the date of workout one: the date on which the current gym hours started, or on which
+ * the next ones start. With no gym days it is today.
  */
 export function getFirstWorkoutDate(gymHours: GymHours, now: number): LocalDate {
   const today = toLocalDate(now);
   if (isWithinGymHours(gymHours, now)) {
-    return today;
+    return getGymDate(gymHours, now);
   }
   const earliestDate = toTimeOfDay(now) < gymHours.gymStart ? today : addDays(today, 1);
   const dates = listDates(earliestDate, WEEKDAYS.length);

@@ -3,14 +3,10 @@ import { estimateDayMinutes } from '../program/estimateDayMinutes';
 import type { TrainingContext } from '../session/plannedExercise';
 import type { Session } from '../session/session';
 import type { SessionDigest } from '../statistics/sessionDigest';
+import { getComebackPhase, type ComebackPhase } from './comeback';
 import { listCompletedSessions, type PlannedWorkout, type Schedule } from './plannedWorkouts';
 import { getTodayState, type TodayState } from './todayState';
-import {
-  isComeback,
-  listDayTargets,
-  listSessionTargets,
-  type WorkoutTarget,
-} from './workoutTargets';
+import { listDayTargets, listSessionTargets, type WorkoutTarget } from './workoutTargets';
 
 interface TargetList {
   targets: WorkoutTarget[];
@@ -20,7 +16,11 @@ interface TargetList {
 
 /** `workout` is the one whose targets are listed: the missed one, or else the next. */
 export type PlannedOverview = Exclude<TodayState, { kind: 'noPlan' }> &
-  TargetList & { workout: PlannedWorkout; estimatedMinutes: number; isComeback: boolean };
+  TargetList & {
+    workout: PlannedWorkout;
+    estimatedMinutes: number;
+    comebackPhase: ComebackPhase | null;
+  };
 
 export type ActiveOverview = { kind: 'inProgress'; session: Session } & TargetList;
 
@@ -33,12 +33,13 @@ export function buildTodayOverview(
   context: TrainingContext,
   activeSession: Session | null,
   today: LocalDate,
+  gymDate?: LocalDate,
 ): TodayOverview {
   if (activeSession) {
     const targets = listSessionTargets(context, activeSession);
     return { kind: 'inProgress', session: activeSession, targets, targetDate: today };
   }
-  const state = getTodayState(schedule, today);
+  const state = getTodayState(schedule, today, gymDate);
   if (state.kind === 'noPlan') {
     return { ...state, session: listCompletedSessions(schedule, today).at(-1) };
   }
@@ -51,7 +52,7 @@ export function buildTodayOverview(
     workout,
     targetDate,
     targets,
-    isComeback: isComeback(targets),
+    comebackPhase: getComebackPhase(schedule, targets, today),
     estimatedMinutes: estimateDayMinutes(workout.day, exercises, context.movements),
   };
 }

@@ -21,7 +21,8 @@ export type TodayState =
   | { kind: 'notStarted'; nextWorkout: PlannedWorkout }
   | { kind: 'rest'; nextWorkout: PlannedWorkout };
 
-export function getTodayState(schedule: Schedule, today: LocalDate): TodayState {
+/** `gymDate` is the result of `getGymDate`. Its workout is due, not missed. */
+export function getTodayState(schedule: Schedule, today: LocalDate, gymDate = today): TodayState {
   const nextWorkout = findNextWorkout(schedule, today);
   if (!schedule.program || !nextWorkout) {
     return { kind: 'noPlan' };
@@ -31,6 +32,9 @@ export function getTodayState(schedule: Schedule, today: LocalDate): TodayState 
     return { kind: 'done', nextWorkout, session };
   }
   const missedWorkout = findMissedWorkout(schedule, today);
+  if (missedWorkout?.date === gymDate) {
+    return { kind: 'due', nextWorkout: missedWorkout, missedWorkout: undefined };
+  }
   if (nextWorkout.date === today) {
     return { kind: 'due', nextWorkout, missedWorkout };
   }

@@ -2,7 +2,6 @@ import type { LocalDate } from '../calendar/localDate';
 import type { Movement } from '../movement/movement';
 import { groupDayExercises } from '../program/dayGroups';
 import type { ProgramDay } from '../program/program';
-import { formatReason } from '../progression/presentation/formatReason';
 import type { ExercisePlan } from '../progression/progression';
 import { planDay, type TrainingContext } from '../session/plannedExercise';
 import type { Session } from '../session/session';
@@ -60,13 +59,4 @@ export function listSessionTargets(
       supersetLetter: pairId ? SUPERSET_LETTERS[Number(isSecond)] : undefined,
     };
   });
-}
-
-export function countIncreases(targets: readonly WorkoutTarget[]): number {
-  return targets.filter(({ plan }) => formatReason(plan).tone === 'increase').length;
-}
-
-/** A workout is a comeback when most of its exercises are in a ramp. */
-export function isComeback(targets: readonly WorkoutTarget[]): boolean {
-  return targets.filter(({ plan }) => plan.state.rampStep !== null).length > targets.length / 2;
 }

@@ -1,18 +1,19 @@
-import { useMemo } from 'react';
 import { buildStarterPlan } from '../../data/templates/starterPlan';
 import { getWeekday, type LocalDate } from '../../domain/calendar/localDate';
 import type { Answers } from '../../domain/onboarding/onboardingDraft';
 import { buildPlanOverview, type PlanOverview } from '../../domain/onboarding/planOverview';
-import { buildProgramRecords } from '../../domain/program/programOutline';
+import { buildProgramRecords, type ProgramRecords } from '../../domain/program/programOutline';
 import { formatRelativeDate } from '../../domain/schedule/formatSchedule';
-import { getFirstWorkoutDate } from '../../domain/schedule/gymHours';
+import { getFirstWorkoutDate, getGymDate } from '../../domain/schedule/gymHours';
 import { listMorningBriefs } from '../../domain/schedule/morningBriefs';
+import { rescheduleProgram } from '../../domain/schedule/rescheduleProgram';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useServices } from '../../hooks/useServices';
 import { selectDeviceSettings } from '../../store/device/deviceSettingsSlice';
 import { selectActiveProgram, selectTrainingContext } from '../../store/log/logSelectors';
+import { selectPlanAction } from '../../store/onboarding/onboardingSelectors';
 import {
   completeOnboarding,
   type CompletionOptions,
@@ -30,7 +31,7 @@ interface ReadyPageModel {
 }
 
 function describeStart(firstDate: LocalDate, today: LocalDate, { gymDays }: Answers): string {
-  if (firstDate === today) {
+  if (firstDate <= today) {
     return 'Today is a gym day, so workout one is ready when you are.';
   }
   const cause = gymDays.includes(getWeekday(today))
@@ -44,26 +45,30 @@ export function useReadyPage(answers: Answers): ReadyPageModel {
   const { clock, createId } = useServices();
   const today = useCurrentDate();
   const activeProgram = useAppSelector(selectActiveProgram);
+  const planAction = useAppSelector(selectPlanAction);
   const { sessions } = useAppSelector(selectSchedule);
   const { exercises, movements } = useAppSelector(selectTrainingContext);
   const { morningTime } = useAppSelector(selectDeviceSettings);
   const { save, isSaving } = useSaveAction();
 
   const now = clock.now();
-  const startsOn = getFirstWorkoutDate(answers, now);
-  const records = useMemo(
-    () =>
-      activeProgram
-        ? { program: activeProgram, exercises: [...exercises.values()] }
-        : buildProgramRecords(buildStarterPlan(answers), {
-            createId,
-            source: 'manual',
-            active: true,
-            startsOn,
-          }),
-    [activeProgram, exercises, answers, createId, startsOn],
-  );
-  const plan = buildPlanOverview(records, sessions, movements, today);
+
+  function buildPreviewRecords(): ProgramRecords {
+    if (!activeProgram) {
+      return buildProgramRecords(buildStarterPlan(answers), {
+        createId,
+        source: 'manual',
+        active: true,
+        startsOn: getFirstWorkoutDate(answers, now),
+      });
+    }
+    const movedProgram =
+      planAction === 'reschedule' ? rescheduleProgram(activeProgram, sessions, answers, now) : null;
+    return { program: movedProgram ?? activeProgram, exercises: [...exercises.values()] };
+  }
+
+  const records = buildPreviewRecords();
+  const plan = buildPlanOverview(records, sessions, movements, getGymDate(answers, now));
   const [firstBrief] = listMorningBriefs(
     { program: records.program, sessions },
     { gymDays: answers.gymDays, morningTime, now },

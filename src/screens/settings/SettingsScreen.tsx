@@ -15,6 +15,8 @@ import { LogSyncRows } from '../sync/LogSyncRows';
 import { CliRow } from '../transfer/CliRow';
 import { TransferRows } from '../transfer/TransferRows';
 import { BarbellSettingsRow } from '../workout/barbell/BarbellSettingsRow';
+import { NutritionGoalsRow } from './components/NutritionGoalsRow';
+import { PlanProfileRows } from './components/PlanProfileRows';
 import { ProfileRow } from './components/ProfileRow';
 import { TrainingRows } from './components/TrainingRows';
 import { WorkoutSwitchRows } from './components/WorkoutSwitchRows';
@@ -31,6 +33,10 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title="Training">
         <TrainingRows />
       </ListGroup>
+      <ListGroup title="About you">
+        <PlanProfileRows />
+        <NutritionGoalsRow />
+      </ListGroup>
       <ListGroup title="During a workout">
         <WorkoutSwitchRows />
         <BarbellSettingsRow />
@@ -38,7 +44,6 @@ export function SettingsScreen(): ReactElement {
       <ListGroup title="Your data">
         {cloudStore.isSupported && <LogSyncRows />}
         {healthSource.isSupported && <HealthSyncRow />}
-        <TransferRows />
         <ListRow
           icon={ShieldCheck}
           iconColor={colors.textChart}
@@ -46,6 +51,9 @@ export function SettingsScreen(): ReactElement {
           caption="What leaves this phone, and when"
           onPress={() => navigation.navigate('Privacy')}
         />
+      </ListGroup>
+      <ListGroup title="Import and export">
+        <TransferRows />
       </ListGroup>
       <ListGroup title="AI and tools">
         <AiProviderRow />

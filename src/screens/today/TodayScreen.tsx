@@ -17,7 +17,7 @@ import { useOnboardingDestination } from './useOnboardingDestination';
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDate();
-  useOnboardingDestination(today);
+  useOnboardingDestination();
   return (
     <TabScreen
       overline={formatDate(today, 'long')}

@@ -12,7 +12,7 @@ export function useSkipWorkout(): (workout: PlannedWorkout) => void {
     save(async () => {
       const session = await dispatch(skipWorkout(workout));
       showToast({
-        message: `${workout.day.name} skipped. Its targets wait for next time.`,
+        message: `${workout.day.name} skipped.`,
         action: { label: 'Undo', onPress: () => save(() => dispatch(undoSkip(session))) },
       });
     });

@@ -3,6 +3,7 @@ import { answersSchema, getGymDaysError } from '../../domain/onboarding/onboardi
 import { DEFAULT_PREFERENCES } from '../../domain/preferences/preferences';
 import { selectActiveProgram, selectPreferences } from '../log/logSelectors';
 import type { RootState } from '../types';
+import type { PlanAction } from './answerThunks';
 import { selectDraftAnswers } from './onboardingSlice';
 
 /** A program that was imported without preferences supplies the gym days. */
@@ -29,4 +30,12 @@ export function selectHasExistingSetup(state: RootState): boolean {
     selectPreferences(state) !== DEFAULT_PREFERENCES &&
     getGymDaysError(selectAnswers(state)) === null
   );
+}
+
+/** An active program, whether imported, restored or saved before a kill, is never replaced. */
+export function selectPlanAction(state: RootState): PlanAction {
+  if (!selectActiveProgram(state)) {
+    return 'create';
+  }
+  return selectDraftAnswers(state).gymDays ? 'reschedule' : 'keep';
 }

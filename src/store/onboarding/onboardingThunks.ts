@@ -1,10 +1,9 @@
 import type { OnboardingDraft } from '../../domain/onboarding/onboardingDraft';
 import { saveDeviceSettings } from '../device/deviceSettingsThunks';
-import { selectActiveProgram } from '../log/logSelectors';
 import { flushSettings } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 import { saveAnswers } from './answerThunks';
-import { selectAnswers, selectHasExistingSetup } from './onboardingSelectors';
+import { selectAnswers, selectHasExistingSetup, selectPlanAction } from './onboardingSelectors';
 import {
   destinationChanged,
   draftChanged,
@@ -24,13 +23,12 @@ export function saveDraft(changes: Partial<Omit<OnboardingDraft, 'id' | 'updated
   };
 }
 
-/** An active program, whether imported, restored or saved before a kill, is never replaced. */
 export function completeOnboarding({
   isPlanSkipped,
   destination,
 }: CompletionOptions = {}): AppThunk {
   return async (dispatch, getState) => {
-    const planAction = isPlanSkipped || selectActiveProgram(getState()) ? 'keep' : 'create';
+    const planAction = isPlanSkipped ? 'keep' : selectPlanAction(getState());
     const hasAnswers = Object.keys(selectDraftAnswers(getState())).length > 0;
     // Rewriting restored preferences would outrank another device's edit of them.
     if (hasAnswers || !selectHasExistingSetup(getState())) {

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { LocalDate } from '../../domain/calendar/localDate';
 import { formatMorningBrief } from '../../domain/schedule/formatMorningBrief';
 import { listMorningBriefs } from '../../domain/schedule/morningBriefs';
 import type { Reminder } from '../../services/device/Notifications';
@@ -7,6 +8,7 @@ import { lifecycleChanged } from '../device/deviceStatusSlice';
 import { selectTrainingContext } from '../log/logSelectors';
 import { appLaunched, selectIsLaunched } from '../persistence/storageSlice';
 import type { RootState, StartListening } from '../types';
+import { selectActiveWorkout } from '../workout/workoutSlice';
 import { selectSchedule } from './scheduleSelectors';
 
 function selectBriefTime(state: RootState): string | null {
@@ -14,10 +16,15 @@ function selectBriefTime(state: RootState): string | null {
   return hasCompletedOnboarding && morningBrief ? morningTime : null;
 }
 
+function selectActiveDate(state: RootState): LocalDate | undefined {
+  return selectActiveWorkout(state)?.session.date;
+}
+
 /** Everything that the briefs depend on; null while Morning brief is off. */
 const selectBriefInput = createSelector(
-  [selectBriefTime, selectSchedule, selectTrainingContext],
-  (morningTime, schedule, context) => (morningTime ? { morningTime, schedule, context } : null),
+  [selectBriefTime, selectSchedule, selectTrainingContext, selectActiveDate],
+  (morningTime, schedule, context, activeDate) =>
+    morningTime ? { morningTime, schedule, context, activeDate } : null,
 );
 
 function buildReminders(state: RootState, now: number): Reminder[] {
@@ -25,12 +32,14 @@ function buildReminders(state: RootState, now: number): Reminder[] {
   if (!input) {
     return [];
   }
-  const { morningTime, schedule, context } = input;
+  const { morningTime, schedule, context, activeDate } = input;
   const { gymDays } = context.preferences;
-  return listMorningBriefs(schedule, { gymDays, morningTime, now }).map(brief => ({
-    timestamp: brief.timestamp,
-    ...formatMorningBrief(context, brief),
-  }));
+  return listMorningBriefs(schedule, { gymDays, morningTime, now })
+    .filter(brief => brief.date !== activeDate)
+    .map(brief => ({
+      timestamp: brief.timestamp,
+      ...formatMorningBrief(context, brief),
+    }));
 }
 
 /** Launching and resuming extend the window of briefs and apply a new permission or time zone. */

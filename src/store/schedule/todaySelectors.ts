@@ -12,6 +12,14 @@ function selectDateArgument(_state: RootState, today: LocalDate): LocalDate {
   return today;
 }
 
+function selectGymDateArgument(
+  _state: RootState,
+  today: LocalDate,
+  gymDate: LocalDate = today,
+): LocalDate {
+  return gymDate;
+}
+
 function selectActiveSession(state: RootState): Session | null {
   return selectActiveWorkout(state)?.session ?? null;
 }
@@ -19,6 +27,12 @@ function selectActiveSession(state: RootState): Session | null {
 export const selectWeekStrip = createSelector([selectSchedule, selectDateArgument], buildWeekStrip);
 
 export const selectTodayOverview = createSelector(
-  [selectSchedule, selectTrainingContext, selectActiveSession, selectDateArgument],
+  [
+    selectSchedule,
+    selectTrainingContext,
+    selectActiveSession,
+    selectDateArgument,
+    selectGymDateArgument,
+  ],
   buildTodayOverview,
 );

@@ -35,7 +35,7 @@ describe('getFirstWorkoutDate', () => {
     ['evening', TUESDAY, '18:00', WEDNESDAY],
     ['evening', WEDNESDAY, '21:30', NEXT_MONDAY],
     ['overnight', MONDAY, '12:00', MONDAY],
-    ['overnight', TUESDAY, '01:00', TUESDAY],
+    ['overnight', TUESDAY, '01:00', MONDAY],
     ['overnight', TUESDAY, '02:00', NEXT_MONDAY],
   ])('for %s hours on %s at %s returns %s', (name, date, time, expected) => {
     expect(getFirstWorkoutDate(GYM_HOURS[name], toTimestamp(date, time))).toBe(expected);

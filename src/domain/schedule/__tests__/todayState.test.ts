@@ -49,6 +49,13 @@ describe('getTodayState', () => {
     });
   });
 
+  it('keeps yesterday’s workout due while its gym hours run past midnight', () => {
+    expect(getTodayState(buildSchedule(), TUESDAY, MONDAY)).toMatchObject({
+      kind: 'due',
+      nextWorkout: { date: MONDAY },
+    });
+  });
+
   it('returns notStarted on a planned weekday before startsOn', () => {
     expect(getTodayState(buildSchedule({ startsOn: FRIDAY }), WEDNESDAY)).toMatchObject({
       kind: 'notStarted',

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedProgress } from '../../../components/charts/SegmentedProgress';
+import { DoubleTapGuard } from '../../../components/layout/DoubleTapGuard';
 import { Screen } from '../../../components/layout/Screen';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
@@ -51,15 +52,18 @@ export function StepPage({
     </View>
   );
   return (
-    <Screen hasGlow header={header} footer={footer}>
-      <RestoreBanner />
-      <View style={styles.heading}>
-        <Overline text={overline} />
-        <AppText variant="tabTitle">{title}</AppText>
-        <AppText color={colors.textSecondary}>{caption}</AppText>
-      </View>
-      {children}
-    </Screen>
+    <>
+      <Screen hasGlow header={header} footer={footer}>
+        <RestoreBanner />
+        <View style={styles.heading}>
+          <Overline text={overline} />
+          <AppText variant="tabTitle">{title}</AppText>
+          <AppText color={colors.textSecondary}>{caption}</AppText>
+        </View>
+        {children}
+      </Screen>
+      <DoubleTapGuard />
+    </>
   );
 }
 

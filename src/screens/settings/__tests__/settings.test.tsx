@@ -56,13 +56,27 @@ describe('Settings', () => {
   it('leaves the plan unchanged when the goal changes', async () => {
     const { store } = await renderSettings();
     const program = selectActiveProgram(store.getState());
-    await pressControl(/^Goal/);
+    await pressControl(/^Training goal/);
     await pressControl(/Get stronger/, 'radio');
 
     await pressControl('Save');
 
-    expect(await screen.findByRole('button', { name: /^Goal.*Get stronger/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Training goal.*Get stronger/ }),
+    ).toBeOnTheScreen();
     expect(selectActiveProgram(store.getState())).toBe(program);
+  });
+
+  it('shows a saved calorie goal on the nutrition row', async () => {
+    await renderSettings();
+    await pressControl(/^Nutrition goals/);
+    await fireEvent.changeText(await screen.findByLabelText(/^Calories/), '2400');
+
+    await pressControl('Save goals');
+
+    expect(
+      await screen.findByRole('button', { name: /^Nutrition goals.*2,400 kcal/ }),
+    ).toBeOnTheScreen();
   });
 
   it('opens the system settings from a denied notification permission', async () => {

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
+import { useSheet } from '../../../hooks/useSheet';
 import { AnswersSheet, type AnswersSheetProps } from './AnswersSheet';
 
 interface AnswersRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'caption' | 'value'> {
@@ -7,16 +8,11 @@ interface AnswersRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'caption
 }
 
 export function AnswersRow({ fields, ...rowProps }: AnswersRowProps): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+  const sheet = useSheet();
   return (
     <>
-      <ListRow onPress={() => setIsEditing(true)} {...rowProps} />
-      <AnswersSheet
-        isVisible={isEditing}
-        title={rowProps.label}
-        fields={fields}
-        onClose={() => setIsEditing(false)}
-      />
+      <ListRow onPress={() => sheet.open()} {...rowProps} />
+      <AnswersSheet key={sheet.key} title={rowProps.label} fields={fields} {...sheet.props} />
     </>
   );
 }

@@ -35,7 +35,7 @@ export function AnswersSheet({
   const program = useAppSelector(selectActiveProgram);
   const [changes, setChanges] = useState<Partial<Answers>>({});
   const [isNewPlanRequested, setIsNewPlanRequested] = useState(false);
-  const { save, isSaving, errorMessage, clearError } = useSaveAction('inline');
+  const { save, isSaving, errorMessage } = useSaveAction('inline');
 
   const answers = { ...preferences, ...changes };
   const isValid = getGymDaysError(answers) === null;
@@ -43,16 +43,9 @@ export function AnswersSheet({
     xor(answers.gymDays, preferences.gymDays).length > 0 ? 'reschedule' : 'keep';
   const planAction = isNewPlanRequested ? 'create' : currentPlanAction;
 
-  function closeSheet(): void {
-    setChanges({});
-    setIsNewPlanRequested(false);
-    clearError();
-    onClose();
-  }
-
   async function submitChanges(): Promise<void> {
     await dispatch(saveAnswers(changes, planAction));
-    closeSheet();
+    onClose();
   }
 
   const footer = (
@@ -67,7 +60,7 @@ export function AnswersSheet({
     </>
   );
   return (
-    <Sheet isVisible={isVisible} title={title} footer={footer} onClose={closeSheet}>
+    <Sheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
       {fields.map((Field, index) => (
         <Field
           key={index}

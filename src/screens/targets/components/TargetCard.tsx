@@ -16,7 +16,10 @@ interface TargetCardProps {
 
 export function TargetCard({ plan, previousPlan }: TargetCardProps): ReactElement {
   const target = formatTarget(plan);
-  const previousTarget = previousPlan?.target.weight ? formatTarget(previousPlan) : target;
+  const { unit } = plan.prescription;
+  const previousTarget = previousPlan?.target.weight
+    ? formatTarget({ ...previousPlan, prescription: { ...previousPlan.prescription, unit } })
+    : target;
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.figures}>

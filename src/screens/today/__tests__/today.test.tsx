@@ -1,14 +1,21 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildWeight } from '../../../../test/builders/recordBuilders';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
+import { completeWorkout } from '../../../../test/support/workoutActions';
+import { updatePreferences } from '../../../store/log/logThunks';
 import { selectTodayOverview } from '../../../store/schedule/todaySelectors';
 import { startWorkout } from '../../../store/workout/startWorkout';
 import { selectActiveWorkout } from '../../../store/workout/workoutSlice';
 
+async function resumeApp(services, time) {
+  services.clock.setTime(time);
+  await act(() => services.lifecycle.emit('active'));
+}
+
 /** The scenarios plan Upper A on Monday 11, Lower A on Tuesday and Upper B on Thursday. */
 async function renderToday(date = '2027-01-11', scenario = 'two-workouts') {
   const app = await renderApp({ scenario });
-  app.services.clock.setTime(`${date}T17:42:00`);
-  await act(() => app.services.lifecycle.emit('active'));
+  await resumeApp(app.services, `${date}T17:42:00`);
   return {
     ...app,
     getActiveSession: () => selectActiveWorkout(app.store.getState())?.session,
@@ -80,6 +87,50 @@ describe('Today', () => {
     expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 
+  it('starts today’s workout after another one was completed', async () => {
+    const app = await renderToday('2027-01-12');
+    await act(() => completeWorkout(app, { weight: buildWeight(40) }));
+
+    await pressControl('Do it');
+
+    expect(app.getActiveSession()).toMatchObject({ name: 'Lower A', scheduledFor: '2027-01-12' });
+  });
+
+  it('dates a workout that was started on an earlier day', async () => {
+    const { store, services } = await renderToday();
+    await act(() => store.dispatch(startWorkout({ kind: 'empty' })));
+
+    await resumeApp(services, '2027-01-13T08:00:00');
+
+    expect(screen.getByText('Started Mon 11 Jan at 17:42')).toBeOnTheScreen();
+  });
+
+  it('keeps a workout due after midnight while its gym hours run', async () => {
+    const { store, services } = await renderToday('2027-01-12');
+    await act(() => store.dispatch(updatePreferences({ gymStart: '22:00', gymEnd: '02:00' })));
+
+    await resumeApp(services, '2027-01-13T00:30:00');
+
+    expect(screen.getByText('Up next')).toBeOnTheScreen();
+  });
+
+  it('ends every ramp of the workout on Skip ramps', async () => {
+    await renderToday('2027-01-28');
+
+    await pressControl('Skip ramps');
+
+    expect(screen.queryByText(/ease in/)).not.toBeOnTheScreen();
+  });
+
+  it('restores the ramps on Undo', async () => {
+    await renderToday('2027-01-28');
+    await pressControl('Skip ramps');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  });
+
   it('opens the Plan tab from the no-plan state', async () => {
     await renderApp({ scenario: 'no-plan' });
 
@@ -106,6 +157,25 @@ describe('reason sheet', () => {
 
     expect(await screen.findByText('The rule')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Change target' })).not.toBeOnTheScreen();
+  });
+
+  it('shows the previous target in the current unit', async () => {
+    const { store } = await renderToday('2027-01-14');
+    await act(() => store.dispatch(updatePreferences({ units: 'lb' })));
+
+    await pressControl(/^Bench Press/);
+
+    expect(await screen.findByText(/^was .* lb$/)).toBeOnTheScreen();
+  });
+
+  it('stays closed when its target leaves Today and returns', async () => {
+    const { services } = await renderToday();
+    await pressControl(/^Bench Press/);
+    await resumeApp(services, '2027-01-12T17:42:00');
+
+    await resumeApp(services, '2027-01-18T17:42:00');
+
+    await waitFor(() => expect(screen.queryByText('The rule')).not.toBeOnTheScreen());
   });
 
   it('restores the full target on Skip ramp', async () => {

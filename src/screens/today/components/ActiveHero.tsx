@@ -3,7 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Overline } from '../../../components/text/Overline';
-import { toTimeOfDay } from '../../../domain/calendar/timeOfDay';
+import type { LocalDate } from '../../../domain/calendar/localDate';
+import { describeStartTime } from '../../../domain/schedule/describeToday';
 import type { Session } from '../../../domain/session/session';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { formatCount } from '../../../utils/formatNumber';
@@ -11,9 +12,10 @@ import { WorkoutHero } from './WorkoutHero';
 
 interface ActiveHeroProps {
   session: Session;
+  today: LocalDate;
 }
 
-export function ActiveHero({ session }: ActiveHeroProps): ReactElement {
+export function ActiveHero({ session, today }: ActiveHeroProps): ReactElement {
   const navigation = useNavigation();
   const sets = listSets(session);
   const doneCount = sets.filter(({ set }) => set.done).length;
@@ -21,7 +23,7 @@ export function ActiveHero({ session }: ActiveHeroProps): ReactElement {
     <WorkoutHero
       overline={<Overline text="In progress" hasDot />}
       title={session.name}
-      caption={`Started at ${toTimeOfDay(session.startedAt)}`}
+      caption={describeStartTime(session, today)}
       highlight={
         sets.length > 0 ? `${doneCount} of ${formatCount(sets.length, 'set')} done` : undefined
       }

@@ -45,7 +45,7 @@ export function OtherWorkoutRow({ dueWorkout }: OtherWorkoutRowProps): ReactElem
     actions.push({
       icon: SkipForward,
       label: 'Skip today',
-      caption: 'Your targets stay as they are',
+      caption: 'Carry on with your next workout',
       onPress: () => skipWorkout(dueWorkout),
     });
   }

@@ -25,6 +25,11 @@ function getHeading({ overview, today }: TargetListProps): { title: string; capt
 export function TargetList(props: TargetListProps): ReactElement {
   const { targets, targetDate } = props.overview;
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedTarget = targets.find(target => target.id === selectedId) ?? null;
+  // Without this, a sheet that a change of workout closed would reopen when its target returns.
+  if (selectedId && !selectedTarget) {
+    setSelectedId(null);
+  }
   return (
     <>
       {targets.length > 0 && (
@@ -41,11 +46,7 @@ export function TargetList(props: TargetListProps): ReactElement {
           ))}
         </ListGroup>
       )}
-      <ReasonSheet
-        target={targets.find(target => target.id === selectedId) ?? null}
-        date={targetDate}
-        onClose={() => setSelectedId(null)}
-      />
+      <ReasonSheet target={selectedTarget} date={targetDate} onClose={() => setSelectedId(null)} />
     </>
   );
 }

@@ -4,12 +4,13 @@ import type { LocalDate } from '../../../domain/calendar/localDate';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectTodayOverview } from '../../../store/schedule/todaySelectors';
 import { StallOffer } from '../../planner/components/StallOffer';
+import { useGymDate } from '../useGymDate';
 import { ActiveHero } from './ActiveHero';
 import { ComebackBanner } from './ComebackBanner';
 import { DoneHero } from './DoneHero';
-import { MissedWorkoutCard } from './MissedWorkoutCard';
 import { NoPlanState } from './NoPlanState';
 import { OtherWorkoutRow } from './OtherWorkoutRow';
+import { PendingWorkoutCard } from './PendingWorkoutCard';
 import { PlannedHero } from './PlannedHero';
 import { TargetList } from './TargetList';
 
@@ -19,9 +20,10 @@ interface WorkoutSectionProps {
 
 export function WorkoutSection({ today }: WorkoutSectionProps): ReactElement {
   const isFocused = useIsFocused();
+  const gymDate = useGymDate();
   // Sets that are logged while another screen covers Today do not render it.
   const overview = useAppSelector(
-    state => selectTodayOverview(state, today),
+    state => selectTodayOverview(state, today, gymDate),
     (previous, next) =>
       previous === next ||
       (!isFocused && previous.kind === 'inProgress' && next.kind === 'inProgress'),
@@ -32,11 +34,12 @@ export function WorkoutSection({ today }: WorkoutSectionProps): ReactElement {
   if (overview.kind === 'inProgress') {
     return (
       <>
-        <ActiveHero session={overview.session} />
+        <ActiveHero session={overview.session} today={today} />
         <TargetList overview={overview} today={today} />
       </>
     );
   }
+  const { workout, targets, comebackPhase } = overview;
   return (
     <>
       {overview.kind === 'done' ? (
@@ -44,13 +47,16 @@ export function WorkoutSection({ today }: WorkoutSectionProps): ReactElement {
       ) : (
         <PlannedHero overview={overview} today={today} />
       )}
-      {overview.kind === 'due' && overview.missedWorkout && !overview.isComeback && (
-        <MissedWorkoutCard workout={overview.missedWorkout} />
+      {overview.kind === 'due' && overview.missedWorkout && comebackPhase !== 'afterBreak' && (
+        <PendingWorkoutCard workout={overview.missedWorkout} today={today} />
       )}
-      {overview.isComeback && <ComebackBanner />}
+      {overview.kind === 'done' && workout.date === today && (
+        <PendingWorkoutCard workout={workout} today={today} />
+      )}
+      {comebackPhase && <ComebackBanner phase={comebackPhase} targets={targets} />}
       <TargetList overview={overview} today={today} />
-      <OtherWorkoutRow dueWorkout={overview.workout.date === today ? overview.workout : null} />
-      <StallOffer reasons={overview.targets.map(({ plan }) => plan.target.reason)} />
+      <StallOffer reasons={targets.map(({ plan }) => plan.target.reason)} />
+      <OtherWorkoutRow dueWorkout={overview.kind === 'due' ? workout : null} />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { createTestStore } from '../../../../test/support/createTestStore';
+import { buildStarterPlan } from '../../../data/templates/starterPlan';
+import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
 import { selectActiveProgram, selectPreferences, selectPrograms } from '../../log/logSelectors';
 import { updatePreferences } from '../../log/logThunks';
+import { createProgram } from '../../plan/programThunks';
 import { saveAnswers } from '../answerThunks';
 import { completeOnboarding, saveDraft } from '../onboardingThunks';
 
@@ -27,6 +30,19 @@ describe('completeOnboarding', () => {
     await store.dispatch(completeOnboarding());
 
     expect(selectPreferences(store.getState())).toMatchObject({ goal: 'strength', units: 'lb' });
+  });
+
+  it('moves an imported program onto the answered gym days', async () => {
+    const { store } = await createTestStore();
+    const outline = buildStarterPlan({ ...DEFAULT_PREFERENCES, gymDays: [2, 4] });
+    await store.dispatch(createProgram(outline, { source: 'manual', active: true }));
+    await store.dispatch(saveDraft({ answers: { gymDays: [3, 6] } }));
+
+    await store.dispatch(completeOnboarding());
+
+    expect(selectPrograms(store.getState())).toMatchObject([
+      { days: [{ weekday: 3 }, { weekday: 6 }] },
+    ]);
   });
 
   it('keeps the saved program when it is repeated after a kill', async () => {

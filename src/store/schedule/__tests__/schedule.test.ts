@@ -3,6 +3,7 @@ import { createTestStore } from '../../../../test/support/createTestStore';
 import { toTimestamp } from '../../../domain/calendar/localDate';
 import { deviceSettingsChanged } from '../../device/deviceSettingsSlice';
 import { saveAnswers } from '../../onboarding/answerThunks';
+import { startWorkout } from '../../workout/startWorkout';
 import { skipWorkout } from '../scheduleThunks';
 import { selectTodayOverview } from '../todaySelectors';
 
@@ -70,6 +71,16 @@ describe('Morning brief', () => {
 
     const [reminder] = await readReminders();
     expect(reminder.title).toBe('Today: Upper B');
+  });
+
+  it('drops today’s brief when a workout starts before morningTime', async () => {
+    const { store, services, readReminders } = await createBriefStore();
+    services.clock.setTime('2027-01-12T06:45:00');
+
+    await store.dispatch(startWorkout({ kind: 'empty' }));
+
+    const [reminder] = await readReminders();
+    expect(reminder.timestamp).toBe(toTimestamp('2027-01-14', '07:30'));
   });
 
   it('cancels every brief when it is turned off', async () => {

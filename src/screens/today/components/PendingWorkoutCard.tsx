@@ -4,16 +4,18 @@ import { Button } from '../../../components/buttons/Button';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { formatDate } from '../../../domain/calendar/formatDate';
+import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { PlannedWorkout } from '../../../domain/schedule/plannedWorkouts';
 import { useStartWorkout } from '../../../hooks/useStartWorkout';
 import { useSkipWorkout } from '../useSkipWorkout';
 
-interface MissedWorkoutCardProps {
+interface PendingWorkoutCardProps {
   workout: PlannedWorkout;
+  today: LocalDate;
 }
 
-/** Offers a missed workout on a day that has its own. */
-export function MissedWorkoutCard({ workout }: MissedWorkoutCardProps): ReactElement {
+/** Offers a missed workout beside today's, or today's after the lifter did another. */
+export function PendingWorkoutCard({ workout, today }: PendingWorkoutCardProps): ReactElement {
   const { day, date } = workout;
   const { startWorkout } = useStartWorkout();
   const skipWorkout = useSkipWorkout();
@@ -21,7 +23,7 @@ export function MissedWorkoutCard({ workout }: MissedWorkoutCardProps): ReactEle
     <ListGroup>
       <ListRow
         label={day.name}
-        caption={`Missed on ${formatDate(date, 'weekday')}`}
+        caption={date === today ? 'Planned for today' : `Missed on ${formatDate(date, 'weekday')}`}
         control={
           <View style={styles.buttons}>
             <Button
