@@ -10,6 +10,7 @@ import { NutritionCard } from '../food/today/NutritionCard';
 import { HealthCard } from '../health/HealthCard';
 import { TrendCards } from '../progress/TrendCards';
 import { RestoreBanner } from '../sync/restore/RestoreBanner';
+import { UnsyncedLogBanner } from '../sync/UnsyncedLogBanner';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkoutSection } from './components/WorkoutSection';
 import { useOnboardingDestination } from './useOnboardingDestination';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactElement {
             <RestoreBanner />
             <WeekStrip today={today} />
             <WorkoutSection today={today} />
+            <UnsyncedLogBanner />
           </>
         }
         right={

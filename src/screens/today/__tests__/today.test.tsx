@@ -160,7 +160,7 @@ describe('reason sheet', () => {
   });
 
   it('shows the previous target in the current unit', async () => {
-    const { store } = await renderToday('2027-01-14');
+    const { store } = await renderToday('2027-01-11', 'trained');
     await act(() => store.dispatch(updatePreferences({ units: 'lb' })));
 
     await pressControl(/^Bench Press/);
