@@ -5,10 +5,21 @@ import {
 } from '../../domain/companions/companionEvent';
 import { resolveSetId } from '../../domain/companions/plannedIds';
 import type { Session } from '../../domain/session/session';
+import { getIdleEndTime } from '../../domain/workout/finishWorkout';
 import type { AppThunk } from '../types';
+import { selectActiveWorkout } from '../workout/workoutSlice';
 import { finishWorkout, receiveSetEvent, updateWorkout } from '../workout/workoutThunks';
 import { publishSchedule, publishWorkout } from './publishSnapshots';
 import { resolveEventSession } from './resolveEventSession';
+
+/** A workout that was left open for hours ends at its last set, since the watch cannot ask. */
+function finishWatchWorkout(sessionId: string, timestamp: number): AppThunk {
+  return (dispatch, getState) => {
+    const workout = selectActiveWorkout(getState());
+    const idleEndTime = workout && getIdleEndTime(workout, timestamp);
+    return dispatch(finishWorkout(sessionId, idleEndTime ?? timestamp));
+  };
+}
 
 function applyEvent(session: Session, event: CompanionEvent): AppThunk {
   switch (event.type) {
@@ -23,7 +34,7 @@ function applyEvent(session: Session, event: CompanionEvent): AppThunk {
     case 'skipRest':
       return updateWorkout(workout => applyRestEvent(workout, event));
     case 'finish':
-      return finishWorkout(session.id, event.timestamp);
+      return finishWatchWorkout(session.id, event.timestamp);
   }
 }
 

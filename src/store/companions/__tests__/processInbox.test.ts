@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+import { range } from 'es-toolkit';
 import fixture from '../../../../test/fixtures/companions/events.json';
 import {
   createCompanionStore,
@@ -14,6 +16,8 @@ import { discardWorkout, finishWorkout, logWorkoutSet } from '../../workout/work
 
 const { events, finishEvent, expected } = fixture;
 const [logEvent, skipRestEvent] = events;
+/** Each workout has one write for its start, one for each event and one for Finish. */
+const TWO_WORKOUTS_WRITE_COUNT = 2 * (events.length + 2);
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
@@ -21,6 +25,11 @@ afterEach(() => jest.useRealTimers());
 async function deliverEvents({ services }, ...deliveredEvents) {
   services.companionBridge.receiveEvents(...deliveredEvents);
   await jest.advanceTimersByTimeAsync(0);
+}
+
+function moveToNextWeek(event) {
+  const timestamp = event.timestamp + millisecondsInWeek;
+  return { ...event, id: `next-${event.id}`, workoutId: '2027-01-18/upper', timestamp };
 }
 
 function listLoggedReps(workout) {
@@ -99,6 +108,22 @@ describe('companion events', () => {
     expect(getPublishedSchedule(app).days[0].exercises[0].target).toBe('2 × 8 · 65 kg');
   });
 
+  it.each([
+    ['at Finish', finishEvent.timestamp, finishEvent.timestamp],
+    [
+      'at its last set when Finish comes a day later',
+      finishEvent.timestamp + millisecondsInDay,
+      logEvent.timestamp,
+    ],
+  ])('end a workout %s', async (_name, timestamp, expectedEndedAt) => {
+    const app = await createCompanionStore();
+    const { session } = await startPlannedWorkout(app);
+
+    await deliverEvents(app, logEvent, { ...finishEvent, timestamp });
+
+    expect((await readSession(app.database, session.id)).endedAt).toBe(expectedEndedAt);
+  });
+
   it('add a set that arrives after Finish', async () => {
     const app = await createCompanionStore();
     await deliverEvents(app, logEvent, finishEvent);
@@ -118,6 +143,25 @@ describe('companion events', () => {
 
     expect(await readSavedReps(app)).toEqual([expected.loggedReps]);
   });
+
+  it.each(range(TWO_WORKOUTS_WRITE_COUNT + 1))(
+    'save each of two workouts once when the app is killed after %i writes',
+    async writeCount => {
+      const { store, services } = await createCompanionStore();
+      const batch = [...events, finishEvent];
+      const twoWorkouts = [...batch, ...batch.map(moveToNextWeek)];
+      services.keyValueStore.remainingWriteCount = writeCount;
+      await deliverEvents({ services }, ...twoWorkouts);
+      stopStore(store);
+      services.keyValueStore.remainingWriteCount = Infinity;
+      services.companionBridge.inbox = twoWorkouts;
+
+      const app = await createTestStore({ services });
+      await jest.advanceTimersByTimeAsync(2000);
+
+      expect(await readSavedReps(app)).toEqual([expected.loggedReps, expected.loggedReps]);
+    },
+  );
 
   it('do not restore a discarded workout', async () => {
     const app = await createCompanionStore();
