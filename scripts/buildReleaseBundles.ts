@@ -6,6 +6,8 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+/** hermes-compiler's only Linux binary is for x86-64. */
+const HAS_HERMESC = process.platform === 'darwin' || process.arch === 'x64';
 const DEVELOPMENT_SOURCE = /^(bench|cli|dev|e2e|test)\/|^src\/.*__tests__/;
 
 interface IndexSourceMap {
@@ -41,5 +43,10 @@ for (const platform of ['ios', 'android']) {
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   assertNoDevelopmentSource(`${bundlePath}.map`);
-  runCommand(HERMESC_PATH, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  if (HAS_HERMESC) {
+    const bytecodePath = `${bundlePath}.hbc`;
+    runCommand(HERMESC_PATH, ['-O0', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  } else {
+    console.warn(`Skipped hermesc for ${bundlePath}: no binary for process.arch ${process.arch}`);
+  }
 }
