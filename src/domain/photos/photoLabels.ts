@@ -11,9 +11,18 @@ export function describePhoto(set: PhotoSetReference, pose: Pose): string {
   return `${POSE_LABELS[pose]} photo, ${formatDate(set.date, 'withYear')}`;
 }
 
+function needsYear(date: LocalDate, today: LocalDate): boolean {
+  return countDaysBetween(date, today) > MAX_DAYS_WITHOUT_YEAR;
+}
+
 export function formatSetDate(date: LocalDate, today: LocalDate): string {
-  return formatDate(
-    date,
-    countDaysBetween(date, today) > MAX_DAYS_WITHOUT_YEAR ? 'withYear' : 'long',
-  );
+  return formatDate(date, needsYear(date, today) ? 'withYear' : 'long');
+}
+
+/** `11 Oct`, or `Oct 2025` for an older date. */
+export function formatTileDate(date: LocalDate, today: LocalDate): string {
+  const [year] = date.split('-');
+  return needsYear(date, today)
+    ? `${formatDate(date, 'month')} ${year}`
+    : formatDate(date, 'short');
 }

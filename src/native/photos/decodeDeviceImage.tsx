@@ -1,4 +1,4 @@
-import { AppState, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Images, NativeNitroImage } from 'react-native-nitro-image';
 import type { Bytes, PixelSize } from '../../domain/photos/photoFile';
 import type { DecodedImage } from '../../services/photos/DecodedImage';
@@ -17,11 +17,12 @@ export async function decodeDeviceImage(jpeg: Bytes, size: PixelSize): Promise<D
       <NativeNitroImage image={image} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />
     ),
     dispose() {
-      // Android throws on drawing a recycled bitmap. In the background it draws nothing and runs no timer.
-      if (AppState.currentState === 'background') {
-        image.dispose();
-      } else {
+      // Android throws on drawing a recycled bitmap. A paused activity can draw, but it removes no
+      // view and runs no timer until it resumes.
+      if (Platform.OS === 'android') {
         setTimeout(() => image.dispose(), VIEW_REMOVAL_MS);
+      } else {
+        image.dispose();
       }
     },
   };

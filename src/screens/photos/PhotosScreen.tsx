@@ -5,9 +5,11 @@ import { selectIsVaultUnlocked } from '../../store/photos/vaultSlice';
 import { VaultIntroduction } from './components/VaultIntroduction';
 import { PhotoGrid } from './grid/PhotoGrid';
 import { UnlockCard } from './lock/UnlockCard';
+import { useLockOnExit } from './lock/useLockOnExit';
 
 export function PhotosScreen(): ReactElement {
   const isUnlocked = useAppSelector(selectIsVaultUnlocked);
+  useLockOnExit();
   if (isUnlocked) {
     return <PhotoGrid />;
   }

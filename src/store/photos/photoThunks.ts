@@ -7,9 +7,9 @@ import type { AppThunk } from '../types';
 
 export function savePhotos(
   photos: Record<Pose, CapturedPhoto>,
+  takenAt: number,
 ): AppThunk<Promise<PhotoSetReference>> {
-  return (_dispatch, _getState, { photoVault, services }) =>
-    photoVault.saveSet(photos, services.clock.now());
+  return (_dispatch, _getState, { photoVault }) => photoVault.saveSet(photos, takenAt);
 }
 
 export function deletePhotos(setId: string): AppThunk {

@@ -37,6 +37,8 @@ export const vaultSlice = createSlice({
     },
     vaultLocked(state) {
       state.status = 'locked';
+      state.unlockFailure = null;
+      state.isPermissionPromptOpen = false;
     },
     permissionPromptToggled(state, action: PayloadAction<boolean>) {
       state.isPermissionPromptOpen = action.payload;

@@ -53,7 +53,10 @@ export function unlockVault(): AppThunk {
     }
     dispatch(unlockStarted());
     const result = await dispatch(authenticateLifter()).catch(() => 'failed' as const);
-    if (result === 'success') {
+    if (selectVault(getState()).status !== 'authenticating') {
+      // A lock during the prompt overrides its result. Locking again removes the privacy cover.
+      dispatch(lockVault());
+    } else if (result === 'success') {
       photoVault.unlock();
       dispatch(vaultUnlocked());
     } else {

@@ -7,6 +7,7 @@ import {
   replaceSide,
 } from '../comparison';
 import { getScaledSize } from '../photoFile';
+import { formatTileDate } from '../photoLabels';
 import { getCountdownSeconds, hasMoved } from '../shutter';
 
 function buildSet(dayIndex) {
@@ -42,6 +43,13 @@ test.each([
   [900, 1200, 'full', { width: 900, height: 1200 }],
 ])('scales %i × %i for size %s to %j', (width, height, size, expected) => {
   expect(getScaledSize({ width, height }, size)).toEqual(expected);
+});
+
+test.each([
+  ['2026-10-11', '11 Oct'],
+  ['2025-10-11', 'Oct 2025'],
+])('labels the tile of %s as %s on 2027-01-11', (date, expected) => {
+  expect(formatTileDate(date, '2027-01-11')).toBe(expected);
 });
 
 test('one set has no comparison', () => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { PLAINTEXT_MARKER } from '../../../../test/fakes/photos/fakeCamera';
 import {
   openUnlockedVault,
@@ -98,6 +99,15 @@ test('a save that failed on a full disk can be retried with the same shots', asy
   await pressControl('Save set');
 
   expect(await screen.findByText('Private vault · 1 set')).toBeOnTheScreen();
+});
+
+test('a set saved on the next day keeps the date of its shots', async () => {
+  const { services } = await captureThreePoses();
+  services.clock.advanceTime(millisecondsInDay);
+
+  await pressControl('Save set');
+
+  expect(await screen.findByLabelText('Back photo, 11 Jan 2027')).toBeOnTheScreen();
 });
 
 test('the background hides the unsaved shots until the next unlock', async () => {

@@ -3,9 +3,15 @@ import { openPhotosTab, openUnlockedVault } from '../../../../test/support/photo
 import { createDeviceWithSets } from '../../../../test/support/photoSupport';
 import { pressControl, relaunchApp } from '../../../../test/support/renderApp';
 import { flushSettings } from '../../../store/persistence/storageThunks';
+import { selectIsVaultUnlocked } from '../../../store/photos/vaultSlice';
 
 function countMountedPhotos() {
   return screen.queryAllByLabelText(/photo, /, { includeHiddenElements: true }).length;
+}
+
+function expectNoOpenImages(services) {
+  expect(services.decodedImages.filter(image => !image.isDisposed)).toEqual([]);
+  expect(countMountedPhotos()).toBe(0);
 }
 
 async function openGridWithSets(setCount) {
@@ -40,8 +46,63 @@ test('locking disposes every image of the grid and the viewer', async () => {
 
   await act(() => services.lifecycle.emit('background'));
 
-  expect(services.decodedImages.filter(image => !image.isDisposed)).toEqual([]);
-  expect(countMountedPhotos()).toBe(0);
+  expectNoOpenImages(services);
+});
+
+test('locking disposes every image of an open sheet', async () => {
+  const { services } = await openGridWithSets(2);
+  await pressControl('Compare');
+  await pressControl(/^After date/);
+  await screen.findByText('Sunday');
+
+  await act(() => services.lifecycle.emit('background'));
+
+  expectNoOpenImages(services);
+});
+
+test('switching tabs locks the vault', async () => {
+  const { services } = await openGridWithSets(2);
+
+  await pressControl('Today', 'tab');
+  await pressControl('Photos', 'tab');
+
+  expect(screen.getByText('Photos are locked')).toBeOnTheScreen();
+  expectNoOpenImages(services);
+});
+
+test('unmounting the navigator, as the error boundary does, locks the vault', async () => {
+  const { store } = await openGridWithSets(2);
+  await pressControl('Compare');
+
+  await screen.unmount();
+
+  expect(selectIsVaultUnlocked(store.getState())).toBe(false);
+});
+
+test('the viewer closes and disposes its image when sync deletes the set', async () => {
+  const { services, store } = await openGridWithSets(1);
+  await pressControl(/^Side photo/);
+  await waitFor(() => expect(services.decodedImages).toHaveLength(4));
+  const [setId] = services.photoFileStore.readPaths[0].split('/');
+
+  await act(() =>
+    store.dispatch((_dispatch, _getState, { photoVault }) => photoVault.deleteSet(setId, 'cloud')),
+  );
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Delete this set')).toBeNull();
+  expectNoOpenImages(services);
+});
+
+test('a retry in the viewer opens a photo after a failed read', async () => {
+  const { services } = await openGridWithSets(1);
+  jest.spyOn(services.photoFileStore, 'readFile').mockRejectedValueOnce(new Error('EIO'));
+  await pressControl(/^Side photo/);
+
+  await pressControl('Try again');
+
+  await waitFor(() => expect(screen.queryByText('Couldn’t open this photo')).toBeNull());
+  expect(services.decodedImages).toHaveLength(4);
 });
 
 test.each([

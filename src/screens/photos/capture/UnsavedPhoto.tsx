@@ -9,6 +9,6 @@ interface UnsavedPhotoProps extends PhotoFile {
 }
 
 export function UnsavedPhoto({ photo, pose, size }: UnsavedPhotoProps): ReactElement {
-  const result = useImageResult(useMemo(() => loadCapturedImage(photo, size), [photo, size]));
+  const { result } = useImageResult(useMemo(() => loadCapturedImage(photo, size), [photo, size]));
   return <PhotoImage result={result} label={`New ${pose} photo`} />;
 }

@@ -32,8 +32,9 @@ function isComplete(photos: Partial<CapturedPhotos>): photos is CapturedPhotos {
 /** Holds the unsaved shots in component state, which keeps them out of the store. */
 export function useCaptureDraft(): CaptureDraft {
   const dispatch = useAppDispatch();
-  const { haptics, sounds } = useServices();
+  const { clock, haptics, sounds } = useServices();
   const [photos, setPhotos] = useState<Partial<CapturedPhotos>>({});
+  const [lastShotAt, setLastShotAt] = useState(0);
   const [pose, setPose] = useState<Pose>('front');
   const [isRetaking, setIsRetaking] = useState(false);
   const guard = useUnsavedChangesGuard(Object.keys(photos).length > 0);
@@ -49,11 +50,12 @@ export function useCaptureDraft(): CaptureDraft {
       const nextPose = POSES.find(candidate => !nextPhotos[candidate]);
       sounds.play(nextPose ? 'turn' : 'done');
       setPhotos(nextPhotos);
+      setLastShotAt(clock.now());
       setPose(nextPose ?? (isRetaking ? pose : 'front'));
       setIsRetaking(false);
     },
     async saveDraft(completePhotos) {
-      await dispatch(savePhotos(completePhotos));
+      await dispatch(savePhotos(completePhotos, lastShotAt));
       haptics.play('success');
       showToast({ message: 'Photos encrypted and saved', tone: 'success' });
       guard.leaveScreen();

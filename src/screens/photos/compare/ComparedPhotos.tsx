@@ -27,8 +27,8 @@ export function ComparedPhotos({
   isSideBySide,
   onPressDate,
 }: ComparedPhotosProps): ReactElement {
-  const beforeResult = useStoredImage(comparison.before, pose, 'full');
-  const afterResult = useStoredImage(comparison.after, pose, 'full');
+  const beforeResult = useStoredImage(comparison.before, pose, 'full').result;
+  const afterResult = useStoredImage(comparison.after, pose, 'full').result;
   const before = (
     <PhotoImage
       result={beforeResult}
@@ -50,7 +50,7 @@ export function ComparedPhotos({
           />
         ))}
       </View>
-      <View style={styles.frame}>
+      <View style={[styles.frame, isSideBySide && styles.squareFrame]}>
         {isSideBySide ? (
           <>
             <View style={styles.half}>{before}</View>
@@ -73,6 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
     backgroundColor: colors.cardRaised,
   },
+  // Each half then shows two thirds of its photo's width, which includes the arms.
+  squareFrame: { aspectRatio: 1 },
   half: { flex: 1 },
   dates: {
     flexDirection: 'row',

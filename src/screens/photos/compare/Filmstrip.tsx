@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
 import { findSide, formatInterval, type Comparison } from '../../../domain/photos/comparison';
 import type { PhotoSetReference, Pose } from '../../../domain/photos/photoSet';
+import { useCurrentDate } from '../../../hooks/useClockValue';
 import { spacing } from '../../../theme';
 import { photoSizes } from '../../../theme/photoTokens';
 import { BodyWeightChange } from '../components/BodyWeightChange';
@@ -18,6 +19,7 @@ interface FilmstripProps {
 }
 
 export function Filmstrip({ sets, comparison, pose, onSelect }: FilmstripProps): ReactElement {
+  const today = useCurrentDate();
   const chronologicalSets = useMemo(() => [...sets].reverse(), [sets]);
   return (
     <>
@@ -35,6 +37,7 @@ export function Filmstrip({ sets, comparison, pose, onSelect }: FilmstripProps):
             <FilmstripTile
               set={item}
               pose={pose}
+              today={today}
               side={findSide(comparison, item)}
               onPress={() => onSelect(item)}
             />

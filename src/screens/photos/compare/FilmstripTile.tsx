@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { AppText } from '../../../components/text/AppText';
 import { formatDate } from '../../../domain/calendar/formatDate';
+import type { LocalDate } from '../../../domain/calendar/localDate';
 import { SIDE_LABELS, type ComparisonSide } from '../../../domain/photos/comparison';
+import { formatTileDate } from '../../../domain/photos/photoLabels';
 import type { PhotoSetReference, Pose } from '../../../domain/photos/photoSet';
 import { borderWidths, colors, maxFontScales, radii, spacing } from '../../../theme';
 import { photoSizes } from '../../../theme/photoTokens';
@@ -12,12 +14,19 @@ import { Thumbnail } from '../components/Thumbnail';
 interface FilmstripTileProps {
   set: PhotoSetReference;
   pose: Pose;
+  today: LocalDate;
   /** Set when the tile is one of the compared pair. */
   side?: ComparisonSide;
   onPress: () => void;
 }
 
-export function FilmstripTile({ set, pose, side, onPress }: FilmstripTileProps): ReactElement {
+export function FilmstripTile({
+  set,
+  pose,
+  today,
+  side,
+  onPress,
+}: FilmstripTileProps): ReactElement {
   return (
     <AppPressable
       aria-label={`${side ? SIDE_LABELS[side] : 'Compare'} ${formatDate(set.date, 'withYear')}`}
@@ -44,7 +53,7 @@ export function FilmstripTile({ set, pose, side, onPress }: FilmstripTileProps):
         color={side ? colors.textPrimary : colors.textSecondary}
         maxFontSizeMultiplier={maxFontScales.fixed}
       >
-        {formatDate(set.date, 'short')}
+        {formatTileDate(set.date, today)}
       </AppText>
     </AppPressable>
   );

@@ -12,7 +12,7 @@ interface ThumbnailProps {
 }
 
 export function Thumbnail({ set, pose, isTorsoCrop }: ThumbnailProps): ReactElement {
-  const result = useStoredImage(set, pose, 'thumbnail');
+  const { result } = useStoredImage(set, pose, 'thumbnail');
   return (
     <PhotoImage
       result={result}

@@ -5,9 +5,17 @@ import type { AppThunk } from '../../../store/types';
 
 type LoadImage = AppThunk<Promise<ImageResult>>;
 
-/** Runs the memoized `loadImage` and disposes its image afterwards. Returns null while loading. */
-export function useImageResult(loadImage: LoadImage): ImageResult | null {
+export interface ImageState {
+  /** Null while loading. */
+  result: ImageResult | null;
+  /** Only for a failed `result`, since it disposes the current image. */
+  reloadImage(): void;
+}
+
+/** Runs the memoized `loadImage` and disposes its image afterwards. */
+export function useImageResult(loadImage: LoadImage): ImageState {
   const dispatch = useAppDispatch();
+  const [attemptCount, setAttemptCount] = useState(1);
   const [loaded, setLoaded] = useState<{ loadImage: LoadImage; result: ImageResult }>();
 
   useEffect(() => {
@@ -18,7 +26,10 @@ export function useImageResult(loadImage: LoadImage): ImageResult | null {
       isCurrent = false;
       void request.then(result => result.status === 'ready' && result.image.dispose());
     };
-  }, [dispatch, loadImage]);
+  }, [attemptCount, dispatch, loadImage]);
 
-  return loaded?.loadImage === loadImage ? loaded.result : null;
+  return {
+    result: loaded?.loadImage === loadImage ? loaded.result : null,
+    reloadImage: () => setAttemptCount(attemptCount + 1),
+  };
 }

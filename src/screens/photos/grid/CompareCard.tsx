@@ -6,12 +6,13 @@ import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/cards/Card';
 import { AppText } from '../../../components/text/AppText';
 import { Overline } from '../../../components/text/Overline';
-import { formatDate } from '../../../domain/calendar/formatDate';
 import {
   COMPARISON_SIDES,
   formatInterval,
   type Comparison,
 } from '../../../domain/photos/comparison';
+import { formatTileDate } from '../../../domain/photos/photoLabels';
+import { useCurrentDate } from '../../../hooks/useClockValue';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { photoSizes } from '../../../theme/photoTokens';
 import { BodyWeightChange } from '../components/BodyWeightChange';
@@ -24,6 +25,7 @@ interface CompareCardProps {
 
 export function CompareCard({ comparison }: CompareCardProps): ReactElement {
   const navigation = useNavigation();
+  const today = useCurrentDate();
   return (
     <Card variant="hero" isPadded={false} style={styles.card}>
       <View aria-hidden style={styles.photos}>
@@ -31,7 +33,7 @@ export function CompareCard({ comparison }: CompareCardProps): ReactElement {
           <View key={side} style={[styles.photo, side === 'after' && styles.divided]}>
             <Thumbnail set={comparison[side]} pose="front" isTorsoCrop />
             <PhotoLabel
-              text={formatDate(comparison[side].date, 'short')}
+              text={formatTileDate(comparison[side].date, today)}
               corner={side === 'before' ? 'bottomLeft' : 'bottomRight'}
             />
           </View>

@@ -4,6 +4,7 @@ import { PushedScreen } from '../../../components/layout/PushedScreen';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectIsVaultUnlocked } from '../../../store/photos/vaultSlice';
 import { UnlockCard } from './UnlockCard';
+import { useLockOnExit } from './useLockOnExit';
 
 interface VaultGateProps {
   children: ReactElement;
@@ -13,6 +14,7 @@ interface VaultGateProps {
 export function VaultGate({ children }: VaultGateProps): ReactElement {
   const navigation = useNavigation();
   const isUnlocked = useAppSelector(selectIsVaultUnlocked);
+  useLockOnExit();
   if (isUnlocked) {
     return children;
   }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { waitForSheetDismissal } from '../../../components/sheets/modalQueue';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { PhotoSetReference } from '../../../domain/photos/photoSet';
 import { useAppDispatch } from '../../../hooks/storeHooks';
@@ -12,14 +11,9 @@ interface DeleteSetSheetProps {
   set: PhotoSetReference;
   isVisible: boolean;
   onClose: () => void;
-  onDeleted: () => void;
 }
 
-export function DeleteSetSheet({
-  set,
-  onDeleted,
-  ...sheetProps
-}: DeleteSetSheetProps): ReactElement {
+export function DeleteSetSheet({ set, ...sheetProps }: DeleteSetSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { save, isSaving, errorMessage } = useSaveAction('inline');
   const warning = useDeletionWarning(`The three photos from ${formatDate(set.date, 'withYear')}`);
@@ -27,8 +21,6 @@ export function DeleteSetSheet({
   async function deleteSet(): Promise<void> {
     await dispatch(deletePhotos(set.id));
     sheetProps.onClose();
-    await waitForSheetDismissal();
-    onDeleted();
   }
 
   return (

@@ -1,52 +1,41 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { PushedScreen } from '../../../components/layout/PushedScreen';
-import { formatSetDate } from '../../../domain/photos/photoLabels';
-import { POSES, type PhotoSetReference, type Pose } from '../../../domain/photos/photoSet';
-import { useCurrentDate } from '../../../hooks/useClockValue';
-import { useSheet } from '../../../hooks/useSheet';
 import { PoseControl } from '../components/PoseControl';
 import { VaultGate } from '../lock/VaultGate';
 import { DeleteSetSheet } from './DeleteSetSheet';
+import { FullPhoto } from './FullPhoto';
 import { SetPager } from './SetPager';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { usePhotoViewer, type ViewedPhoto } from './usePhotoViewer';
+import { ZoomableFrame } from './ZoomableFrame';
 
-type PhotoViewerScreenProps = StaticScreenProps<{ set: PhotoSetReference; pose: Pose }>;
-
-export function PhotoViewerScreen({ route }: PhotoViewerScreenProps): ReactElement {
+export function PhotoViewerScreen({ route }: StaticScreenProps<ViewedPhoto>): ReactElement {
   const navigation = useNavigation();
-  const today = useCurrentDate();
-  const [photoSet, setPhotoSet] = useState(route.params.set);
-  const [pose, setPose] = useState(route.params.pose);
-  const deleteSheet = useSheet();
+  const { set, pose, title, isDeleted, selectSet, selectPose, stepPose, deleteSheet } =
+    usePhotoViewer(route.params);
   return (
     <VaultGate>
       <PushedScreen
-        title={formatSetDate(photoSet.date, today)}
+        title={title}
         isScrollable={false}
         isFullWidth
         onBack={navigation.goBack}
-        action={<IconButton icon={Trash2} label="Delete this set" onPress={deleteSheet.open} />}
+        action={
+          <IconButton icon={Trash2} label="Delete this set" onPress={() => deleteSheet.open()} />
+        }
         footer={
           <>
-            <SetPager set={photoSet} onChange={setPhotoSet} />
-            <PoseControl value={pose} onChange={setPose} />
+            <SetPager set={set} onChange={selectSet} />
+            <PoseControl value={pose} onChange={selectPose} />
           </>
         }
       >
-        <ZoomablePhoto
-          set={photoSet}
-          pose={pose}
-          onSwipe={offset => setPose(POSES[POSES.indexOf(pose) + offset] ?? pose)}
-        />
-        <DeleteSetSheet
-          key={deleteSheet.key}
-          {...deleteSheet.props}
-          set={photoSet}
-          onDeleted={navigation.goBack}
-        />
+        <ZoomableFrame onSwipe={stepPose}>
+          {!isDeleted && <FullPhoto set={set} pose={pose} />}
+        </ZoomableFrame>
+        <DeleteSetSheet key={deleteSheet.key} {...deleteSheet.props} set={set} />
       </PushedScreen>
     </VaultGate>
   );

@@ -1,7 +1,7 @@
 import { createTestStore } from '../../../../test/support/createTestStore';
 import { flushSettings } from '../../persistence/storageThunks';
 import { selectIsVaultUnlocked } from '../vaultSlice';
-import { requestCameraPermission, unlockVault } from '../vaultThunks';
+import { lockVault, requestCameraPermission, unlockVault } from '../vaultThunks';
 
 async function createVaultStore(options) {
   const { store, services } = await createTestStore(options);
@@ -38,6 +38,29 @@ test('stays locked when the privacy cover cannot be enabled', async () => {
   jest.spyOn(services.privacyCover, 'setEnabled').mockRejectedValueOnce(new Error('no window'));
 
   await store.dispatch(unlockVault());
+
+  expect(isUnlocked()).toBe(false);
+});
+
+test('a lock during a successful prompt leaves the vault locked and uncovered', async () => {
+  const { store, services, isUnlocked } = await createVaultStore();
+  const unlockRequest = store.dispatch(unlockVault());
+
+  store.dispatch(lockVault());
+  await unlockRequest;
+
+  expect(isUnlocked()).toBe(false);
+  expect(services.privacyCover.isEnabled).toBe(false);
+});
+
+test('an unanswered permission request does not suspend locking after the next unlock', async () => {
+  const { store, services, isUnlocked } = await createVaultStore();
+  services.cameraPermission.request = () => new Promise(() => {});
+  void store.dispatch(requestCameraPermission());
+  store.dispatch(lockVault());
+  await store.dispatch(unlockVault());
+
+  services.lifecycle.emit('background');
 
   expect(isUnlocked()).toBe(false);
 });

@@ -21,7 +21,7 @@ interface GhostPhotoProps {
 
 /** Falls back to the outline when the photo cannot be opened. */
 export function GhostPhoto({ set, pose, lens }: GhostPhotoProps): ReactElement {
-  const result = useStoredImage(set, pose, 'full');
+  const { result } = useStoredImage(set, pose, 'full');
   if (result && result.status !== 'ready') {
     return <PoseGuide outlinedPose={pose} />;
   }

@@ -1,5 +1,4 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -9,25 +8,21 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { StateMessage } from '../../../components/states/StateMessage';
-import { describePhoto } from '../../../domain/photos/photoLabels';
-import type { PhotoSetReference, Pose } from '../../../domain/photos/photoSet';
-import { colors, durations, spacing } from '../../../theme';
-import { PhotoImage } from '../components/PhotoImage';
-import { useStoredImage } from '../components/useStoredImage';
+import { durations, spacing } from '../../../theme';
 
-interface ZoomablePhotoProps {
-  set: PhotoSetReference;
-  pose: Pose;
+interface ZoomableFrameProps {
   /** `offset` is 1 for a swipe to the left and -1 for a swipe to the right. */
   onSwipe: (offset: number) => void;
+  children: ReactNode;
 }
 
 const MAX_SCALE = 5;
-const SWIPE_DISTANCE = 48;
+/** Larger than the first finger's drift before the second finger of a pinch lands. */
+const SWIPE_ACTIVATION_DISTANCE = 24;
+const MIN_SWIPE_DISTANCE = 32;
 
-export function ZoomablePhoto({ set, pose, onSwipe }: ZoomablePhotoProps): ReactElement {
-  const result = useStoredImage(set, pose, 'full');
+/** Magnifies `children` for the duration of a pinch. */
+export function ZoomableFrame({ onSwipe, children }: ZoomableFrameProps): ReactElement {
   const scale = useSharedValue(1);
   const focalPoint = useSharedValue<[number, number, number]>([0, 0, 0]);
 
@@ -46,9 +41,10 @@ export function ZoomablePhoto({ set, pose, onSwipe }: ZoomablePhotoProps): React
   });
   const swipeGesture = usePanGesture({
     maxPointers: 1,
+    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
     onDeactivate: event => {
       'worklet';
-      if (!event.canceled && Math.abs(event.translationX) > SWIPE_DISTANCE) {
+      if (!event.canceled && Math.abs(event.translationX) > MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(event.translationX));
       }
     },
@@ -59,22 +55,10 @@ export function ZoomablePhoto({ set, pose, onSwipe }: ZoomablePhotoProps): React
     transform: [{ scale: scale.value }],
   }));
 
-  if (result?.status === 'damaged') {
-    return (
-      <StateMessage
-        icon={ImageOff}
-        iconColor={colors.textDanger}
-        title="This photo can’t be opened"
-        message="Its file was changed or is missing, or its key stayed on another phone."
-      />
-    );
-  }
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <PhotoImage result={result} label={describePhoto(set, pose)} resizeMode="contain" />
-        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
