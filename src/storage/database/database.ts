@@ -4,7 +4,7 @@ import { createEmitter } from '../../utils/emitter';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { rebuildDerivedData } from '../derived/rebuildDerivedData';
 import { updateDerivedData } from '../derived/updateDerivedData';
-import type { DocumentReader } from './document';
+import type { DocumentReader, StoredDocument } from './document';
 import { quarantineValue } from './recovery';
 import { isDamagedValueError, StorageReadError, type ReadFailure } from './storageErrors';
 import { loadDocument } from './storageFormat';
@@ -54,6 +54,21 @@ export function createDatabase(keyValueStore: KeyValueStore, clock: Clock): Data
     }
   }
 
+  async function read<T>(document: StoredDocument<T>): Promise<T> {
+    try {
+      return await runWithRepair(() => loadDocument(keyValueStore, document));
+    } catch (error) {
+      if (error instanceof StorageReadError) {
+        throw error;
+      }
+      // The rebuild failed, such as on a full disk. Readers handle only `StorageReadError`.
+      throw new StorageReadError(
+        { key: document.key, kind: 'unavailable', isDerived: true },
+        error,
+      );
+    }
+  }
+
   async function transact<T>(body: TransactionBody<T>): Promise<T> {
     async function runBodyAndDerive(transaction: Transaction): Promise<T> {
       const result = await body(transaction);
@@ -71,7 +86,7 @@ export function createDatabase(keyValueStore: KeyValueStore, clock: Clock): Data
   }
 
   return {
-    read: document => runWithRepair(() => loadDocument(keyValueStore, document)),
+    read,
     listKeys: () => keyValueStore.getAllKeys(),
     transact,
     quarantineKey: key =>

@@ -7,7 +7,11 @@ import { deviceSettingsChanged, selectDeviceSettings } from '../device/deviceSet
 import { selectUnits } from '../log/logSelectors';
 import { runTransaction, updatePreferences } from '../log/logThunks';
 import { sessionApi } from '../log/sessionApi';
-import { selectFailedSettingsSaveCount, selectIsLaunched } from '../persistence/storageSlice';
+import {
+  selectFailedSettingsSaveCount,
+  selectIsLaunched,
+  selectReadFailure,
+} from '../persistence/storageSlice';
 import { flushSettings, retryReads } from '../persistence/storageThunks';
 
 const SETTINGS_KEY = 'device:deviceSettings';
@@ -62,6 +66,14 @@ describe('launchApp', () => {
     services.keyValueStore.unreadableKeys.clear();
     await store.dispatch(retryReads());
     expect(selectIsLaunched(store.getState())).toBe(true);
+  });
+
+  it('reports a damaged derived key whose rebuild cannot be saved', async () => {
+    const services = createFakeServices();
+    services.keyValueStore.values.set('trainingSummary', '{"ver');
+    services.keyValueStore.remainingWriteCount = 0;
+    const { store } = await createTestStore({ services });
+    expect(selectReadFailure(store.getState())).toMatchObject({ kind: 'unavailable' });
   });
 
   it('reads no session month', async () => {
