@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { createModalQueue, rootModalQueue } from './modalQueue';
 
 interface QueuedModalProps {
@@ -35,7 +35,11 @@ export function QueuedModal({
   const wasShown = useRef(false);
 
   useLayoutEffect(() => {
-    const dequeue = queue.enqueue(() => setCanPresent(true));
+    const dequeue = queue.enqueue(() => {
+      // A KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+      Keyboard.dismiss();
+      setCanPresent(true);
+    });
     return () => {
       if (wasShown.current) {
         setTimeout(dequeue, NATIVE_DISMISSAL_MS);

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -49,18 +49,29 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : durations.cardSlide;
   const animationConfig = useMemo(() => ({ type: 'timing' as const, duration }), [duration]);
+  // The library's `avoidKeyboard` works only on iOS.
   return (
-    <Toast
-      type="notice"
-      config={TOAST_CONFIG}
-      animationConfig={animationConfig}
-      topOffset={insets.top + spacing.xs}
-      bottomOffset={insets.bottom + sizes.toastBottomOffset}
-    />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <View style={styles.overlay}>
+        <Toast
+          avoidKeyboard={false}
+          type="notice"
+          config={TOAST_CONFIG}
+          animationConfig={animationConfig}
+          topOffset={insets.top + spacing.xs}
+          bottomOffset={insets.bottom + sizes.toastBottomOffset}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.gutter },
   inert: { pointerEvents: 'none' },
   surface: { borderRadius: radii.card, backgroundColor: colors.card, boxShadow: shadows.floating },
