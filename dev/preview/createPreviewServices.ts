@@ -15,6 +15,6 @@ export function createPreviewServices(context: DevContext): Services {
     ...createDevPhotoServices(context),
     ...createDevPlannerServices(context),
     ...createDevSyncServices(context),
-    ...createDevTransferServices(context),
+    ...createDevTransferServices(),
   };
 }

@@ -1,4 +1,9 @@
-@import '@fontsource-variable/inter';
+/* Inter stands in for the system font, under the first name of react-native-web's font stack. */
+@font-face {
+  font-family: '-apple-system';
+  font-weight: 100 900;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+}
 
 html,
 body,
@@ -9,12 +14,16 @@ body,
   background: #151718;
 }
 
+body,
+input {
+  font-family: '-apple-system', sans-serif;
+}
+
 #root {
   display: flex;
 }
 
-/* Inter stands in for the phone's system font, and a phone draws no persistent scrollbar. */
+/* A phone draws no persistent scrollbar. */
 body * {
-  font-family: 'Inter Variable', sans-serif !important;
   scrollbar-width: none;
 }

@@ -1,7 +1,6 @@
 import { asyncNoop } from 'es-toolkit';
 import type { PickedDocument } from '../../src/services/transfer/DocumentPicker';
 import type { TransferServices } from '../../src/services/transfer/TransferServices';
-import type { DevContext } from '../DevContext';
 
 /** The browser's file chooser stands in for the system picker. */
 async function pickDocument(): Promise<PickedDocument | null> {
@@ -18,7 +17,7 @@ async function pickDocument(): Promise<PickedDocument | null> {
     : null;
 }
 
-export function createDevTransferServices(_context: DevContext): TransferServices {
+export function createDevTransferServices(): TransferServices {
   return {
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     documentPicker: { pickDocument },

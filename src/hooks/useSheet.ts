@@ -1,11 +1,16 @@
 import { useId, useState } from 'react';
 
+export interface SheetVisibility {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
 export interface SheetController<T> {
   /** The argument of the latest `open`. It outlives `onClose`, so the sheet can slide out. */
   value: T | undefined;
   /** Changes on each `open`. As the sheet's `key`, it resets the form inside. */
   key: string;
-  props: { isVisible: boolean; onClose: () => void };
+  props: SheetVisibility;
   open(value: T): void;
 }
 

@@ -18,6 +18,6 @@ export function createDeviceServices(config: BuildConfig): Services {
     ...createPhotoServices(base),
     ...createPlannerServices(base),
     ...createSyncServices(base),
-    ...createTransferServices(base),
+    ...createTransferServices(),
   };
 }

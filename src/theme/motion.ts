@@ -3,6 +3,8 @@ export const durations = {
   toggle: 150,
   sheet: 220,
   cardSlide: 250,
+  /** The longest interval between the two taps of a double tap. */
+  doubleTap: 350,
   ringFill: 600,
   skeletonPulse: 900,
   toast: 3000,

@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
-export type RunTask = <T>(task: () => Promise<T>) => Promise<T>;
+type RunTask = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createTaskQueue(): RunTask {

@@ -11,11 +11,11 @@ export function createFakeServices(base = createFakeBaseServices()) {
   return {
     ...base,
     ...createFakeCompanionServices(base),
-    ...createFakeFoodServices(base),
+    ...createFakeFoodServices(),
     ...createFakePhotoServices(base),
     ...createFakePlannerServices(base),
     ...createFakeSyncServices(base),
-    ...createFakeTransferServices(base),
+    ...createFakeTransferServices(),
   };
 }
 

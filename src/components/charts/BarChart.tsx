@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { borderWidths, colors, getTint, radii, sizes, spacing, typography } from '../../theme';
-import { chartSizes } from '../../theme/chartSizes';
+import {
+  borderWidths,
+  chartSizes,
+  colors,
+  getTint,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
 import { formatCompactNumber } from '../../utils/formatNumber';
 import { AxisLabels } from './parts/AxisLabels';
 import { ChartScrubber } from './parts/ChartScrubber';

@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { colors, sizes, spacing, type Color } from '../../theme';
-import { chartSizes } from '../../theme/chartSizes';
+import { chartSizes, colors, sizes, spacing, type Color } from '../../theme';
 import { AppText } from '../text/AppText';
 import { AxisLabels } from './parts/AxisLabels';
 import { ChartScrubber } from './parts/ChartScrubber';

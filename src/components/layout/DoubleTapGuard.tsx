@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const DOUBLE_TAP_TIMEOUT_MS = 350;
+import { durations } from '../../theme';
 
 /**
  * Intercepts touches on its parent for a moment after it mounts, so that the second tap of a double
@@ -10,7 +9,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 350;
 export function DoubleTapGuard(): ReactElement | null {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    const timeout = setTimeout(() => setIsActive(false), durations.doubleTap);
     return () => clearTimeout(timeout);
   }, []);
   return isActive ? <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} /> : null;

@@ -18,8 +18,6 @@ import { borderWidths, colors, durations, radii, sizes, spacing } from '../../th
 import { useIsWideLayout } from '../layout/useIsWideLayout';
 import { SheetContent, type SheetProps } from './SheetContent';
 
-const DOUBLE_TAP_MS = 350;
-
 /** The scrim and the sliding surface of a sheet. */
 export function SheetPanel(props: SheetProps): ReactElement {
   const { isVisible, isScrollable = true, onClose } = props;
@@ -32,7 +30,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
 
   // The second tap of a double tap lands on the scrim, and must not close what the first opened.
   function handleScrimPress(): void {
-    if (Date.now() - openedAt > DOUBLE_TAP_MS) {
+    if (Date.now() - openedAt > durations.doubleTap) {
       onClose();
     }
   }

@@ -1,9 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import type { BaseServices } from '../../services/Services';
 import type { TransferServices } from '../../services/transfer/TransferServices';
 import { deviceDocumentPicker } from './documentPicker';
 
-export function createTransferServices(_base: BaseServices): TransferServices {
+export function createTransferServices(): TransferServices {
   return {
     clipboard: { copyText: text => Clipboard.setString(text) },
     documentPicker: deviceDocumentPicker,

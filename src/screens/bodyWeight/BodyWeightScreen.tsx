@@ -20,7 +20,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { formatNumber } from '../../utils/formatNumber';
 import { ChartSkeleton } from '../progress/components/ChartSkeleton';
 import { GroupedList } from '../progress/components/GroupedList';
-import { ReadFailureBanner } from '../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../recovery/ReadFailureBanner';
 import { TrendChartCard } from '../progress/components/TrendChartCard';
 import { BodyWeightSheet } from './BodyWeightSheet';
 import { useBodyWeightLog } from './useBodyWeightLog';

@@ -13,7 +13,7 @@ import { formatVolume } from '../../domain/weight/formatWeight';
 import { useSheet } from '../../hooks/useSheet';
 import { formatCount } from '../../utils/formatNumber';
 import { GroupedList } from '../progress/components/GroupedList';
-import { ReadFailureBanner } from '../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../recovery/ReadFailureBanner';
 import type { ItemSelection } from '../progress/useProgressSelection';
 import { EmptyMonth } from './calendar/EmptyMonth';
 import { MonthCalendar } from './calendar/MonthCalendar';

@@ -5,7 +5,7 @@ import { SkeletonList } from '../../components/states/SkeletonList';
 import { StateMessage } from '../../components/states/StateMessage';
 import { useGetSessionQuery } from '../../store/log/sessionApi';
 import { DetailScreen } from '../progress/components/DetailScreen';
-import { ReadFailureBanner } from '../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../recovery/ReadFailureBanner';
 import { SavedSession } from './SavedSession';
 
 interface SessionDetailProps {

@@ -1,10 +1,10 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/states/Banner';
-import { useAppDispatch } from '../../../hooks/storeHooks';
-import type { ReadFailure } from '../../../storage/database/storageErrors';
-import { readFailed } from '../../../store/persistence/storageSlice';
-import { retryReads } from '../../../store/persistence/storageThunks';
+import { Banner } from '../../components/states/Banner';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import type { ReadFailure } from '../../storage/database/storageErrors';
+import { readFailed } from '../../store/persistence/storageSlice';
+import { retryReads } from '../../store/persistence/storageThunks';
 
 interface ReadFailureBannerProps {
   title: string;

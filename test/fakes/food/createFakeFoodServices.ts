@@ -1,8 +1,7 @@
 import { searchSampleProducts } from '../../../dev/food/searchSampleProducts';
 import type { FoodSearchResult } from '../../../src/services/food/FoodSearch';
-import type { FakeBaseServices } from '../device/createFakeBaseServices';
 
-export function createFakeFoodServices(_base: FakeBaseServices) {
+export function createFakeFoodServices() {
   const foodSearch = {
     queries: [] as string[],
     /** The replies to the next searches. The sample products answer when it is empty. */

@@ -1,7 +1,6 @@
 import type { PickedDocument } from '../../../src/services/transfer/DocumentPicker';
-import type { FakeBaseServices } from '../device/createFakeBaseServices';
 
-export function createFakeTransferServices(_base: FakeBaseServices) {
+export function createFakeTransferServices() {
   const copiedTexts: string[] = [];
   let selectedDocument: PickedDocument | null = null;
   return {

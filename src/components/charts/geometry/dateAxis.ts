@@ -1,7 +1,7 @@
 import { scaleUtc } from 'd3-scale';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import { countDaysBetween, type LocalDate } from '../../../domain/calendar/localDate';
-import { chartSizes } from '../../../theme/chartSizes';
+import { chartSizes } from '../../../theme';
 import type { AxisLabel } from './axes';
 
 /** Beyond this span, a day and month would be ambiguous without the year. */

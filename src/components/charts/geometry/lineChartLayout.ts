@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { clamp } from 'es-toolkit';
 import type { LocalDate } from '../../../domain/calendar/localDate';
-import { chartSizes } from '../../../theme/chartSizes';
+import { chartSizes } from '../../../theme';
 import { formatCompactNumber, formatNumber } from '../../../utils/formatNumber';
 import { createBarScale, listTickLabels, type AxisLabel, type Scale } from './axes';
 import { listDateLabels, positionDates } from './dateAxis';

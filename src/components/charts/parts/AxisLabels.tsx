@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, maxFontScales, typography, type Color } from '../../../theme';
-import { chartSizes } from '../../../theme/chartSizes';
+import { chartSizes, colors, maxFontScales, typography, type Color } from '../../../theme';
 import { AppText } from '../../text/AppText';
 import type { AxisLabel } from '../geometry/axes';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { colors, type Color } from '../../../theme';
-import { chartSizes } from '../../../theme/chartSizes';
+import { chartSizes, colors, type Color } from '../../../theme';
 
 interface GridLinesProps {
   ticks: readonly { position: number }[];

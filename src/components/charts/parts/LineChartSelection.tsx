@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, Line, Rect } from 'react-native-svg';
-import { borderWidths, colors, getTint, radii, type Color } from '../../../theme';
-import { chartSizes } from '../../../theme/chartSizes';
+import { borderWidths, chartSizes, colors, getTint, radii, type Color } from '../../../theme';
 import type { LineChartLayout, LineChartPoint } from '../geometry/lineChartLayout';
 
 interface LineChartSelectionProps {

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
-import { applyOpacity, colors, opacities, radii } from '../../../theme';
-import { chartSizes } from '../../../theme/chartSizes';
+import { applyOpacity, chartSizes, colors, opacities, radii } from '../../../theme';
 import type { LineChartLayout } from '../geometry/lineChartLayout';
 import { GridLines } from './GridLines';
 import { TrendLine } from './TrendLine';

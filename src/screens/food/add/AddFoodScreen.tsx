@@ -15,7 +15,7 @@ import { SkeletonList } from '../../../components/states/SkeletonList';
 import type { MealSlot } from '../../../domain/nutrition/meals';
 import { formatPortionsSummary } from '../../../domain/nutrition/portion';
 import { colors, spacing } from '../../../theme';
-import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { AddFoodSheets } from './AddFoodSheets';
 import { OFFLINE_TITLE } from './DatabaseStatus';
 import { FoodResults } from './FoodResults';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { waitForSheetDismissal } from '../../../components/sheets/modalQueue';
 import { getLastPortion } from '../../../domain/nutrition/foodLibrary';
-import type { SheetVisibility } from '../components/SheetVisibility';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { CustomFoodSheet } from '../forms/CustomFoodSheet';
 import { QuickAddSheet } from '../forms/QuickAddSheet';
 import { AddPortionSheet } from '../portion/AddPortionSheet';

@@ -4,11 +4,11 @@ import { Button } from '../../../components/buttons/Button';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import type { SavedMeal } from '../../../domain/nutrition/food';
 import type { MealSlot } from '../../../domain/nutrition/meals';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { deleteSavedMeal } from '../../../store/food/foodThunks';
 import { colors } from '../../../theme';
 import { MealPicker } from '../components/MealPicker';
 import { PortionList } from '../components/PortionList';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { useLogItem } from '../hooks/useLogItem';
 import { useUndoableAction } from '../hooks/useUndoableAction';
 

@@ -11,13 +11,13 @@ import { addDays, type LocalDate } from '../../../domain/calendar/localDate';
 import type { Meal } from '../../../domain/nutrition/food';
 import { formatPortionsSummary } from '../../../domain/nutrition/portion';
 import { useCurrentDate } from '../../../hooks/useClockValue';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { addFoodEntries } from '../../../store/food/foodThunks';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
-import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { DateSwitcher } from '../components/DateSwitcher';
 import { MealPicker } from '../components/MealPicker';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { useFoodDay } from '../hooks/useFoodDay';
 import { useUndoableAction } from '../hooks/useUndoableAction';
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import type { TabScrollProps } from '../../../components/layout/TabScreen';
 import { useIsWideLayout } from '../../../components/layout/useIsWideLayout';
-import { spacing } from '../../../theme';
-import { foodSizes } from '../../../theme/foodSizes';
+import { foodSizes, spacing } from '../../../theme';
 import { GroupedList, type RowGroup } from '../components/GroupedList';
 
 interface DayLayoutProps {

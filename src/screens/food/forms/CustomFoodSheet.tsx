@@ -7,9 +7,9 @@ import { convertCustomFood } from '../../../domain/nutrition/portion';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useServices } from '../../../hooks/useServices';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { deleteCustomFood, saveCustomFood } from '../../../store/food/foodThunks';
 import { colors } from '../../../theme';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { useUndoableAction } from '../hooks/useUndoableAction';
 import { FoodFormSheet } from './FoodFormSheet';
 

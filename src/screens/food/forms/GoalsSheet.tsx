@@ -14,9 +14,9 @@ import { MACROS, NUTRIENT_LABELS, type NutritionGoals } from '../../../domain/nu
 import { formatKcal } from '../../../domain/nutrition/portion';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { selectNutritionGoals, selectWaterUnit } from '../../../store/food/foodSelectors';
 import { updatePreferences } from '../../../store/log/logThunks';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { FieldRow } from './FieldRow';
 
 export function GoalsSheet(sheetProps: SheetVisibility): ReactElement {

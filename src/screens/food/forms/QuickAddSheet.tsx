@@ -4,8 +4,8 @@ import { createFoodId } from '../../../domain/nutrition/foodId';
 import type { MealSlot } from '../../../domain/nutrition/meals';
 import { createPortion } from '../../../domain/nutrition/portion';
 import { useServices } from '../../../hooks/useServices';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { MealPicker } from '../components/MealPicker';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { useLogItem } from '../hooks/useLogItem';
 import { FoodFormSheet } from './FoodFormSheet';
 

@@ -10,9 +10,9 @@ import { extractPortion } from '../../../domain/nutrition/portion';
 import { useAppDispatch } from '../../../hooks/storeHooks';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useServices } from '../../../hooks/useServices';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { saveMeal } from '../../../store/food/foodThunks';
 import { PortionList } from '../components/PortionList';
-import type { SheetVisibility } from '../components/SheetVisibility';
 
 interface SaveMealSheetProps extends SheetVisibility {
   entries: FoodEntry[];

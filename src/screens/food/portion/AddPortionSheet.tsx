@@ -11,7 +11,7 @@ import {
   formatServing,
   isServedByQuantity,
 } from '../../../domain/nutrition/portion';
-import type { SheetVisibility } from '../components/SheetVisibility';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { useLogItem } from '../hooks/useLogItem';
 import { PortionSheet } from './PortionSheet';
 import { usePackServing } from './usePackServing';

@@ -13,8 +13,7 @@ import {
 import { formatKcal } from '../../../domain/nutrition/portion';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectNutritionGoals } from '../../../store/food/foodSelectors';
-import { colors, spacing } from '../../../theme';
-import { foodSizes } from '../../../theme/foodSizes';
+import { colors, foodSizes, spacing } from '../../../theme';
 import { GoalFigure } from '../components/GoalFigure';
 import { NUTRIENT_COLORS } from '../components/nutrientColors';
 

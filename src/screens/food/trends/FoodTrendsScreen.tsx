@@ -7,7 +7,7 @@ import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { radii, sizes } from '../../../theme';
-import { ReadFailureBanner } from '../../progress/components/ReadFailureBanner';
+import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { PeriodSwitcher } from '../components/PeriodSwitcher';
 import { TrendCharts } from './TrendCharts';
 import { useFoodTrends } from './useFoodTrends';

@@ -19,9 +19,9 @@ import { createAmountSchema } from '../../../domain/nutrition/amountInput';
 import type { WaterEntry } from '../../../domain/nutrition/food';
 import { formatDrink, sumWaterMl } from '../../../domain/nutrition/water';
 import { useAppSelector } from '../../../hooks/storeHooks';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { selectWaterUnit } from '../../../store/food/foodSelectors';
 import { colors } from '../../../theme';
-import type { SheetVisibility } from '../components/SheetVisibility';
 import { useWaterActions } from './useWaterActions';
 
 interface WaterSheetProps extends SheetVisibility {

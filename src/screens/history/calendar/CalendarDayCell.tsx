@@ -7,8 +7,15 @@ import { AppText } from '../../../components/text/AppText';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { CalendarDay } from '../../../domain/history/monthCalendar';
-import { borderWidths, colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
-import { progressSizes } from '../../../theme/progressSizes';
+import {
+  borderWidths,
+  colors,
+  maxFontScales,
+  progressSizes,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme';
 
 interface CalendarDayCellProps {
   day: CalendarDay;

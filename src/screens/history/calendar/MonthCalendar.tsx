@@ -8,8 +8,7 @@ import { AppText } from '../../../components/text/AppText';
 import { formatWeekday } from '../../../domain/calendar/formatDate';
 import { WEEKDAYS, type LocalDate } from '../../../domain/calendar/localDate';
 import type { CalendarDay } from '../../../domain/history/monthCalendar';
-import { borderWidths, colors, sizes, spacing } from '../../../theme';
-import { progressSizes } from '../../../theme/progressSizes';
+import { borderWidths, colors, progressSizes, sizes, spacing } from '../../../theme';
 import { CalendarDayCell } from './CalendarDayCell';
 
 interface MonthCalendarProps {

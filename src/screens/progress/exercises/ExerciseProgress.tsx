@@ -7,10 +7,10 @@ import { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS } from '../../../domain/movement/
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
 import { useGetMovementHistoryQuery } from '../../../store/progress/movementHistoryApi';
-import { progressSizes } from '../../../theme/progressSizes';
+import { progressSizes } from '../../../theme';
 import { ChartSkeleton } from '../components/ChartSkeleton';
 import { DetailScreen } from '../components/DetailScreen';
-import { ReadFailureBanner } from '../components/ReadFailureBanner';
+import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { ExerciseActions } from './ExerciseActions';
 import { ExerciseHistory } from './ExerciseHistory';
 

@@ -7,8 +7,7 @@ import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import { MUSCLE_GROUP_LABELS } from '../../../domain/movement/movementLabels';
 import type { MuscleSets } from '../../../domain/statistics/muscleSets';
-import { colors, getMuscleGroupColor, sizes, spacing } from '../../../theme';
-import { progressSizes } from '../../../theme/progressSizes';
+import { colors, getMuscleGroupColor, progressSizes, sizes, spacing } from '../../../theme';
 import { useIsListNarrow } from '../useIsListNarrow';
 
 interface MuscleSetsCardProps {
