@@ -56,6 +56,18 @@ test('sync status and privacy', async ({ page }) => {
   await captureScreen(page, 'sync-switch-account');
 });
 
+test('unsynced log', async ({ page }) => {
+  await openApp(page, { scenario: 'two-workouts', cloud: 'full' });
+  await scrollToText(page, /^Without iCloud sync/);
+  await captureScreen(page, 'sync-offer');
+  await pressButton(page, 'Turn on');
+  await scrollToText(page, 'iCloud is full');
+  await captureScreen(page, 'sync-blocked');
+  await pressButton(page, 'Fix');
+  await scrollToText(page, 'Free up iCloud storage');
+  await captureScreen(page, 'sync-settings-full');
+});
+
 test('photo sync', async ({ page }) => {
   await unlockPhotos(page, { scenario: 'no-plan', cloud: 'full' });
   await pressButton(page, 'Photo settings');

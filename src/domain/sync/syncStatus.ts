@@ -8,7 +8,7 @@ import { timestampSchema } from '../record/storedRecord';
 export type SyncChannel = 'log' | 'photos';
 
 export type SyncFailure =
-  'offline' | 'signedOut' | 'accountChanged' | 'quotaExceeded' | 'busy' | 'failed';
+  'offline' | 'signedOut' | 'accountChanged' | 'quotaExceeded' | 'busy' | 'deferred' | 'failed';
 
 export const channelStateSchema = z.object({
   lastSyncedAt: timestampSchema.nullable(),
@@ -44,6 +44,7 @@ export const FAILURE_LABELS: Record<SyncFailure, string> = {
   accountChanged: 'iCloud account changed',
   quotaExceeded: 'iCloud is full',
   busy: 'Waiting for iCloud',
+  deferred: 'Paused for your workout',
   failed: 'Couldn’t sync',
 };
 

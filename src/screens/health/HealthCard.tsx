@@ -26,11 +26,12 @@ export function HealthCard({ date, startedAt, endedAt }: HealthCardProps): React
   const unit = useAppSelector(selectUnits);
   const isNarrow = useIsNarrowLayout();
   const query = useCallback<HealthQuery<HealthReading[]>>(
-    source =>
+    (source, now) =>
       readHealthReadings(
         source,
         date,
         startedAt && endedAt ? { startAt: startedAt, endAt: endedAt } : null,
+        now,
       ),
     [date, startedAt, endedAt],
   );

@@ -36,7 +36,7 @@ export function UnsyncedLogBanner(): ReactElement | null {
   return (
     <Banner
       icon={CloudOff}
-      message="Without iCloud sync, a lost phone is a lost log."
+      message="Without iCloud sync, your log is lost if this phone is."
       action={{ label: 'Turn on', onPress: () => save(() => dispatch(setLogSync(true))) }}
       onDismiss={() => dispatch(syncOfferDismissed())}
     />

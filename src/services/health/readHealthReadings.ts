@@ -18,6 +18,7 @@ export async function readHealthReadings(
   source: HealthSource,
   date: LocalDate,
   workout: TimeInterval | null,
+  now: number,
 ): Promise<HealthReading[]> {
   const interval = getBaselineInterval(date);
   const readings = await Promise.all([
@@ -29,7 +30,10 @@ export async function readHealthReadings(
     ),
     workout && source.readHeartRates(workout).then(buildHeartRateReadings),
   ]);
-  return compact(readings.flat());
+  // The steps of an unfinished day cannot be compared with those of whole days.
+  return compact(readings.flat()).map(reading =>
+    reading.metric === 'steps' && now < interval.endAt ? { ...reading, change: null } : reading,
+  );
 }
 
 export async function readCurrentHeartRate(

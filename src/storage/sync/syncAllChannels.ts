@@ -1,5 +1,6 @@
 import type { SyncChannel, SyncFailure } from '../../domain/sync/syncStatus';
 import { CloudError, type CloudErrorCode } from '../../services/sync/CloudError';
+import { TransferDeferredError } from './bulkTransfer';
 import { syncLog } from './log/syncLog';
 import { pushPhotoDeletions } from './photos/pushPhotos';
 import { syncPhotos } from './photos/syncPhotos';
@@ -29,6 +30,9 @@ const FAILURES_BY_CODE: Partial<Record<CloudErrorCode, SyncFailure>> = {
 function classifyError(error: unknown): SyncFailure {
   if (error instanceof CloudError) {
     return FAILURES_BY_CODE[error.code] ?? 'failed';
+  }
+  if (error instanceof TransferDeferredError) {
+    return 'deferred';
   }
   return error instanceof AccountChangedError ? 'accountChanged' : 'failed';
 }

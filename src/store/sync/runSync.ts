@@ -3,6 +3,7 @@ import { syncAllChannels } from '../../storage/sync/syncAllChannels';
 import { recordFailedAttempt } from '../../storage/sync/syncState';
 import { selectIsOnline } from '../device/deviceStatusSlice';
 import type { AppThunk } from '../types';
+import { selectIsLoggingWorkout } from './syncSelectors';
 import { loadSyncSettings } from './syncSettingsThunks';
 import { selectSync, syncSettled, syncStarted } from './syncSlice';
 
@@ -21,7 +22,10 @@ export function runSync(): AppThunk<Promise<number | null>> {
     }
 
     dispatch(syncStarted());
-    const { failures, retryAfterMs } = await syncAllChannels(context);
+    const { failures, retryAfterMs } = await syncAllChannels({
+      ...context,
+      shouldDeferBulkTransfer: () => selectIsLoggingWorkout(getState()),
+    });
     dispatch(syncSettled({ failures, retryAt: retryAfterMs > 0 ? clock.now() + retryAfterMs : 0 }));
     const { consecutiveFailureCount } = selectSync(getState());
     await dispatch(loadSyncSettings());

@@ -1,8 +1,10 @@
 import type { OnboardingDraft } from '../../domain/onboarding/onboardingDraft';
 import type { SyncFailure } from '../../domain/sync/syncStatus';
 import { selectDeviceSettings } from '../device/deviceSettingsSlice';
+import { selectLifecycle } from '../device/deviceStatusSlice';
 import { selectTrainingSummary } from '../log/logSelectors';
 import type { RootState } from '../types';
+import { selectActiveWorkout } from '../workout/workoutSlice';
 import { selectSync } from './syncSlice';
 
 const BLOCKING_FAILURES: SyncFailure[] = ['signedOut', 'accountChanged', 'quotaExceeded'];
@@ -36,4 +38,8 @@ export function selectHasSyncOffer(state: RootState): boolean {
 export function selectBlockingFailure(state: RootState): SyncFailure | undefined {
   const logFailure = selectDeviceSettings(state).logSync && selectSync(state).failures.log;
   return BLOCKING_FAILURES.find(failure => failure === logFailure);
+}
+
+export function selectIsLoggingWorkout(state: RootState): boolean {
+  return selectActiveWorkout(state) !== null && selectLifecycle(state) !== 'background';
 }

@@ -33,6 +33,21 @@ test('shows a value on Today without storing it', async () => {
   );
 });
 
+test('does not compare today’s steps with whole days', async () => {
+  await enableHealthSync({
+    readDailySamples: async (quantity, { endAt }) =>
+      quantity === 'steps'
+        ? [
+            { timestamp: endAt - 48 * 3_600_000, value: 9000 },
+            { timestamp: endAt - 1, value: 1234 },
+          ]
+        : [],
+  });
+
+  expect(await screen.findByText('1,234')).toBeOnTheScreen();
+  expect(screen.queryByText(/7,766/)).toBeNull();
+});
+
 test.each([
   ['denied access', { isDenied: true }],
   ['a failed read', { readSleepIntervals: () => Promise.reject(new Error('Database locked')) }],

@@ -72,7 +72,9 @@ describe('restoring', () => {
     const app = await renderApp({ services });
     await pressControl('Restore');
     interceptRequest(services, 'afterRequest', 'fetchChanges', () =>
-      services.connectivity.setOnline(false),
+      interceptRequest(services, 'beforeRequest', 'fetchChanges', () =>
+        services.connectivity.setOnline(false),
+      ),
     );
     await pressControl('Restore my log');
 
@@ -146,10 +148,43 @@ describe('Settings', () => {
     ).toEqual([
       'Last sent at 17:42',
       'Never sent',
+      'Never sent',
       'Last sent at 17:43',
       'Never sent',
       'Never sent',
     ]);
+  });
+});
+
+describe('Today', () => {
+  const SYNC_OFFER = /^Without iCloud sync/;
+
+  test('accepting the sync offer uploads the log', async () => {
+    const { services } = await renderApp({ scenario: 'two-workouts' });
+
+    await pressControl('Turn on');
+
+    expect(getCloudRecords(services.cloudStore.cloud, 'log')).not.toEqual({});
+    expect(screen.queryByText(SYNC_OFFER)).toBeNull();
+  });
+
+  test('the sync offer returns when the iCloud copy is deleted', async () => {
+    const { services } = await renderApp({ scenario: 'two-workouts' });
+    await pressControl('Turn on');
+    await services.cloudStore.deleteZone('log');
+
+    await act(async () => services.lifecycle.emit('active'));
+
+    expect(await screen.findByText(SYNC_OFFER)).toBeOnTheScreen();
+  });
+
+  test('a full iCloud shows a warning', async () => {
+    const { services } = await renderApp({ scenario: 'two-workouts' });
+    services.cloudStore.remainingQuota = 0;
+
+    await pressControl('Turn on');
+
+    expect(await screen.findByText('iCloud is full')).toBeOnTheScreen();
   });
 });
 

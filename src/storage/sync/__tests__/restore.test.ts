@@ -12,6 +12,7 @@ import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
 import { findActiveProgram } from '../../../domain/program/program';
 import { collections } from '../../records/collections';
 import { savePreferences } from '../../records/preferencesRepository';
+import { syncAllChannels } from '../syncAllChannels';
 
 const { sessions, programs, exercises, preferences } = collections;
 
@@ -96,6 +97,15 @@ describe('long histories', () => {
     expect([phone, tablet].map(({ cloudStore }) => cloudStore.transferredRecordCount)).toEqual([
       1, 1,
     ]);
+  });
+
+  test('stores no large page while bulk transfers are deferred', async () => {
+    const { tablet } = await createSyncedHistory(1);
+
+    const { failures } = await syncAllChannels({ ...tablet, shouldDeferBulkTransfer: () => true });
+
+    expect(failures).toEqual({ log: 'deferred' });
+    expect(await tablet.readRecords(sessions)).toEqual([]);
   });
 
   test('a ten-year restore resumes from its saved progress after a kill', async () => {

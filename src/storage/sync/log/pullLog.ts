@@ -4,6 +4,7 @@ import { requestInZone } from '../../../services/sync/requestInZone';
 import { FORMAT_VERSION } from '../../database/storageFormat';
 import type { Transaction } from '../../database/transaction';
 import { collections } from '../../records/collections';
+import { assertRecordTransferAllowed } from '../bulkTransfer';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
 import { logSyncStateDocument } from '../syncDocuments';
@@ -51,6 +52,7 @@ async function applyPage(transaction: Transaction, { records, token }: ChangePag
 export async function pullLog(context: SyncContext): Promise<boolean> {
   while (await isLogSyncEnabled(context.database)) {
     const page = await fetchNextPage(context);
+    assertRecordTransferAllowed(context, page.records.length);
     // The account can change during the request.
     await verifyAccount(context);
     await context.database.transact(transaction => applyPage(transaction, page));

@@ -3,6 +3,7 @@ import { isNewerVersion } from '../../../domain/sync/isNewerVersion';
 import { CLOUD_BATCH_SIZE, type RecordSave } from '../../../services/sync/CloudStore';
 import { requestInBatches } from '../../../services/sync/requestInBatches';
 import type { Transaction } from '../../database/transaction';
+import { assertRecordTransferAllowed } from '../bulkTransfer';
 import { removeOperations } from '../pendingOperations';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
@@ -13,12 +14,13 @@ import { decodeLogRecord, encodeLogRecord, getRecordName, type LogVersion } from
 /** The versions to push, by operation id. */
 type PushBatch = Map<string, LogVersion[]>;
 
-async function readNextBatch(transaction: Transaction): Promise<PushBatch> {
+async function readNextBatch(context: SyncContext, transaction: Transaction): Promise<PushBatch> {
   const batch: PushBatch = new Map();
   let versionCount = 0;
   for (const operation of await listLogPushes(transaction)) {
     const versions = await readQueuedVersions(transaction, operation);
     versionCount += versions.length;
+    assertRecordTransferAllowed(context, versionCount);
     if (batch.size > 0 && versionCount > CLOUD_BATCH_SIZE) {
       break;
     }
@@ -67,10 +69,12 @@ async function completeBatch(transaction: Transaction, batch: PushBatch): Promis
 
 export async function pushLog(context: SyncContext): Promise<void> {
   const { database } = context;
-  let batch = await database.transact(readNextBatch);
+  const readBatch = (): Promise<PushBatch> =>
+    database.transact(transaction => readNextBatch(context, transaction));
+  let batch = await readBatch();
   while (batch.size > 0) {
     await requestInBatches([...batch.values()].flat(), versions => pushVersions(context, versions));
     await database.transact(transaction => completeBatch(transaction, batch));
-    batch = await database.transact(readNextBatch);
+    batch = await readBatch();
   }
 }

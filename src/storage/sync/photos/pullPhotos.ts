@@ -5,6 +5,7 @@ import { catchMissingZone, isCloudError } from '../../../services/sync/CloudErro
 import type { CloudRecord } from '../../../services/sync/CloudStore';
 import { readPhotoIndex } from '../../photos/photoSetRepository';
 import { hasLocalCopy } from '../../photos/transferPhotos';
+import { assertBulkTransferAllowed } from '../bulkTransfer';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
 import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
@@ -63,6 +64,7 @@ async function downloadSet(context: SyncContext, { name, payload }: CloudRecord)
     );
     return;
   }
+  assertBulkTransferAllowed(context);
   const envelope = parsePayload(photoSetEnvelopeSchema, payload);
   const assets = envelope?.id === name && (await cloudStore.fetchAssets('photos', name));
   if (envelope && assets) {

@@ -4,6 +4,7 @@ import { requestInBatches } from '../../../services/sync/requestInBatches';
 import { requestInZone } from '../../../services/sync/requestInZone';
 import type { DocumentReader } from '../../database/document';
 import { completePhotoUpload } from '../../photos/photoSyncQueue';
+import { assertBulkTransferAllowed } from '../bulkTransfer';
 import { pendingOperationsDocument, removeOperations } from '../pendingOperations';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
@@ -75,6 +76,7 @@ async function uploadSet(
   if ((await cloudStore.fetchRecords('photos', [setId])).length > 0) {
     return true;
   }
+  assertBulkTransferAllowed(context);
   const set = await context.photoVault.exportSet(setId);
   await verifyAccount(context);
   if (!set || !(await isQueued(context.database, operationId))) {

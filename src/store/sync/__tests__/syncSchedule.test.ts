@@ -1,3 +1,4 @@
+import { noop, range } from 'es-toolkit';
 import { buildSession } from '../../../../test/builders/recordBuilders';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
@@ -24,9 +25,11 @@ async function createSyncingStore(options) {
   return device;
 }
 
-function saveSession(store) {
+function saveSession(store, otherSessions = []) {
   return store.dispatch(
-    runTransaction(transaction => saveRecords(transaction, collections.sessions, [SESSION])),
+    runTransaction(transaction =>
+      saveRecords(transaction, collections.sessions, [SESSION, ...otherSessions]),
+    ),
   );
 }
 
@@ -90,6 +93,69 @@ test.each([
   await jest.advanceTimersByTimeAsync(0);
 
   expect(isSessionInCloud(services)).toBe(expected);
+});
+
+describe('during a workout', () => {
+  async function startSyncingWorkout() {
+    const { store, services } = await createSyncingStore({ scenario: 'two-workouts' });
+    await jest.advanceTimersByTimeAsync(600_000);
+    const programDayId = selectActiveProgram(store.getState()).days.at(-1).id;
+    const { session } = await store.dispatch(startWorkout({ kind: 'day', programDayId }));
+    const logFirstSet = () => store.dispatch(logWorkoutSet(listSets(session)[0].set.id));
+    return { store, services, session, logFirstSet };
+  }
+
+  test('logs a set while an iCloud request has no response', async () => {
+    const { services, logFirstSet } = await startSyncingWorkout();
+    services.cloudStore.beforeRequest = () => new Promise(noop);
+    await jest.advanceTimersByTimeAsync(600_000);
+    services.keyValueStore.writes = [];
+
+    await logFirstSet();
+
+    expect(services.keyValueStore.writes.flatMap(Object.keys)).toEqual(['activeSession']);
+  });
+
+  test('records when the live session was sent, for the Privacy page', async () => {
+    const { store, services } = await startSyncingWorkout();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(store.getState().sync.liveSessionSentAt).toBe(services.clock.now());
+  });
+
+  test.each([
+    [1, true],
+    [21, false],
+  ])('pushes %i records: %s', async (recordCount, expected) => {
+    const { store, services } = await startSyncingWorkout();
+
+    await saveSession(
+      store,
+      range(recordCount - 1).map(() => buildSession()),
+    );
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(isSessionInCloud(services)).toBe(expected);
+  });
+
+  test.each([
+    ['the app enters the background', ({ services }) => services.lifecycle.emit('background')],
+    ['the workout is finished', ({ store, session }) => store.dispatch(finishWorkout(session.id))],
+  ])('resumes a deferred push when %s', async (_name, leaveWorkout) => {
+    const workout = await startSyncingWorkout();
+    await workout.logFirstSet();
+    await saveSession(
+      workout.store,
+      range(20).map(() => buildSession()),
+    );
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    await leaveWorkout(workout);
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(isSessionInCloud(workout.services)).toBe(true);
+  });
 });
 
 test('workouts started on two devices both survive', async () => {
