@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import type { LoadType } from '../../../domain/movement/movement';
@@ -34,6 +35,7 @@ const KIND_LABELS: Partial<Record<SetKind, { text: string; color: Color }>> = {
 
 function UnmemoizedSetRow(props: SetRowProps): ReactElement {
   const { set, name, lastSet, loadType, unit, isSelected, onSelect } = props;
+  const isNarrow = useIsNarrowLayout();
   const lastResult = lastSet && formatSet(lastSet, loadType, unit, { compact: true });
   const kindLabel = KIND_LABELS[set.kind];
   const load = isWeightMissing(set, loadType)
@@ -60,7 +62,7 @@ function UnmemoizedSetRow(props: SetRowProps): ReactElement {
       </View>
       <AppText
         aria-label={kindLabel ? undefined : `last time ${lastResult ?? 'none'},`}
-        variant="caption"
+        variant={isNarrow ? 'footnote' : 'caption'}
         color={kindLabel?.color}
         maxFontSizeMultiplier={maxFontScales.display}
         style={columnStyles.last}
