@@ -16,7 +16,12 @@ export function StatStrip({ stats }: StatStripProps): ReactElement {
     <Card isPadded={false} style={styles.strip}>
       {stats.map(({ label, ...figure }, index) => (
         <View key={label} accessible style={[styles.stat, index > 0 && styles.separated]}>
-          <Figure variant={figureVariant} align="center" {...figure} />
+          <Figure
+            variant={figureVariant}
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.display}
+            {...figure}
+          />
           <AppText variant="overline" align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
             {label}
           </AppText>

@@ -3,7 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { borderWidths, colors, getTint, radii, sizes, spacing, typography } from '../../theme';
+import {
+  borderWidths,
+  colors,
+  getTint,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { OptionalPressable } from '../buttons/OptionalPressable';
 import { useControlSurface } from '../cards/SurfaceContext';
@@ -80,6 +89,7 @@ export function Stepper({
                   selectTextOnFocus
                   aria-label={label}
                   inputMode="decimal"
+                  maxFontSizeMultiplier={maxFontScales.display}
                   value={String(value)}
                   onChangeText={onChangeText}
                   style={styles.input}

@@ -39,6 +39,12 @@ export function Page({ insets, hasGlow, children }: PageProps): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  glow: { position: 'absolute', width: sizes.pageGlow, height: sizes.pageGlow, overflow: 'hidden' },
+  glow: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: sizes.pageGlow,
+    height: sizes.pageGlow,
+    overflow: 'hidden',
+  },
   content: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, iconSizes, spacing, type Color } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, iconSizes, maxFontScales, spacing, type Color } from '../../theme';
 import { IconTile } from '../graphics/IconTile';
 import { AppText } from '../text/AppText';
 import { ListItem, type ListItemProps } from './ListItem';
@@ -36,6 +36,7 @@ export function ListRow({
   ...itemProps
 }: ListRowProps): ReactElement {
   const isChevronVisible = hasChevron ?? (itemProps.onPress !== undefined && !itemProps.control);
+  const isValueStacked = useWindowDimensions().fontScale > maxFontScales.display;
   return (
     <ListItem {...itemProps}>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
@@ -43,9 +44,10 @@ export function ListRow({
         <AppText variant="bodyStrong" color={labelColor}>
           {label}
         </AppText>
+        {value && isValueStacked ? <AppText variant="caption">{value}</AppText> : null}
         {caption ? <AppText variant="footnote">{caption}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isValueStacked ? (
         <AppText variant="caption" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

@@ -10,7 +10,7 @@ import { TrendLabel } from '../../../components/text/TrendLabel';
 import type { WeekTotals } from '../../../domain/statistics/weeklyTotals';
 import { formatVolume } from '../../../domain/weight/formatWeight';
 import type { WeightUnit } from '../../../domain/weight/weight';
-import { spacing } from '../../../theme';
+import { maxFontScales, spacing } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/formatNumber';
 
 interface CurrentWeekCardProps {
@@ -36,8 +36,14 @@ export function CurrentWeekCard({ week, weekStreak, unit }: CurrentWeekCardProps
           const change = week[field] - week.previous[field];
           return (
             <View key={field} accessible style={styles.measure}>
-              <AppText variant="footnoteStrong">{label}</AppText>
-              <Figure variant="smallFigure" value={formatValue(week[field])} />
+              <AppText variant="footnoteStrong" maxFontSizeMultiplier={maxFontScales.display}>
+                {label}
+              </AppText>
+              <Figure
+                variant="smallFigure"
+                maxFontSizeMultiplier={maxFontScales.display}
+                value={formatValue(week[field])}
+              />
               <TrendLabel
                 change={change}
                 text={change === 0 ? 'Same' : formatValue(Math.abs(change))}
