@@ -29,6 +29,12 @@ describe('saveRecords', () => {
     expect(await readAllRecords(database, sessions)).toHaveLength(2);
   });
 
+  it('writes nothing when a record is invalid', async () => {
+    const { commitSave, keyValueStore } = createTestDatabase();
+    await expect(commitSave(sessions, buildSession({ endedAt: NaN }))).rejects.toThrow('endedAt');
+    expect(keyValueStore.writes).toEqual([]);
+  });
+
   it('raises updatedAt when the clock has moved back', async () => {
     const { commitSave, database, clock } = createTestDatabase();
     const session = buildSession();

@@ -19,8 +19,10 @@ async function writeLocalChanges<T extends StoredRecord>(
   const versions = changes.map(({ id, month, record }): RecordVersion<T> => {
     // A write must outrank the version it replaces even when the clock has moved back.
     const updatedAt = Math.max(transaction.now, (storedVersions.get(id)?.updatedAt ?? 0) + 1);
-    const savedRecord = { ...record, updatedAt } as T;
-    return { id, month, updatedAt, record: change === 'save' ? savedRecord : null };
+    // An invalid record would make its whole key unreadable, so it fails the transaction instead.
+    const savedRecord =
+      change === 'save' ? collection.schema.parse({ ...record, updatedAt }) : null;
+    return { id, month, updatedAt, record: savedRecord };
   });
   await putVersions(transaction, collection, versions);
   await queueLogPush(transaction, collection, versions);
