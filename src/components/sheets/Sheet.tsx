@@ -14,9 +14,11 @@ const ParentVisibilityContext = createContext(true);
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { title, onClose } = props;
-  const isVisible = useContext(ParentVisibilityContext) && props.isVisible;
+  const isParentVisible = useContext(ParentVisibilityContext);
+  const isVisible = isParentVisible && props.isVisible;
   const [isOnScreen, setIsOnScreen] = useState(false);
-  const exitDuration = useReducedMotion() ? 0 : durations.sheet;
+  // UIKit can ignore a dismissal that overlaps another, so a nested sheet exits before its parent.
+  const exitDuration = useReducedMotion() || !isParentVisible ? 0 : durations.sheet;
   const isExiting = isOnScreen && !isVisible;
 
   useEffect(() => {
