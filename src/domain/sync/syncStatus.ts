@@ -58,7 +58,7 @@ export function describeSyncStatus(status: ChannelStatus, today: LocalDate): str
   if (!status.isEnabled) {
     return status.wasZoneDeleted
       ? 'Turned off: the iCloud copy was deleted'
-      : 'Off · not backed up';
+      : 'Off · not backing up';
   }
   if (status.failure) {
     return FAILURE_LABELS[status.failure] + (status.hasPendingChanges ? ' · changes waiting' : '');

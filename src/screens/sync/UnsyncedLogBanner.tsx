@@ -36,7 +36,7 @@ export function UnsyncedLogBanner(): ReactElement | null {
   return (
     <Banner
       icon={CloudOff}
-      message="Without iCloud sync, your log is lost if this phone is."
+      message="Without iCloud sync, losing this phone loses your log."
       action={{ label: 'Turn on', onPress: () => save(() => dispatch(setLogSync(true))) }}
       onDismiss={() => dispatch(syncOfferDismissed())}
     />

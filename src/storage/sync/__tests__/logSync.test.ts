@@ -161,6 +161,18 @@ describe('accounts and zones', () => {
     expect(phone.cloud).toEqual({});
   });
 
+  test('does not recreate a deleted zone after an app update', async () => {
+    const { phone } = await createSyncedSession();
+    await phone.cloudStore.deleteZone('log');
+    await phone.commitChange(updateDocument, logSyncStateDocument, {
+      outdatedFormatVersion: FORMAT_VERSION - 1,
+    });
+
+    await phone.runSync();
+
+    expect(phone.cloud).toEqual({});
+  });
+
   test.each(['tokenExpired', 'encryptionKeyReset'])(
     'uploads the log again after %s',
     async code => {

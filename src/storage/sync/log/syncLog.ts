@@ -13,6 +13,8 @@ async function pullAndPush(context: SyncContext): Promise<void> {
   const { database } = context;
   const { hasMerged, outdatedFormatVersion } = await database.read(logSyncStateDocument);
   if ((outdatedFormatVersion ?? FORMAT_VERSION) < FORMAT_VERSION) {
+    // Only a pull with a token detects a deleted zone. One without a token creates it.
+    await pullLog(context);
     await database.transact(restartLogSync);
   }
   if (!(await pullLog(context))) {
