@@ -49,6 +49,7 @@ const DATES_BY_STATE = {
   rest: '2027-01-10',
   'due-and-missed': '2027-01-12',
   missed: '2027-01-13',
+  'easing-in': '2027-01-18',
 };
 
 for (const [state, date] of Object.entries(DATES_BY_STATE)) {

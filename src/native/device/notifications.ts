@@ -42,6 +42,11 @@ function toPermission({ authorizationStatus }: NotificationSettings): Notificati
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+async function hasExactAlarms(): Promise<boolean> {
+  const settings = await notifee.getNotificationSettings();
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 async function createAndroidOptions(channel: AndroidChannel): Promise<NotificationAndroid> {
   const visibility = AndroidVisibility.PUBLIC;
   await notifee.createChannel({ ...channel, visibility });
@@ -92,11 +97,9 @@ async function showAndroidCountdown({ endsAt, body }: RestNotification): Promise
 
 async function scheduleRestEnd({ endsAt, body, hasSound }: RestNotification): Promise<void> {
   // Without the alarm permission, Notifee schedules nothing for an exact alarm.
-  const settings = await notifee.getNotificationSettings();
-  const alarmType =
-    settings.android.alarm === AndroidNotificationSetting.DISABLED
-      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  const alarmType = (await hasExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   const notification: Notification = {
     id: REST_END_ID,
     title: 'Rest over',
@@ -155,6 +158,8 @@ const runTask = createTaskQueue();
 export const deviceNotifications: Notifications = {
   getPermission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
+  hasExactAlarms,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   showRestTimer: notification => runTask(() => showRestTimer(notification)),
   cancelRestTimer: () => runTask(cancelRestTimer),
   scheduleReminders: reminders => runTask(() => scheduleReminders(reminders)),

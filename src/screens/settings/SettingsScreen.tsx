@@ -15,6 +15,7 @@ import { LogSyncRows } from '../sync/LogSyncRows';
 import { CliRow } from '../transfer/CliRow';
 import { TransferRows } from '../transfer/TransferRows';
 import { BarbellSettingsRow } from '../workout/barbell/BarbellSettingsRow';
+import { ExactAlarmRow } from './components/ExactAlarmRow';
 import { NutritionGoalsRow } from './components/NutritionGoalsRow';
 import { PlanProfileRows } from './components/PlanProfileRows';
 import { ProfileRow } from './components/ProfileRow';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
         <NutritionGoalsRow />
       </ListGroup>
       <ListGroup title="During a workout">
+        <ExactAlarmRow />
         <WorkoutSwitchRows />
         <BarbellSettingsRow />
       </ListGroup>

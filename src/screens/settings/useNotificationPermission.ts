@@ -5,6 +5,7 @@ import { selectLifecycle } from '../../store/device/deviceStatusSlice';
 
 interface NotificationPermissionModel {
   isDenied: boolean;
+  hasExactAlarms: boolean;
   requestPermission(): Promise<void>;
 }
 
@@ -13,10 +14,12 @@ export function useNotificationPermission(): NotificationPermissionModel {
   const { notifications } = useServices();
   const lifecycle = useAppSelector(selectLifecycle);
   const [isDenied, setIsDenied] = useState(false);
+  const [hasExactAlarms, setHasExactAlarms] = useState(true);
 
   useEffect(() => {
     if (lifecycle === 'active') {
       void notifications.getPermission().then(permission => setIsDenied(permission === 'denied'));
+      void notifications.hasExactAlarms().then(setHasExactAlarms);
     }
   }, [lifecycle, notifications]);
 
@@ -24,5 +27,5 @@ export function useNotificationPermission(): NotificationPermissionModel {
     setIsDenied((await notifications.requestPermission()) === 'denied');
   }
 
-  return { isDenied, requestPermission };
+  return { isDenied, hasExactAlarms, requestPermission };
 }

@@ -17,6 +17,10 @@ export interface Notifications {
   /** Android reports `denied` before the first request too. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** False lets the system delay a rest alert. Android 14 and later start with false. */
+  hasExactAlarms(): Promise<boolean>;
+  /** Opens the system page that allows exact alarms. */
+  openAlarmSettings(): Promise<void>;
   /** Replaces the lock-screen countdown and the alert at its end. */
   showRestTimer(notification: RestNotification): Promise<void>;
   cancelRestTimer(): Promise<void>;

@@ -7,6 +7,7 @@ import type {
 export function createFakeNotifications(permission: NotificationPermission = 'undetermined') {
   const notifications = {
     permission,
+    areAlarmsExact: true,
     restTimer: null as RestNotification | null,
     reminders: [] as Reminder[],
 
@@ -16,6 +17,10 @@ export function createFakeNotifications(permission: NotificationPermission = 'un
         notifications.permission = 'granted';
       }
       return notifications.permission;
+    },
+    hasExactAlarms: async () => notifications.areAlarmsExact,
+    async openAlarmSettings() {
+      notifications.areAlarmsExact = true;
     },
     async showRestTimer(notification: RestNotification) {
       notifications.restTimer = notification;

@@ -87,6 +87,18 @@ describe('Settings', () => {
     expect(services.systemLinks.openedUrls).toEqual(['app-settings:']);
   });
 
+  it('hides the late alert warning once exact alarms are allowed', async () => {
+    const { services } = await renderApp({ scenario: 'first-workout' });
+    services.notifications.areAlarmsExact = false;
+    await pressControl('Settings');
+    await pressControl(/Rest alerts may be late/, 'link');
+    await act(() => services.lifecycle.emit('background'));
+
+    await act(() => services.lifecycle.emit('active'));
+
+    expect(screen.queryByText('Rest alerts may be late')).not.toBeOnTheScreen();
+  });
+
   it('hides the denial when the app resumes with the permission granted', async () => {
     const { services } = await renderSettings('denied');
     await screen.findByText('Notifications are off');
