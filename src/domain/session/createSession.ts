@@ -17,7 +17,7 @@ interface ExerciseSource extends Pick<PlannedExercise, 'movement' | 'plan'> {
   exercise: Pick<Exercise, 'id' | 'restSec'>;
 }
 
-function createWorkingSet({ prescription, target }: ExercisePlan, id: string): SetLog {
+export function createWorkingSet({ prescription, target }: ExercisePlan, id: string): SetLog {
   return {
     id,
     kind: 'working',

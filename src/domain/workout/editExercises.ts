@@ -2,13 +2,19 @@ import { union } from 'es-toolkit';
 import type { SessionExercise } from '../session/session';
 import { findExercise, updateSession, type ActiveWorkout } from './activeWorkout';
 import { removeUnloggedSets } from './finishWorkout';
-import { focusExercise } from './logSet';
+import { focusExercise, restoreExercise } from './logSet';
 import { advanceExercise, groupExercises, listRemainingSets } from './setOrder';
 
 /** Appends `exercise`. It becomes current when no other set remains. */
 export function addExercise(workout: ActiveWorkout, exercise: SessionExercise): ActiveWorkout {
   const result = updateSession(workout, { exercises: [...workout.session.exercises, exercise] });
   return listRemainingSets(workout).length === 0 ? focusExercise(result, exercise.id) : result;
+}
+
+/** Removes the unpaired exercise `id`, so that it can be inserted at another index. */
+export function detachExercise(workout: ActiveWorkout, id: string): ActiveWorkout {
+  const exercises = workout.session.exercises.filter(exercise => exercise.id !== id);
+  return updateSession(restoreExercise(workout, id), { exercises });
 }
 
 /** Gives `replacement` the position and partner of the exercise `id`, whose logged sets stay. */

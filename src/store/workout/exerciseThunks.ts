@@ -4,7 +4,8 @@ import { createSessionExercise } from '../../domain/session/createSession';
 import { planExercise, type PlannedExercise } from '../../domain/session/plannedExercise';
 import type { Session } from '../../domain/session/session';
 import { findExercise } from '../../domain/workout/activeWorkout';
-import { addExercise, replaceExercise } from '../../domain/workout/editExercises';
+import { addExercise, detachExercise, replaceExercise } from '../../domain/workout/editExercises';
+import { resumeExercise } from '../../domain/workout/resumeExercise';
 import { createUnplannedExercise } from '../../domain/workout/unplannedExercise';
 import { replaceDayExercise } from '../../storage/plan/exerciseRepository';
 import { readLatestMovementResult } from '../../storage/records/sessionRepository';
@@ -26,7 +27,10 @@ function selectAbsentExercise(
   return exercise ? planExercise(selectTrainingContext(state), exercise, session.date) : null;
 }
 
-/** Puts `movement` into this workout only: in place of the exercise `replacedId`, or at the end. */
+/**
+ * Puts `movement` into this workout only: in place of the exercise `replacedId`, or at the end. A
+ * movement that was swapped out continues from its logged sets.
+ */
 export function addMovement(movement: Movement, replacedId: string | null = null): AppThunk {
   return (dispatch, getState, { services: { createId } }) =>
     dispatch(
@@ -34,20 +38,27 @@ export function addMovement(movement: Movement, replacedId: string | null = null
         if (!workout) {
           return;
         }
-        const planned = selectAbsentExercise(getState(), workout.session, movement.id);
-        const exercise = planned
-          ? createSessionExercise(planned, createId)
-          : createUnplannedExercise(selectTrainingContext(getState()), movement, {
-              date: workout.session.date,
-              lastResult: await readLatestMovementResult(transaction, movement.id),
-              replacedExercise: findExercise(workout.session, replacedId),
-              createId,
-            });
+        const { session } = workout;
+        const planned = selectAbsentExercise(getState(), session, movement.id);
+        const exercise =
+          resumeExercise(
+            session.exercises.filter(({ id }) => id !== replacedId),
+            movement.id,
+            createId,
+          ) ??
+          (planned && createSessionExercise(planned, createId)) ??
+          createUnplannedExercise(selectTrainingContext(getState()), movement, {
+            date: session.date,
+            lastResult: await readLatestMovementResult(transaction, movement.id),
+            replacedExercise: findExercise(session, replacedId),
+            createId,
+          });
+        const baseWorkout = detachExercise(workout, exercise.id);
         transaction.write(
           activeSessionDocument,
           replacedId
-            ? replaceExercise(workout, replacedId, exercise)
-            : addExercise(workout, exercise),
+            ? replaceExercise(baseWorkout, replacedId, exercise)
+            : addExercise(baseWorkout, exercise),
         );
       }),
     );

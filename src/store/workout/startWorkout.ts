@@ -4,10 +4,15 @@ import { getScheduledFor } from '../../domain/schedule/plannedWorkouts';
 import { createEmptySession, createPlannedSession } from '../../domain/session/createSession';
 import type { TrainingContext } from '../../domain/session/plannedExercise';
 import type { Session } from '../../domain/session/session';
+import type { ExerciseResult } from '../../domain/statistics/trainingSummary';
 import { createActiveWorkout } from '../../domain/workout/activeWorkout';
 import { repeatExercises } from '../../domain/workout/repeatExercises';
 import type { Transaction } from '../../storage/database/transaction';
-import { readLatestExerciseResult, readSession } from '../../storage/records/sessionRepository';
+import {
+  readLatestExerciseResult,
+  readLatestMovementResult,
+  readSession,
+} from '../../storage/records/sessionRepository';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
 import { selectPrograms, selectTrainingContext } from '../log/logSelectors';
 import { selectSchedule } from '../schedule/scheduleSelectors';
@@ -71,12 +76,20 @@ async function createRepeatedSession(
   }
   const { name, programDayId } = original;
   const session = createEmptySession(createId(), name, transaction.now);
+  const lastResults = new Map<string, ExerciseResult | null>();
+  for (const { movementId } of original.exercises) {
+    lastResults.set(movementId, await readLatestMovementResult(transaction, movementId));
+  }
   return {
     ...session,
     programDayId,
     scheduledFor:
       programDayId && getScheduledFor(selectSchedule(state), programDayId, session.date),
-    exercises: repeatExercises(selectTrainingContext(state), original, session.date, createId),
+    exercises: repeatExercises(selectTrainingContext(state), original.exercises, {
+      date: session.date,
+      lastResults,
+      createId,
+    }),
   };
 }
 

@@ -12,12 +12,16 @@ import {
 } from '../../../../test/support/workoutActions';
 import { formatReason } from '../../../domain/progression/presentation/formatReason';
 import { formatTarget } from '../../../domain/progression/presentation/formatTarget';
+import { listRemainingSets } from '../../../domain/workout/setOrder';
 import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';
 import { selectMovementLibrary } from '../../log/logSelectors';
 import { addMovement } from '../exerciseThunks';
 import { startWorkout } from '../startWorkout';
 import { selectActiveWorkout } from '../workoutSlice';
+import { finishWorkout, logWorkoutSet } from '../workoutThunks';
+
+const SQUAT_SESSION_ID = 'squat-session';
 
 let app;
 
@@ -28,7 +32,9 @@ function saveSquatHistory(date) {
     buildSessionExercise({ movementId: 'back-squat', exerciseId: null, plan: null, sets }),
   ];
   return app.database.transact(transaction =>
-    saveRecords(transaction, collections.sessions, [buildSession({ date, exercises })]),
+    saveRecords(transaction, collections.sessions, [
+      buildSession({ id: SQUAT_SESSION_ID, date, exercises }),
+    ]),
   );
 }
 
@@ -43,8 +49,12 @@ async function startEmptyWorkout(movementId) {
   await addToWorkout(movementId);
 }
 
+function getWorkout() {
+  return selectActiveWorkout(app.store.getState());
+}
+
 function describeFirstTarget() {
-  const { plan } = selectActiveWorkout(app.store.getState()).session.exercises[0];
+  const { plan } = getWorkout().session.exercises[0];
   return `${formatTarget(plan)}: ${formatReason(plan).text}`;
 }
 
@@ -95,4 +105,46 @@ it('leaves the target of a plan entry for the same movement unchanged', async ()
   await startPlannedWorkout(app);
 
   expect(describeFirstTarget()).toBe('3 × 9 · 60 kg: Hit 3×8 → +1 rep');
+});
+
+it.each([
+  ['2027-01-08', '5 × 5 · 100 kg: From your last top set, 100 kg × 5'],
+  ['2026-12-22', '5 × 5 · 80 kg: 20 days away → ease in at 80%'],
+])('repeats an unplanned exercise of %s with the target %s', async (date, expectedTarget) => {
+  await saveSquatHistory(date);
+  await app.store.dispatch(startWorkout({ kind: 'repeat', sessionId: SQUAT_SESSION_ID }));
+  expect(describeFirstTarget()).toBe(expectedTarget);
+});
+
+describe('a planned movement that was swapped out after one set', () => {
+  beforeEach(async () => {
+    const { setIds } = await startPlannedWorkout(app);
+    await app.store.dispatch(logWorkoutSet(setIds[0]));
+    await addToWorkout('push-up', getWorkout().currentExerciseId);
+  });
+
+  it('continues as one exercise when it is swapped back', async () => {
+    await addToWorkout('bench-press', getWorkout().currentExerciseId);
+    expect(getWorkout().session.exercises).toMatchObject([
+      {
+        id: getWorkout().currentExerciseId,
+        sets: [{ done: true }, { done: false }, { done: false }],
+      },
+    ]);
+  });
+
+  it.each([
+    ['swapped back', true],
+    ['added again', false],
+  ])('progresses when it is %s and completed', async (_name, isSwap) => {
+    await addToWorkout('bench-press', isSwap ? getWorkout().currentExerciseId : null);
+    for (const { set } of listRemainingSets(getWorkout())) {
+      await app.store.dispatch(logWorkoutSet(set.id));
+    }
+    await app.store.dispatch(finishWorkout(getWorkout().session.id));
+
+    await startPlannedWorkout(app);
+
+    expect(describeFirstTarget()).toBe('3 × 9 · 60 kg: Hit 3×8 → +1 rep');
+  });
 });

@@ -106,7 +106,7 @@ describe('startWorkout', () => {
     });
   });
 
-  it('repeats planned exercises at their target and others at their last sets', async () => {
+  it('repeats planned and added exercises at their next targets', async () => {
     await dispatch(addMovement(getMovement('back-squat')));
     await completeWorkout(app, { weight: buildWeight(60), reps: 10 });
 
@@ -114,7 +114,7 @@ describe('startWorkout', () => {
 
     expect(getWorkout().session.exercises.map(({ sets }) => sets[0])).toMatchObject([
       { reps: 9, done: false },
-      { reps: 10, done: false },
+      { reps: 9, done: false },
     ]);
   });
 });

@@ -1,0 +1,36 @@
+import type { SessionExercise, SetLog } from '../session/session';
+import { createWorkingSet } from '../session/createSession';
+
+function listWorkingSets({ sets }: SessionExercise): SetLog[] {
+  return sets.filter(set => set.kind === 'working');
+}
+
+/** A swap leaves an exercise unpaired, with only its logged sets. */
+function isInterrupted(exercise: SessionExercise): boolean {
+  const { plan, pairId, sets } = exercise;
+  const isShort = listWorkingSets(exercise).length < (plan?.prescription.setCount ?? 0);
+  return isShort && pairId === null && sets.every(set => set.done);
+}
+
+/** Returns the interrupted exercise of `movementId` with its missing working sets, or else null. */
+export function resumeExercise(
+  exercises: SessionExercise[],
+  movementId: string,
+  createId: () => string,
+): SessionExercise | null {
+  const exercise = exercises.find(other => other.movementId === movementId && isInterrupted(other));
+  if (!exercise?.plan) {
+    return null;
+  }
+  const { plan, sets } = exercise;
+  const workingSets = listWorkingSets(exercise);
+  const weight = workingSets.at(-1)?.weight ?? plan.target.weight;
+  const missingSets = Array.from(
+    { length: plan.prescription.setCount - workingSets.length },
+    () => ({
+      ...createWorkingSet(plan, createId()),
+      weight,
+    }),
+  );
+  return { ...exercise, sets: [...sets, ...missingSets] };
+}
