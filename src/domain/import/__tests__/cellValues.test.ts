@@ -1,5 +1,6 @@
 import { toTimestamp } from '../../calendar/localDate';
 import { parseDuration, parseNumber } from '../csv/cellValues';
+import { detectMonthLanguage } from '../csv/monthNames';
 import { parseDateTime } from '../csv/parseDateTime';
 
 it.each([
@@ -34,7 +35,10 @@ it.each('en-GB es pt-BR fr de it nl ca cs da el hu nb pl ro ru sv tr uk'.split('
   locale => {
     const dates = Array.from({ length: 12 }, (_, index) => new Date(2026, index, 9, 12));
     const cells = dates.map(date => `9 ${date.toLocaleString(locale, { month: 'short' })} 2026`);
-    expect(cells.map(cell => parseDateTime(cell, 'dmy')?.timestamp)).toEqual(dates.map(Number));
+    const { language } = detectMonthLanguage(cells);
+    expect(cells.map(cell => parseDateTime(cell, 'dmy', language)?.timestamp)).toEqual(
+      dates.map(Number),
+    );
   },
 );
 

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 import { toLocalDate, type LocalDate } from '../../calendar/localDate';
 import type { DateOrder } from '../importedHistory';
-import { findMonth } from './monthNames';
+import { findMonth, type MonthLanguage } from './monthNames';
 
 export interface DateTime {
   date: LocalDate;
@@ -31,12 +31,16 @@ function expandSerialNumber(cell: string): string {
   return Number.isInteger(dayCount) ? isoText.slice(0, 10) : isoText;
 }
 
-function parseDateParts(text: string, order: DateOrder): DateParts | null {
+function parseDateParts(
+  text: string,
+  order: DateOrder,
+  language?: MonthLanguage,
+): DateParts | null {
   const digitGroups = text.replace(/^(\d{4})(\d\d)(\d\d)/, '$1-$2-$3').match(/\d+/g) ?? [];
   const [first = 0, second = 0, third = 0] = digitGroups.map(Number);
   const isYearFirst = first > 31;
   if (digitGroups.length === 2) {
-    const month = findMonth(text) ?? NaN;
+    const month = findMonth(text, language) ?? NaN;
     return isYearFirst ? [first, month, second] : [second, month, first];
   }
   if (digitGroups.length !== 3) {
@@ -59,13 +63,17 @@ function convertTo24Hours(hour: number, text: string): number {
 }
 
 /** Parses a date with an optional time. A zone offset is ignored, so the written date is kept. */
-export function parseDateTime(cell: string, order: DateOrder): DateTime | null {
+export function parseDateTime(
+  cell: string,
+  order: DateOrder,
+  language?: MonthLanguage,
+): DateTime | null {
   if (cell.length > MAX_CELL_LENGTH) {
     return null;
   }
   const text = SERIAL_NUMBER_PATTERN.test(cell) ? expandSerialNumber(cell) : cell;
   const time = TIME_PATTERN.exec(text) ?? DOTTED_TIME_PATTERN.exec(text);
-  const parts = parseDateParts(time ? text.replace(time[0], ' ') : text, order);
+  const parts = parseDateParts(time ? text.replace(time[0], ' ') : text, order, language);
   if (!parts) {
     return null;
   }

@@ -3,7 +3,6 @@ import type { WeightUnit } from '../../weight/weight';
 import {
   NOT_UTF8_REFUSAL,
   refuseFile,
-  type DateOrder,
   type ImportedHistory,
   type ImportOptions,
   type ImportQuestion,
@@ -15,7 +14,8 @@ import {
 import { hasDecimalComma, parseDuration } from './cellValues';
 import { detectDateOrder, findShortYearFirstCell } from './dateOrder';
 import { detectLayout, type Layout } from './detectLayout';
-import { parseDateTime } from './parseDateTime';
+import { detectMonthLanguage } from './monthNames';
+import { parseDateTime, type DateTime } from './parseDateTime';
 import { createSetRowParser, quoteCell } from './parseSetRow';
 import { createRowReader, type NamedRow } from './rowReader';
 import { splitRows } from './splitRows';
@@ -68,12 +68,11 @@ function describeUnreadableRow(row: NamedRow): string {
 function parseRows(
   rows: NamedRow[],
   source: ImportSource,
-  dateOrder: DateOrder,
+  readDateTime: (cell?: string) => DateTime | null,
   defaultUnit: WeightUnit | undefined,
 ): CsvResult {
   const usesDecimalComma = uniq(rows.map(row => row.weight ?? '')).some(hasDecimalComma);
   const parseSetRow = createSetRowParser(defaultUnit, usesDecimalComma);
-  const readDateTime = memoize((cell?: string) => parseDateTime(cell ?? '', dateOrder));
   const collector = createWorkoutCollector((row, start) => {
     const end = readDateTime(row.endDate);
     return end
@@ -132,6 +131,12 @@ export async function parseHistoryCsv(
       `The year in dates such as ${quoteCell(shortYearCell)} is unclear. Choose the original export, or save it with four-digit years.`,
     );
   }
+  const { language, ambiguousCell: ambiguousMonthCell } = detectMonthLanguage(dateCells);
+  if (ambiguousMonthCell) {
+    return refuseFile(
+      `The month in ${quoteCell(ambiguousMonthCell)} is unclear: Croatian uses that name for a different month than Polish or Czech. Switch the other app to English and export again.`,
+    );
+  }
   const { order, ambiguousCell } = detectDateOrder(dateCells);
   const dateOrder = ambiguousCell ? options.dateOrder : order;
   if (!dateOrder) {
@@ -139,5 +144,6 @@ export async function parseHistoryCsv(
     const example = quoteCell(ambiguousCell);
     return { status: 'ambiguous', option: 'dateOrder', lineNumber, example };
   }
-  return parseRows(rows, layout.source, dateOrder, options.unit);
+  const readDateTime = memoize((cell?: string) => parseDateTime(cell ?? '', dateOrder, language));
+  return parseRows(rows, layout.source, readDateTime, options.unit);
 }
