@@ -44,6 +44,10 @@ export function isAssistedName(name: string): boolean {
   return /\bassisted\b/.test(translateLiftName(name));
 }
 
+export function isWeightedName(name: string): boolean {
+  return /\bweighted\b/.test(translateLiftName(name));
+}
+
 export function findNamedEquipment(name: string): Equipment | undefined {
   const tokens = splitWords(translateLiftName(name)).flatMap(tokenizeWord);
   return NAMED_EQUIPMENT.find(equipment => tokens.includes(equipment));

@@ -1,14 +1,20 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, median, sumBy } from 'es-toolkit';
 import { matchMovementName } from '../movement/matchMovementName';
 import type { LoadType, Movement, MovementDefinition } from '../movement/movement';
 import type { MovementLibrary } from '../movement/movementLibrary';
+import { getSetWeight } from '../statistics/setMeasures';
+import { toMilligrams } from '../weight/milligrams';
 import type { ImportedExercise, ImportedWorkout } from './importedHistory';
 import {
   findCategoryMuscleGroup,
   findNamedEquipment,
   isAssistedName,
+  isWeightedName,
   translateLiftName,
 } from './liftNames';
+
+/** Few lifters routinely add this much to a bodyweight lift, and few weigh less. */
+const MIN_TOTAL_WEIGHT = toMilligrams({ value: '40', unit: 'kg' });
 
 /** A lift as the file names it, and the movement that its sets will belong to. */
 export interface LiftMatch extends Pick<ImportedExercise, 'liftKey' | 'name' | 'isTimed'> {
@@ -41,6 +47,26 @@ function inferLoadType({ name, isTimed }: ImportedExercise, hasWeight: boolean):
   return hasWeight ? 'external' : 'bodyweight';
 }
 
+/** Returns whether the weights of a bodyweight lift seem to include the lifter's own. */
+function includesBodyWeight(name: string, occurrences: ImportedExercise[]): boolean {
+  const weights = occurrences.flatMap(({ sets }) => sets.map(getSetWeight));
+  return !isWeightedName(name) && !weights.includes(0) && median(weights) >= MIN_TOTAL_WEIGHT;
+}
+
+/** Names the measure of `lift` when `movement` uses another, so that they cannot share a history. */
+function findConflictingMeasure(
+  lift: ImportedExercise,
+  occurrences: ImportedExercise[],
+  movement: Movement,
+): string | null {
+  if (!isCompatibleMovement(lift, movement)) {
+    return lift.isTimed ? 'Timed' : 'Reps';
+  }
+  return movement.loadType === 'bodyweight' && includesBodyWeight(lift.name, occurrences)
+    ? 'Total Weight'
+    : null;
+}
+
 function matchLift(
   lift: ImportedExercise,
   occurrences: ImportedExercise[],
@@ -48,11 +74,13 @@ function matchLift(
 ): LiftMatch {
   const { liftKey, name, isTimed, category } = lift;
   const nameMatch = matchLiftName(name, library);
-  const hasConflict = nameMatch !== undefined && !isCompatibleMovement(lift, nameMatch);
-  const customName = hasConflict ? `${name} (${isTimed ? 'Timed' : 'Reps'})` : name;
-  const movement = hasConflict
+  const measure = nameMatch && findConflictingMeasure(lift, occurrences, nameMatch);
+  const customName = measure ? `${name} (${measure})` : name;
+  const movement = measure
     ? [...library.values()].find(
-        other => [name, customName].includes(other.name) && isCompatibleMovement(lift, other),
+        other =>
+          [name, customName].includes(other.name) &&
+          !findConflictingMeasure(lift, occurrences, other),
       )
     : nameMatch;
   const hasWeight = occurrences.some(({ sets }) => sets.some(set => set.weight !== null));
@@ -67,7 +95,8 @@ function matchLift(
       muscleGroup: nameMatch?.muscleGroup ?? findCategoryMuscleGroup(category),
       primaryMuscles: [],
       secondaryMuscles: [],
-      equipment: findNamedEquipment(name) ?? (hasWeight ? 'machine' : 'bodyweight'),
+      equipment:
+        findNamedEquipment(name) ?? nameMatch?.equipment ?? (hasWeight ? 'machine' : 'bodyweight'),
       loadType: inferLoadType(lift, hasWeight),
       cue: '',
     },

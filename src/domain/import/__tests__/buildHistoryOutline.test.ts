@@ -1,3 +1,4 @@
+import { buildCustomMovementRecord } from '../../../../test/builders/movementBuilders';
 import {
   buildSession,
   buildSessionExercise,
@@ -11,6 +12,14 @@ import { buildHistoryOutline } from '../plan/buildHistoryOutline';
 
 const MONDAY = '2026-06-01';
 const THURSDAY = '2026-06-04';
+const LIBRARY = buildMovementLibrary([
+  buildCustomMovementRecord({
+    id: 'aerobics',
+    name: 'Aerobics',
+    muscleGroup: null,
+    loadType: 'timed',
+  }),
+]);
 
 function buildWeeklySessions(firstDate, name, movementIds, exercise = {}) {
   return [0, 7, 14].map(offset =>
@@ -28,7 +37,7 @@ function buildSingleSession(dayOffset, name, movementId) {
 }
 
 function buildDays(...sessions) {
-  return buildHistoryOutline(sessions.flat(), buildMovementLibrary([]), DEFAULT_PREFERENCES)?.days;
+  return buildHistoryOutline(sessions.flat(), LIBRARY, DEFAULT_PREFERENCES)?.days;
 }
 
 it('puts each routine on its usual weekday', () => {
@@ -144,4 +153,13 @@ it('clamps reps and rest to the limits of a plan', () => {
 it('builds no plan from warm-ups alone', () => {
   const sets = [buildSet({ kind: 'warmup' })];
   expect(buildDays(buildWeeklySessions(MONDAY, 'Push', ['bench-press'], { sets }))).toBeUndefined();
+});
+
+it('plans a timed hold and leaves out cardio', () => {
+  const timed = { loadType: 'timed', sets: [buildSet({ weight: null, reps: 0, seconds: 12 })] };
+  const days = buildDays(
+    buildWeeklySessions(MONDAY, 'Core', ['aerobics', 'plank'], timed),
+    buildWeeklySessions(THURSDAY, 'Cardio', ['aerobics'], timed),
+  );
+  expect(days).toMatchObject([{ name: 'Core', exercises: [{ movementId: 'plank' }] }]);
 });

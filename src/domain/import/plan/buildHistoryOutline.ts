@@ -3,7 +3,7 @@ import { WEEKDAYS } from '../../calendar/localDate';
 import type { MovementLibrary } from '../../movement/movementLibrary';
 import type { OutlineDay, ProgramOutline } from '../../program/programOutline';
 import { createProgramOutlineSchema } from '../../program/programValidation';
-import type { Session } from '../../session/session';
+import type { Session, SessionExercise } from '../../session/session';
 import { buildHistoryExercise, hasWorkingSet, type PlanPreferences } from './buildHistoryExercise';
 import { findWeeklyRoutines } from './findRoutines';
 import { getRoutineName } from './getRoutineName';
@@ -11,23 +11,35 @@ import type { Routine } from './routine';
 
 const SAMPLE_SESSION_COUNT = 4;
 
+/** Exports do not mark cardio. It is timed and, unlike a hold or a carry, has no muscle group. */
+function isCardio({ loadType, movementId }: SessionExercise, library: MovementLibrary): boolean {
+  return loadType === 'timed' && !library.get(movementId)?.muscleGroup;
+}
+
+/** Reduces `sessions` to their lifts that have a working set, and omits those left empty. */
+function listLiftingSessions(sessions: Session[], library: MovementLibrary): Session[] {
+  return sessions.flatMap(session => {
+    const exercises = session.exercises.filter(
+      exercise => hasWorkingSet(exercise) && !isCardio(exercise, library),
+    );
+    return exercises.length > 0 ? { ...session, exercises } : [];
+  });
+}
+
 function buildDayExercises(
   routine: Routine,
   library: MovementLibrary,
   preferences: PlanPreferences,
 ): Pick<OutlineDay, 'exercises' | 'pairs'> {
-  const results = routine
-    .slice(0, SAMPLE_SESSION_COUNT)
-    .flatMap(session => session.exercises.filter(hasWorkingSet));
+  const results = routine.slice(0, SAMPLE_SESSION_COUNT).flatMap(session => session.exercises);
   // The longer of the last two sessions, in case the latest was cut short.
   const template = maxBy(routine.slice(0, 2), session => session.exercises.length) ?? routine[0];
-  const entries = uniqBy(
-    template.exercises.filter(hasWorkingSet),
-    ({ movementId }) => movementId,
-  ).flatMap(({ id, pairId, movementId }) => {
-    const movement = library.get(movementId);
-    return movement ? { id, pairId, movement } : [];
-  });
+  const entries = uniqBy(template.exercises, ({ movementId }) => movementId).flatMap(
+    ({ id, pairId, movementId }) => {
+      const movement = library.get(movementId);
+      return movement ? { id, pairId, movement } : [];
+    },
+  );
   return {
     exercises: entries.map(({ movement }) =>
       buildHistoryExercise(
@@ -52,10 +64,7 @@ export function buildHistoryOutline(
   library: MovementLibrary,
   preferences: PlanPreferences,
 ): ProgramOutline | null {
-  const week = findWeeklyRoutines(
-    sessions.filter(({ exercises }) => exercises.some(hasWorkingSet)),
-    library,
-  );
+  const week = findWeeklyRoutines(listLiftingSessions(sessions, library), library);
   const routines = uniq(compact(WEEKDAYS.map(weekday => week.get(weekday))));
   const days = WEEKDAYS.flatMap(weekday => {
     const routine = week.get(weekday);

@@ -96,6 +96,17 @@ describe('movements', () => {
     ]);
   });
 
+  it.each([
+    ['Pull Up', [79, 79], 'Pull Up (Total Weight)', 'external'],
+    ['Pull-Up', [79, 79], 'Pull-Up (Total Weight)', 'external'],
+    ['Pull Up', [20, 20], 'Pull-Up', 'bodyweight'],
+    ['Pull Up', [0, 45, 45], 'Pull-Up', 'bodyweight'],
+    ['Pull Up (Weighted)', [45, 45], 'Pull-Up', 'bodyweight'],
+  ])('imports %s with %j kg as %s', async (exercise, weights, name, loadType) => {
+    await importCsv(app, buildStrongCsv(...weights.map(weight => ({ exercise, weight }))));
+    expect((await readLog()).sessions[0].exercises).toMatchObject([{ name, loadType }]);
+  });
+
   it('repeats a correction in the next import', async () => {
     const review = await reviewCsv(app, buildStrongCsv({ exercise: 'Heavy pull' }));
     await app.store.dispatch(
