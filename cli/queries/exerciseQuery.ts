@@ -4,7 +4,7 @@ import { escapeControlCharacters, formatTable } from '../formatTable';
 import { buildHistories } from '../TrainingLog';
 import { filterByDate, listSchema, selectPage } from './filters';
 import { findMovement } from './findMovement';
-import { toVolumeNumber, toWeightNumber } from './measures';
+import { toEstimateNumber, toVolumeNumber, toWeightNumber } from './measures';
 import type { Query } from './Query';
 
 const inputSchema = listSchema.extend({
@@ -35,7 +35,7 @@ export const exerciseQuery: Query<typeof inputSchema> = {
       topSet: formatTopSet(entry, loadType, unit),
       topWeight: toWeightNumber(entry.topWeight, unit),
       topReps: entry.topReps,
-      estimatedOneRepMax: entry.oneRepMax && toWeightNumber(entry.oneRepMax, unit),
+      estimatedOneRepMax: entry.oneRepMax && toEstimateNumber(entry.oneRepMax, unit),
       volume: toVolumeNumber(entry.volume, unit),
     }));
 

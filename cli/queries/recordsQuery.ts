@@ -10,7 +10,7 @@ import type { WeightUnit } from '../../src/domain/weight/weight';
 import { formatTable } from '../formatTable';
 import { buildHistories } from '../TrainingLog';
 import { filterByDate, listSchema, selectPage } from './filters';
-import { toVolumeNumber, toWeightNumber } from './measures';
+import { toEstimateNumber, toVolumeNumber, toWeightNumber } from './measures';
 import type { Query } from './Query';
 
 function getMeasure(
@@ -24,6 +24,8 @@ function getMeasure(
       return { value, unit: 's' };
     case 'setVolume':
       return { value: toVolumeNumber(value, unit), unit };
+    case 'oneRepMax':
+      return { value: toEstimateNumber(value, unit), unit };
     default:
       return { value: toWeightNumber(value, unit), unit };
   }

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { clamp } from 'es-toolkit';
 import type { MovementHistoryEntry } from '../statistics/movementHistory';
-import { toDisplayWeight } from '../weight/convertWeight';
+import { toDisplayWeight, toEstimateWeight } from '../weight/convertWeight';
 import { fromMilligrams, toMilligrams, type Milligrams } from '../weight/milligrams';
 import type { Weight } from '../weight/weight';
 import { getRepLimit } from './prescription';
@@ -32,7 +32,7 @@ function seedFromHistory(
     return {
       workingWeight: roundToIncrement(estimate, prescription, Decimal.ROUND_DOWN),
       targetReps: repMin,
-      reason: { code: 'seededFromEstimate', oneRepMax: toDisplayWeight(oneRepMax, unit) },
+      reason: { code: 'seededFromEstimate', oneRepMax: toEstimateWeight(oneRepMax, unit) },
     };
   }
   const workingWeight = toLoadableWeight(topWeight, prescription);

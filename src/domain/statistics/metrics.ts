@@ -1,7 +1,7 @@
 import { formatNumber } from '../../utils/formatNumber';
 import type { LoadType } from '../movement/movement';
 import { formatReps } from '../session/formatSet';
-import { formatMilligrams, formatVolume } from '../weight/formatWeight';
+import { formatEstimate, formatMilligrams, formatVolume } from '../weight/formatWeight';
 import { MILLIGRAMS_PER_UNIT } from '../weight/milligrams';
 import type { WeightUnit } from '../weight/weight';
 import type { MovementHistoryEntry } from './movementHistory';
@@ -85,10 +85,14 @@ export function formatMetricLegend({ label, quantity }: Metric, unit: WeightUnit
 }
 
 /** Formats `62.5 kg`, `1,500 kg`, `12 reps` or `60 s`. */
-export function formatMetricValue(value: number, { quantity }: Metric, unit: WeightUnit): string {
+export function formatMetricValue(
+  value: number,
+  { field, quantity }: Metric,
+  unit: WeightUnit,
+): string {
   switch (quantity) {
     case 'weight':
-      return formatMilligrams(value, unit);
+      return field === 'oneRepMax' ? formatEstimate(value, unit) : formatMilligrams(value, unit);
     case 'volume':
       return formatVolume(value, unit);
     case 'reps':

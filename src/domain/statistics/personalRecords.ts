@@ -1,7 +1,7 @@
 import type { LoadType } from '../movement/movement';
 import { formatReps, formatSet } from '../session/formatSet';
 import { toDisplayWeight } from '../weight/convertWeight';
-import { formatMilligrams, formatVolume } from '../weight/formatWeight';
+import { formatEstimate, formatMilligrams, formatVolume } from '../weight/formatWeight';
 import type { Milligrams } from '../weight/milligrams';
 import type { WeightUnit } from '../weight/weight';
 import type { MovementHistoryEntry } from './movementHistory';
@@ -110,6 +110,8 @@ export function formatRecordValue(
       return formatReps(value, 'timed');
     case 'setVolume':
       return formatVolume(value, unit);
+    case 'oneRepMax':
+      return formatEstimate(value, unit);
     default:
       return formatMilligrams(value, unit);
   }

@@ -9,6 +9,11 @@ export function toDisplayWeight(milligrams: Milligrams, unit: WeightUnit): Weigh
   return QUARTER_FRACTION_PATTERN.test(weight.value) ? weight : fromMilligrams(milligrams, unit, 1);
 }
 
+/** Rounds an estimated 1RM to one decimal in `unit`. */
+export function toEstimateWeight(estimate: Milligrams, unit: WeightUnit): Weight {
+  return fromMilligrams(estimate, unit, 1);
+}
+
 /** Converts `weight` for display. A weight that was entered in `unit` is returned unchanged. */
 export function convertWeight(weight: Weight, unit: WeightUnit): Weight {
   return weight.unit === unit ? weight : toDisplayWeight(toMilligrams(weight), unit);

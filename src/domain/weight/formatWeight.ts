@@ -1,5 +1,5 @@
 import { formatCompactNumber, formatNumber } from '../../utils/formatNumber';
-import { convertWeight, toDisplayWeight, toUnitValue } from './convertWeight';
+import { convertWeight, toDisplayWeight, toEstimateWeight, toUnitValue } from './convertWeight';
 import type { Milligrams } from './milligrams';
 import type { Weight, WeightUnit } from './weight';
 
@@ -13,9 +13,14 @@ export function formatWeight(weight: Weight, unit: WeightUnit = weight.unit): st
   return `${formatWeightValue(weight, unit)} ${unit}`;
 }
 
-/** Formats a derived weight, such as a top set or an estimated 1RM: `79.2 kg`. */
+/** Formats a lifted weight, such as a top set: `61.25 kg`. */
 export function formatMilligrams(milligrams: Milligrams, unit: WeightUnit): string {
   return formatWeight(toDisplayWeight(milligrams, unit));
+}
+
+/** Formats an estimated 1RM: `79.2 kg`. */
+export function formatEstimate(estimate: Milligrams, unit: WeightUnit): string {
+  return formatWeight(toEstimateWeight(estimate, unit));
 }
 
 /** Formats a volume in whole units: `6,879`, or `6.9K` with `compact`. */

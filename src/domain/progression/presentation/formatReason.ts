@@ -1,7 +1,8 @@
 import { formatCount } from '../../../utils/formatNumber';
 import { formatDate } from '../../calendar/formatDate';
 import { formatLoad, formatReps } from '../../session/formatSet';
-import { formatWeight } from '../../weight/formatWeight';
+import { formatEstimate } from '../../weight/formatWeight';
+import { toMilligrams } from '../../weight/milligrams';
 import { MAX_RPE_FOR_INCREASE, STALL_FAIL_STREAK } from '../constants';
 import type { ExercisePlan, Prescription } from '../progression';
 import type { SuccessReason } from '../reason';
@@ -83,7 +84,7 @@ export function formatReason(plan: ExercisePlan): FormattedReason {
       };
     case 'seededFromEstimate':
       return {
-        text: `From your estimated 1RM of ${formatWeight(reason.oneRepMax, unit)}`,
+        text: `From your estimated 1RM of ${formatEstimate(toMilligrams(reason.oneRepMax), unit)}`,
         tone: 'start',
       };
     case 'override':
