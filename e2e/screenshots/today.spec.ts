@@ -37,6 +37,12 @@ test('Today without a plan', async ({ page }) => {
   await captureScreen(page, 'today-no-plan');
 });
 
+test('Today while history loads', async ({ page }) => {
+  await openApp(page, { scenario: 'two-workouts', storage: 'slow' });
+  await page.getByText('Do another workout').evaluate(row => row.scrollIntoView());
+  await captureScreen(page, 'today-loading');
+});
+
 test('Today during a workout', async ({ page }) => {
   await openApp(page, { scenario: 'first-workout' });
   await page.getByRole('button', { name: 'Start', exact: true }).click();

@@ -24,8 +24,8 @@ const switchToPounds = ({ store }) => store.dispatch(updatePreferences({ units: 
 const logFood = ({ store, date }) => store.dispatch(addFoodEntries([buildFoodEntry({ date })]));
 const importHeavierBenchPress = app => importCsv(app, buildStrongCsv({ weight: 100 }));
 
-async function takePhotos({ store }) {
-  photoSets.push(await store.dispatch(savePhotos(createFakePhotos())));
+async function takePhotos({ store, services }) {
+  photoSets.push(await store.dispatch(savePhotos(createFakePhotos(), services.clock.now())));
 }
 
 /** The starter plan has Full Body A, B and C on Monday, Wednesday and Friday. */

@@ -2,7 +2,7 @@ import type { Movement } from '../../movement/movement';
 import type { Preferences } from '../../preferences/preferences';
 import type { Unsaved } from '../../record/storedRecord';
 import type { Exercise } from '../exercise';
-import { getDefaultExerciseSettings } from '../exerciseDefaults';
+import { DEFAULT_REST_SEC, getDefaultExerciseSettings } from '../exerciseDefaults';
 
 type ExercisePreferences = Pick<Preferences, 'goal' | 'units'>;
 
@@ -17,7 +17,7 @@ export function createExercise(
   { goal, units }: ExercisePreferences,
 ): Unsaved<Exercise> {
   const settings = getDefaultExerciseSettings(movement, goal, units);
-  return { ...settings, id, movementId: movement.id, override: null };
+  return { ...settings, restSec: DEFAULT_REST_SEC, id, movementId: movement.id, override: null };
 }
 
 /** Keeps the sets and rest of `replaced`, and its rep range when the load types are equal. */

@@ -15,7 +15,7 @@ interface ComebackBannerProps {
 
 const TEXT_BY_PHASE: Record<ComebackPhase, { title: string; message: string }> = {
   afterBreak: { title: 'Welcome back', message: 'Two lighter sessions bring each lift back.' },
-  firstSession: { title: 'Easing back in', message: 'These lifts have had two weeks or more off.' },
+  firstSession: { title: 'Easing back in', message: 'The lifts below had two weeks or more off.' },
   secondSession: { title: 'Nearly there', message: 'One more lighter session, then full targets.' },
 };
 
