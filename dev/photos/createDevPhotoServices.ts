@@ -6,12 +6,19 @@ import type { DevContext } from '../DevContext';
 import { createBrowserPhotoFileStore, decodeBrowserImage } from './browserPhotoServices';
 import { createPhotoStandIns } from './createPhotoStandIns';
 
-function truncateSidePhotos(fileStore: PhotoFileStore): PhotoFileStore {
+/** `fault` is `damaged` to truncate each side photo, or `unreadable` to fail its read. */
+function injectReadFault(fileStore: PhotoFileStore, fault: string): PhotoFileStore {
   return {
     ...fileStore,
     async readFile(setId, fileName) {
       const bytes = await fileStore.readFile(setId, fileName);
-      return bytes && fileName.startsWith('side') ? bytes.slice(0, -1) : bytes;
+      if (!bytes || !fileName.startsWith('side')) {
+        return bytes;
+      }
+      if (fault === 'unreadable') {
+        throw new Error(`Simulated read failure for file "${fileName}"`);
+      }
+      return bytes.slice(0, -1);
     },
   };
 }
@@ -23,7 +30,7 @@ export function createDevPhotoServices({ parameters }: DevContext): PhotoService
     ...createPhotoStandIns(parameters, identity),
     cipher: createCipher<CryptoKey>(crypto),
     decodeImage: decodeBrowserImage,
-    photoFileStore: parameters.photos === 'damaged' ? truncateSidePhotos(fileStore) : fileStore,
+    photoFileStore: parameters.photos ? injectReadFault(fileStore, parameters.photos) : fileStore,
     privacyCover: { setEnabled: asyncNoop },
   };
 }

@@ -63,18 +63,29 @@ test('first capture', async ({ page }) => {
   await pressButton(page, 'Retake side');
   await captureScreen(page, 'photos-retake');
   await pressButton(page, 'Close camera');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'photos-discard');
+  await pressButton(page, 'Keep them');
   await pressButton(page, 'Save set');
   await page.getByText('Kept only on this phone').waitFor();
   await captureScreen(page, 'photos-first-set');
 });
 
-test('damaged photo', async ({ page }) => {
-  await openPhotos(page, { scenario: 'trained', photos: 'damaged' });
-  await pressButton(page, 'Unlock');
-  await captureScreen(page, 'photos-damaged');
-  await pressButton(page, 'Side photo, 10 Jan 2027. Damaged photo');
-  await captureScreen(page, 'photos-viewer-damaged');
+test('loading', async ({ page }) => {
+  await unlockPhotos(page, { scenario: 'trained', storage: 'slow' });
+  await captureScreen(page, 'photos-grid-loading');
+  await pressButton(page, 'Compare');
+  await captureScreen(page, 'photos-compare-loading');
 });
+
+for (const photos of ['damaged', 'unreadable']) {
+  test(`${photos} photo`, async ({ page }) => {
+    await unlockPhotos(page, { scenario: 'trained', photos });
+    await captureScreen(page, `photos-${photos}`);
+    await pressButton(page, /^Side photo, 10 Jan 2027\./);
+    await captureScreen(page, `photos-viewer-${photos}`);
+  });
+}
 
 for (const biometrics of ['fail', 'no-passcode']) {
   test(`unlock with biometrics=${biometrics}`, async ({ page }) => {
