@@ -15,7 +15,7 @@ export function createDeviceServices(config: BuildConfig): Services {
     ...base,
     ...createCompanionServices(base),
     ...createFoodServices(base),
-    ...createPhotoServices(base),
+    ...createPhotoServices(),
     ...createPlannerServices(base),
     ...createSyncServices(base),
     ...createTransferServices(),

@@ -12,7 +12,7 @@ export function createFakeServices(base = createFakeBaseServices()) {
     ...base,
     ...createFakeCompanionServices(base),
     ...createFakeFoodServices(),
-    ...createFakePhotoServices(base),
+    ...createFakePhotoServices(),
     ...createFakePlannerServices(base),
     ...createFakeSyncServices(base),
     ...createFakeTransferServices(),

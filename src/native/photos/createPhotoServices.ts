@@ -1,7 +1,6 @@
 import { getRandomValues, subtle } from 'react-native-quick-crypto';
 import { createCipher } from '../../services/photos/cipher';
 import type { PhotoServices } from '../../services/photos/PhotoServices';
-import type { BaseServices } from '../../services/Services';
 import NativePrivacyCover from '../specs/NativePrivacyCover';
 import { deviceBiometrics } from './biometrics';
 import { deviceCameraPermission } from './cameraPermission';
@@ -10,7 +9,7 @@ import { DeviceCameraView } from './DeviceCameraView';
 import { deviceMotionSensor } from './motionSensor';
 import { devicePhotoFileStore } from './photoFileStore';
 
-export function createPhotoServices(_base: BaseServices): PhotoServices {
+export function createPhotoServices(): PhotoServices {
   return {
     biometrics: deviceBiometrics,
     cameraPermission: deviceCameraPermission,

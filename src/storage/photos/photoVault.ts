@@ -1,7 +1,12 @@
 import type { CapturedPhoto } from '../../domain/photos/photoFile';
 import type { PhotoSetReference, Pose } from '../../domain/photos/photoSet';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { deletePhotoSet, eraseAllPhotos, runPendingCleanup, type DeletionOrigin } from './deletePhotos';
+import {
+  deletePhotoSet,
+  eraseAllPhotos,
+  runPendingCleanup,
+  type DeletionOrigin,
+} from './deletePhotos';
 import { createImageSession, type ImageResult, type ImageSession } from './imageSession';
 import { savePhotoSet, type EncryptedPhotoSet } from './savePhotos';
 import { exportPhotoSet, restorePhotoSet } from './transferPhotos';
@@ -15,7 +20,7 @@ export interface PhotoVault extends Pick<ImageSession, 'loadImage' | 'decodeCapt
   saveSet(photos: Record<Pose, CapturedPhoto>, takenAt: number): Promise<PhotoSetReference>;
   deleteSet(setId: string, origin: DeletionOrigin): Promise<void>;
   eraseAll(): Promise<void>;
-  /** Decrypts no image. Resolves null when the set or its key no longer exists. */
+  /** Decrypts no image. Resolves null when the set, its key or all of its files are missing. */
   exportSet(setId: string): Promise<EncryptedPhotoSet | null>;
   /** Stores or replaces a set under this device's key, unless its deletion is queued. */
   restoreSet(set: EncryptedPhotoSet, cloudRecordId: string): Promise<void>;
@@ -51,7 +56,8 @@ export function createPhotoVault(context: VaultContext): PhotoVault {
     deleteSet: (setId, origin) => runChange(() => deletePhotoSet(context, setId, origin)),
     eraseAll: () => runChange(() => eraseAllPhotos(context)),
     exportSet: setId => runTask(() => exportPhotoSet(context, setId)),
-    restoreSet: (set, cloudRecordId) => runChange(() => restorePhotoSet(context, set, cloudRecordId)),
+    restoreSet: (set, cloudRecordId) =>
+      runChange(() => restorePhotoSet(context, set, cloudRecordId)),
     runCleanup: () => runTask(() => runPendingCleanup(context)),
   };
 }

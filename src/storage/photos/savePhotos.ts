@@ -19,7 +19,7 @@ import { StorageWriteError } from '../database/storageErrors';
 import { runPendingCleanup } from './deletePhotos';
 import { photoCleanupDocument } from './photoDocuments';
 import { decodeHex, encodeHex, wrapSetKey } from './photoKeys';
-import { readPhotoSet, writePhotoSet } from './photoSetRepository';
+import { writePhotoSet } from './photoSetRepository';
 import { queuePhotoUpload } from './photoSyncQueue';
 import type { VaultContext } from './VaultContext';
 
@@ -30,7 +30,7 @@ export interface EncryptedPhotoSet {
   files: Partial<Record<string, Bytes>>;
 }
 
-/** Writes the files and then the record, so that a failure leaves the whole set or nothing. */
+/** Writes a new set's files and then its record, so that a failure leaves all of it or nothing. */
 export async function storeEncryptedSet(
   context: VaultContext,
   { envelope, files }: EncryptedPhotoSet,
@@ -39,18 +39,18 @@ export async function storeEncryptedSet(
   const { services, database } = context;
   const { key, ...metadata } = photoSetEnvelopeSchema.parse(envelope);
   const wrappedKey = await wrapSetKey(services, metadata, decodeHex(key));
-  await database.transact(async transaction => {
-    if (!(await readPhotoSet(transaction, metadata))) {
-      transaction.write(photoCleanupDocument, { scope: 'set', setId: metadata.id });
-    }
-  });
+  await database.transact(transaction =>
+    transaction.write(photoCleanupDocument, { scope: 'set', setId: metadata.id }),
+  );
   try {
     for (const fileName of PHOTO_FILES.map(getPhotoFileName)) {
       const bytes = files[fileName];
       if (bytes) {
-        await services.photoFileStore.writeFile(metadata.id, fileName, bytes).catch((error: unknown) => {
-          throw new StorageWriteError([`${metadata.id}/${fileName}`], error);
-        });
+        await services.photoFileStore
+          .writeFile(metadata.id, fileName, bytes)
+          .catch((error: unknown) => {
+            throw new StorageWriteError([`${metadata.id}/${fileName}`], error);
+          });
       }
     }
     await database.transact(async transaction => {

@@ -5,12 +5,11 @@ import type { Acceleration } from '../../../src/domain/photos/shutter';
 import { createCipher } from '../../../src/services/photos/cipher';
 import type { DecodedImage } from '../../../src/services/photos/DecodedImage';
 import { createEmitter } from '../../../src/utils/emitter';
-import type { FakeBaseServices } from '../device/createFakeBaseServices';
 import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeCamera, createFakeCameraPermission, createFakePhoto } from './fakeCamera';
 import { createFakePhotoFileStore } from './fakePhotoFileStore';
 
-export function createFakePhotoServices(_base: FakeBaseServices) {
+export function createFakePhotoServices() {
   const decodedImages: Array<{ jpeg: Bytes; isDisposed: boolean }> = [];
   const privacyCover = {
     isEnabled: false,

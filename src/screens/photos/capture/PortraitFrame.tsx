@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../../theme';
-import { PHOTO_ASPECT_RATIO } from '../../../theme/photoTokens';
+import { PHOTO_ASPECT_RATIO, radii, spacing } from '../../../theme';
 
 interface PortraitFrameProps {
   /** Extends over the screen's gutters, with square corners. */

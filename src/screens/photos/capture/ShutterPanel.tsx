@@ -13,8 +13,7 @@ import { AppText } from '../../../components/text/AppText';
 import { useAnnouncement } from '../../../components/text/useAnnouncement';
 import type { Pose } from '../../../domain/photos/photoSet';
 import { COUNTDOWN_SECONDS } from '../../../domain/photos/shutter';
-import { colors, iconSizes, spacing } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { colors, iconSizes, photoSizes, spacing } from '../../../theme';
 import type { HandsFreeShutter } from './useHandsFreeShutter';
 
 interface ShutterPanelProps {

@@ -7,8 +7,7 @@ import {
 } from '../../../domain/photos/comparison';
 import { describePhoto } from '../../../domain/photos/photoLabels';
 import type { Pose } from '../../../domain/photos/photoSet';
-import { colors, radii, spacing } from '../../../theme';
-import { PHOTO_ASPECT_RATIO, photoSizes } from '../../../theme/photoTokens';
+import { colors, PHOTO_ASPECT_RATIO, photoSizes, radii, spacing } from '../../../theme';
 import { PhotoImage } from '../components/PhotoImage';
 import { useStoredImage } from '../components/useStoredImage';
 import { DateButton } from './DateButton';

@@ -8,8 +8,14 @@ import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { SIDE_LABELS, type ComparisonSide } from '../../../domain/photos/comparison';
 import { formatWeight } from '../../../domain/weight/formatWeight';
-import { colors, iconSizes, maxFontScales, radii, spacing } from '../../../theme';
-import { PHOTO_LABEL_COLOR } from '../../../theme/photoTokens';
+import {
+  colors,
+  iconSizes,
+  maxFontScales,
+  PHOTO_LABEL_COLOR,
+  radii,
+  spacing,
+} from '../../../theme';
 import { useBodyWeight } from '../components/useBodyWeight';
 
 interface DateButtonProps {

@@ -5,8 +5,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, iconSizes, radii, shadows, sizes, spacing } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { colors, iconSizes, photoSizes, radii, shadows, sizes, spacing } from '../../../theme';
 
 interface DividerSliderProps {
   before: ReactNode;

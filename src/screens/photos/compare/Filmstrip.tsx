@@ -5,8 +5,7 @@ import { AppText } from '../../../components/text/AppText';
 import { findSide, formatInterval, type Comparison } from '../../../domain/photos/comparison';
 import type { PhotoSetReference, Pose } from '../../../domain/photos/photoSet';
 import { useCurrentDate } from '../../../hooks/useClockValue';
-import { spacing } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { photoSizes, spacing } from '../../../theme';
 import { BodyWeightChange } from '../components/BodyWeightChange';
 import { FilmstripTile } from './FilmstripTile';
 

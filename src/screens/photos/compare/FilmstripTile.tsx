@@ -7,8 +7,7 @@ import type { LocalDate } from '../../../domain/calendar/localDate';
 import { SIDE_LABELS, type ComparisonSide } from '../../../domain/photos/comparison';
 import { formatTileDate } from '../../../domain/photos/photoLabels';
 import type { PhotoSetReference, Pose } from '../../../domain/photos/photoSet';
-import { borderWidths, colors, maxFontScales, radii, spacing } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { borderWidths, colors, maxFontScales, photoSizes, radii, spacing } from '../../../theme';
 import { Thumbnail } from '../components/Thumbnail';
 
 interface FilmstripTileProps {

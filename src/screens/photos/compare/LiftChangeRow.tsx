@@ -8,7 +8,7 @@ import {
   findNearestOneRepMax,
   type Comparison,
 } from '../../../domain/photos/comparison';
-import { toDisplayWeight } from '../../../domain/weight/convertWeight';
+import { toEstimateWeight } from '../../../domain/weight/convertWeight';
 import { formatWeight } from '../../../domain/weight/formatWeight';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectUnits } from '../../../store/log/logSelectors';
@@ -29,7 +29,7 @@ export function LiftChangeRow({ movement, comparison }: LiftChangeRowProps): Rea
   }
   const [before, after] = COMPARISON_SIDES.map(side => {
     const oneRepMax = findNearestOneRepMax(history, comparison[side].date);
-    return oneRepMax === null ? null : toDisplayWeight(oneRepMax, units);
+    return oneRepMax === null ? null : toEstimateWeight(oneRepMax, units);
   });
   if (!before || !after) {
     return <ListRow label={movement.name} caption="No estimate near one of these dates" />;

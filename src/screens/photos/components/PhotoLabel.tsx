@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
-import { colors, maxFontScales, radii, spacing } from '../../../theme';
-import { PHOTO_LABEL_COLOR } from '../../../theme/photoTokens';
+import { colors, maxFontScales, PHOTO_LABEL_COLOR, radii, spacing } from '../../../theme';
 
 const CORNERS = {
   topLeft: { top: spacing.iconGap, left: spacing.iconGap },

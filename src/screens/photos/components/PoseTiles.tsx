@@ -4,8 +4,7 @@ import { AppPressable } from '../../../components/buttons/AppPressable';
 import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { POSE_LABELS } from '../../../domain/photos/photoLabels';
 import { POSES, type Pose } from '../../../domain/photos/photoSet';
-import { borderWidths, colors, radii, spacing } from '../../../theme';
-import { PHOTO_ASPECT_RATIO } from '../../../theme/photoTokens';
+import { borderWidths, colors, PHOTO_ASPECT_RATIO, radii, spacing } from '../../../theme';
 import { PhotoLabel } from './PhotoLabel';
 
 interface PoseTilesProps {

@@ -13,8 +13,7 @@ import {
 } from '../../../domain/photos/comparison';
 import { formatTileDate } from '../../../domain/photos/photoLabels';
 import { useCurrentDate } from '../../../hooks/useClockValue';
-import { colors, radii, sizes, spacing } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { colors, photoSizes, radii, sizes, spacing } from '../../../theme';
 import { BodyWeightChange } from '../components/BodyWeightChange';
 import { PhotoLabel } from '../components/PhotoLabel';
 import { Thumbnail } from '../components/Thumbnail';

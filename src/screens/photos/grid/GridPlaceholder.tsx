@@ -5,8 +5,7 @@ import type { ButtonAction } from '../../../components/buttons/Button';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
 import { StateMessage } from '../../../components/states/StateMessage';
-import { colors, radii } from '../../../theme';
-import { photoSizes } from '../../../theme/photoTokens';
+import { colors, photoSizes, radii } from '../../../theme';
 import { CloudDeletionBanner } from '../components/CloudDeletionBanner';
 import { VaultIntroduction } from '../components/VaultIntroduction';
 

@@ -5,8 +5,15 @@ import { AppPressable } from '../../../../components/buttons/AppPressable';
 import { AppText } from '../../../../components/text/AppText';
 import type { Lens, Pose } from '../../../../domain/photos/photoSet';
 import type { LatestPhotoSet } from '../../../../store/photos/photoApi';
-import { colors, iconSizes, maxFontScales, radii, spacing } from '../../../../theme';
-import { GHOST_OPACITY, PHOTO_LABEL_COLOR } from '../../../../theme/photoTokens';
+import {
+  colors,
+  GHOST_OPACITY,
+  iconSizes,
+  maxFontScales,
+  PHOTO_LABEL_COLOR,
+  radii,
+  spacing,
+} from '../../../../theme';
 import { EdgeFade } from './EdgeFade';
 import { GhostPhoto } from './GhostPhoto';
 import { PoseGuide } from './PoseGuide';

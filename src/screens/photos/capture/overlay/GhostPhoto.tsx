@@ -7,7 +7,7 @@ import {
   type PhotoSetReference,
   type Pose,
 } from '../../../../domain/photos/photoSet';
-import { GHOST_OPACITY } from '../../../../theme/photoTokens';
+import { GHOST_OPACITY } from '../../../../theme';
 import { PhotoImage } from '../../components/PhotoImage';
 import { useStoredImage } from '../../components/useStoredImage';
 import { PoseGuide } from './PoseGuide';
