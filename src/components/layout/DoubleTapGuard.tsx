@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { durations } from '../../theme';
 
 /**
@@ -8,9 +9,15 @@ import { durations } from '../../theme';
  */
 export function DoubleTapGuard(): ReactElement | null {
   const [isActive, setIsActive] = useState(true);
+  // On Android, Gesture Handler passes touches through a transparent view that has no gesture.
+  const gesture = useTapGesture({});
   useEffect(() => {
     const timeout = setTimeout(() => setIsActive(false), durations.doubleTap);
     return () => clearTimeout(timeout);
   }, []);
-  return isActive ? <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <GestureDetector gesture={gesture}>
+      <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  ) : null;
 }
