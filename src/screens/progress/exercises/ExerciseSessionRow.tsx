@@ -9,7 +9,7 @@ import { isYearNeeded } from '../../../domain/history/formatHistoryDate';
 import type { LoadType } from '../../../domain/movement/movement';
 import type { MovementHistoryEntry } from '../../../domain/statistics/movementHistory';
 import { formatTopSet } from '../../../domain/statistics/personalRecords';
-import { toDisplayWeight } from '../../../domain/weight/convertWeight';
+import { toEstimateWeight } from '../../../domain/weight/convertWeight';
 import type { WeightUnit } from '../../../domain/weight/weight';
 import { colors, iconSizes, spacing } from '../../../theme';
 import { DateTile } from '../components/DateTile';
@@ -48,7 +48,7 @@ export function ExerciseSessionRow({
             <Figure
               variant="bodyStrong"
               color={colors.textData}
-              value={toDisplayWeight(entry.oneRepMax, unit).value}
+              value={toEstimateWeight(entry.oneRepMax, unit).value}
               unit="1RM"
             />
           ) : null}
