@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable } from '../../../components/buttons/AppPressable';
+import { Pressable } from 'react-native-gesture-handler';
 import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
@@ -10,7 +10,7 @@ import type { SetKind, SetLog } from '../../../domain/session/session';
 import { isWeightMissing } from '../../../domain/session/setInput';
 import { getRepsOrSeconds } from '../../../domain/statistics/setMeasures';
 import type { WeightUnit } from '../../../domain/weight/weight';
-import { colors, maxFontScales, radii, sizes, type Color } from '../../../theme';
+import { colors, maxFontScales, opacities, radii, sizes, type Color } from '../../../theme';
 import { workoutSizes } from '../../../theme/workoutSizes';
 import { columnStyles } from './columnStyles';
 import { SetDisc } from './SetDisc';
@@ -48,10 +48,13 @@ function UnmemoizedSetRow(props: SetRowProps): ReactElement {
   };
   // A screen reader joins the labels of the cells into the row's name, hence their commas.
   return (
-    <AppPressable
+    <Pressable
+      role="button"
       aria-expanded={isSelected}
+      // This Pressable does not map aria-expanded to the native state.
+      accessibilityState={{ expanded: isSelected }}
       onPress={() => onSelect(isSelected ? null : set.id)}
-      style={[columnStyles.row, styles.row]}
+      style={({ pressed }) => [columnStyles.row, styles.row, pressed && styles.pressed]}
     >
       <View
         role="img"
@@ -94,7 +97,7 @@ function UnmemoizedSetRow(props: SetRowProps): ReactElement {
           {set.rpe ?? (set.kind === 'warmup' ? '' : '–')}
         </AppText>
       </View>
-    </AppPressable>
+    </Pressable>
   );
 }
 
@@ -103,6 +106,7 @@ export const SetRow = memo(UnmemoizedSetRow);
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.largeTouchTarget },
+  pressed: { opacity: opacities.pressed },
   effort: {
     minHeight: workoutSizes.effortPill,
     alignItems: 'center',
