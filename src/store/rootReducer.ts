@@ -37,6 +37,6 @@ export function createRootReducer(persistSlice: PersistSlice): Reducer<RootState
     ...createPhotoReducers(persistSlice),
     ...createPlannerReducers(persistSlice),
     ...createSyncReducers(persistSlice),
-    ...createWorkoutReducers(persistSlice),
+    ...createWorkoutReducers(),
   });
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WeightUnit } from '../../domain/weight/weight';
-import { borderWidths, colors, radii, spacing } from '../../theme';
-import { workoutSizes } from '../../theme/workoutSizes';
+import { borderWidths, colors, radii, spacing, workoutSizes } from '../../theme';
 import { AppText } from '../text/AppText';
 
 interface BarbellSleeveProps {

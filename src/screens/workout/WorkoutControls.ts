@@ -10,11 +10,6 @@ export type SheetRequest =
   | { name: ExerciseSheetName; exercise: SessionExercise }
   | { name: 'editSet' | 'firstWeight'; entry: WorkoutSet };
 
-export interface SheetVisibility {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
 export interface SetSelection {
   selectedSetId: string | null;
   /** The set that was last logged on this screen. */

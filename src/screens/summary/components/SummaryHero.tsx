@@ -13,8 +13,7 @@ import type { Session } from '../../../domain/session/session';
 import { getVolumeChange, type VolumeChange } from '../../../domain/session/sessionOutcome';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
-import { sizes, spacing } from '../../../theme';
-import { workoutSizes } from '../../../theme/workoutSizes';
+import { sizes, spacing, workoutSizes } from '../../../theme';
 
 interface SummaryHeroProps {
   session: Session;

@@ -3,8 +3,7 @@ import { useWindowDimensions, type ScrollViewInstance, type ViewInstance } from 
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScrollBody } from '../../../components/layout/ScrollBody';
-import { maxFontScales, spacing } from '../../../theme';
-import { workoutSizes } from '../../../theme/workoutSizes';
+import { maxFontScales, spacing, workoutSizes } from '../../../theme';
 
 export interface WorkoutScroll {
   scrollProps: ComponentProps<typeof ScrollBody>;

@@ -10,8 +10,15 @@ import type { SetKind, SetLog } from '../../../domain/session/session';
 import { isWeightMissing } from '../../../domain/session/setInput';
 import { getRepsOrSeconds } from '../../../domain/statistics/setMeasures';
 import type { WeightUnit } from '../../../domain/weight/weight';
-import { colors, maxFontScales, opacities, radii, sizes, type Color } from '../../../theme';
-import { workoutSizes } from '../../../theme/workoutSizes';
+import {
+  colors,
+  maxFontScales,
+  opacities,
+  radii,
+  sizes,
+  workoutSizes,
+  type Color,
+} from '../../../theme';
 import { columnStyles } from './columnStyles';
 import { SetDisc } from './SetDisc';
 

@@ -1,6 +1,5 @@
 import type { TextStyle } from 'react-native';
-import { sizes, spacing } from '../../../theme';
-import { workoutSizes } from '../../../theme/workoutSizes';
+import { sizes, spacing, workoutSizes } from '../../../theme';
 
 /** Aligns the table's header with its rows. */
 export const columnStyles = {

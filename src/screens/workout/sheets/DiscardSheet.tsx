@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import type { Session } from '../../../domain/session/session';
 import { listSets } from '../../../domain/workout/activeWorkout';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { discardWorkout, finishWorkout } from '../../../store/workout/workoutThunks';
 import { formatCount } from '../../../utils/formatNumber';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface DiscardSheetProps extends SheetVisibility {
   session: Session;

@@ -5,12 +5,12 @@ import type { WorkoutSet } from '../../../domain/workout/activeWorkout';
 import { formatSetName } from '../../../domain/workout/describeWorkout';
 import { removeSet } from '../../../domain/workout/editSets';
 import { editSet, listFollowingSets } from '../../../domain/workout/logSet';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { updateWorkout } from '../../../store/workout/workoutThunks';
 import { formatCount } from '../../../utils/formatNumber';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
 import { useLogSet } from '../hooks/useLogSet';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface EditSetSheetProps extends SheetVisibility {
   entry: WorkoutSet;

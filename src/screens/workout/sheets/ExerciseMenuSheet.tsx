@@ -15,12 +15,13 @@ import type { SessionExercise } from '../../../domain/session/session';
 import { skipExercise } from '../../../domain/workout/editExercises';
 import { suggestWarmups } from '../../../domain/workout/warmups';
 import { useAppSelector } from '../../../hooks/storeHooks';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { selectTrainingSummary } from '../../../store/log/logSelectors';
 import { formatClock } from '../../../utils/formatDuration';
 import { useAddSets } from '../hooks/useAddSets';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
 import { useWorkoutUpdate } from '../hooks/useWorkoutUpdate';
-import { useWorkoutControls, type SheetVisibility } from '../WorkoutControls';
+import { useWorkoutControls } from '../WorkoutControls';
 
 interface ExerciseMenuSheetProps extends SheetVisibility {
   exercise: SessionExercise;

@@ -4,11 +4,11 @@ import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import type { Movement } from '../../../domain/movement/movement';
 import type { SessionExercise } from '../../../domain/session/session';
 import { useAppSelector } from '../../../hooks/storeHooks';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { addMovement, swapPlannedMovement } from '../../../store/workout/exerciseThunks';
 import { selectPlanEntry } from '../../../store/workout/workoutSelectors';
 import { MovementPickerSheet } from '../../library/MovementPickerSheet';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface ExercisePickerSheetProps extends SheetVisibility {
   /** Omit to add an exercise at the end of the workout. */

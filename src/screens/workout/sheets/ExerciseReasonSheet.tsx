@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { SessionExercise } from '../../../domain/session/session';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { ReasonSheet } from '../../targets/ReasonSheet';
 import { useLastResult } from '../hooks/useExerciseDetails';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface ExerciseReasonSheetProps extends SheetVisibility {
   exercise: SessionExercise;

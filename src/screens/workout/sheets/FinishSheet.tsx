@@ -11,13 +11,13 @@ import { toLocalDate } from '../../../domain/calendar/localDate';
 import { toTimeOfDay } from '../../../domain/calendar/timeOfDay';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { listRemainingSets } from '../../../domain/workout/setOrder';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { finishWorkout } from '../../../store/workout/workoutThunks';
 import { colors } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { ExerciseStripe } from '../components/ExerciseStripe';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
 import { useIdleEndTime } from '../hooks/workoutClocks';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface FinishSheetProps extends SheetVisibility {
   workout: ActiveWorkout;

@@ -4,9 +4,9 @@ import { formatReps } from '../../../domain/session/formatSet';
 import { parseWeightInput } from '../../../domain/weight/weightInput';
 import type { WorkoutSet } from '../../../domain/workout/activeWorkout';
 import { formatSetName } from '../../../domain/workout/describeWorkout';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
 import { useLogSet } from '../hooks/useLogSet';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface FirstWeightSheetProps extends SheetVisibility {
   entry: WorkoutSet;

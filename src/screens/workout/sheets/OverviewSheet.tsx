@@ -13,11 +13,12 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { moveExercise } from '../../../domain/workout/editExercises';
 import { listRemainingSets } from '../../../domain/workout/setOrder';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { updateWorkout } from '../../../store/workout/workoutThunks';
 import { colors, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
-import { useWorkoutControls, type SheetVisibility } from '../WorkoutControls';
+import { useWorkoutControls } from '../WorkoutControls';
 import { OverviewList } from './OverviewList';
 import { ReorderList } from './ReorderList';
 

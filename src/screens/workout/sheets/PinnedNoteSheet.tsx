@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { SessionExercise } from '../../../domain/session/session';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { MovementNoteSheet } from '../../library/MovementNoteSheet';
 import { useExerciseDetails } from '../hooks/useExerciseDetails';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface PinnedNoteSheetProps extends SheetVisibility {
   exercise: SessionExercise;

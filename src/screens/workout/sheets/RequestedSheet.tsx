@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasDoneSet } from '../../../domain/statistics/movementHistory';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
-import type { SheetRequest, SheetVisibility } from '../WorkoutControls';
+import type { SheetVisibility } from '../../../hooks/useSheet';
+import type { SheetRequest } from '../WorkoutControls';
 import { DiscardSheet } from './DiscardSheet';
 import { EditSetSheet } from './EditSetSheet';
 import { ExerciseMenuSheet } from './ExerciseMenuSheet';

@@ -6,10 +6,10 @@ import { EXERCISE_LIMITS } from '../../../domain/program/exerciseValidation';
 import type { SessionExercise } from '../../../domain/session/session';
 import { setExerciseRest } from '../../../domain/workout/editExercises';
 import { REST_STEP_SEC } from '../../../domain/workout/timers';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { updateWorkout } from '../../../store/workout/workoutThunks';
 import { formatClock } from '../../../utils/formatDuration';
 import { useSheetSave } from '../hooks/useWorkoutUpdate';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface RestLengthSheetProps extends SheetVisibility {
   exercise: SessionExercise;

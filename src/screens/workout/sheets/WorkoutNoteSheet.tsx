@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { createNoteSchema } from '../../../domain/history/sessionDetails';
 import { updateSession } from '../../../domain/workout/activeWorkout';
 import { useAppDispatch } from '../../../hooks/storeHooks';
+import type { SheetVisibility } from '../../../hooks/useSheet';
 import { updateWorkout } from '../../../store/workout/workoutThunks';
 import { TextEntrySheet } from '../../plan/components/TextEntrySheet';
-import type { SheetVisibility } from '../WorkoutControls';
 
 interface WorkoutNoteSheetProps extends SheetVisibility {
   note: string;
