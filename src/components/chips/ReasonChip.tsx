@@ -6,7 +6,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, type Color } from '../../theme';
+import { colors, spacing, type Color } from '../../theme';
 import { OptionalPressable } from '../buttons/OptionalPressable';
 import { Tag } from './Tag';
 
@@ -27,7 +27,7 @@ export const REASON_APPEARANCES = {
 
 export function ReasonChip({ text, tone, onPress }: ReasonChipProps): ReactElement {
   return (
-    <OptionalPressable onPress={onPress} style={styles.target}>
+    <OptionalPressable onPress={onPress} style={[styles.target, onPress && styles.pressable]}>
       <Tag text={text} {...REASON_APPEARANCES[tone]} />
     </OptionalPressable>
   );
@@ -35,4 +35,6 @@ export function ReasonChip({ text, tone, onPress }: ReasonChipProps): ReactEleme
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', justifyContent: 'center' },
+  // Large text outgrows the minimum target, which otherwise provides this space.
+  pressable: { paddingVertical: spacing.xs },
 });
