@@ -102,7 +102,7 @@ describe('eight weeks of training around a three-week break', () => {
     ['week 9 Mon', 'the break', 'Back Squat', '3 × 5 · 40 kg (24 days away → ease in at 80%)'],
     ['week 9 Fri', 'one session back', 'Back Squat', '3 × 5 · 45 kg (Second session back → 90%)'],
     ['week 10 Mon', 'the ramp', 'Back Squat', '3 × 5 · 52.5 kg (Comeback done → 52.5 kg × 5)'],
-    ['week 11 Mon', 'a unit switch', 'Back Squat', '3 × 5 · 125 lb (Hit 3×5 → now 125 lb × 5)'],
+    ['week 11 Mon', 'a unit switch', 'Back Squat', '3 × 5 · 125 lb (Hit 3×5 → move up to 125 lb)'],
     ['week 11 Fri', 'a session in pounds', 'Back Squat', '3 × 5 · 130 lb (Hit 3×5 → +5 lb)'],
   ])('explains the target of %s after %s', (label, _event, exerciseName, expected) => {
     expect(journey.todayByLabel[label][exerciseName]).toBe(expected);

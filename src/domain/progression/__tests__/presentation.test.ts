@@ -40,9 +40,13 @@ describe('formatReason', () => {
     expect(formatReason(resolvePlan(start, sessions, options))).toEqual({ text, tone });
   });
 
-  it('names the converted target after a unit switch', () => {
-    const plan = resolveExercisePlan(switchUnits(buildLog('70x12', '70x12*3'), 'lb'));
-    expect(formatReason(plan).text).toBe('Hit 3×12 → now 160 lb × 8');
+  it.each([
+    ['Hit 3×12 → move up to 160 lb', '70x12', '70x12*3'],
+    ['Hit 3×8 → +1 rep at 155 lb', '70x8', '70x8*3'],
+    ['Short of 8 reps → stay at 155 lb', '70x8', '70x7*3'],
+  ])('writes "%s" after a unit switch', (expectedText, start, sessions) => {
+    const plan = resolveExercisePlan(switchUnits(buildLog(start, sessions), 'lb'));
+    expect(formatReason(plan).text).toBe(expectedText);
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 import { formatReps } from '../../session/formatSet';
 import { formatWeight } from '../../weight/formatWeight';
+import type { Weight } from '../../weight/weight';
 import { RAMP_PERCENTAGES } from '../constants';
 import type { ExercisePlan } from '../progression';
 import type { Baseline } from '../reason';
@@ -12,8 +13,24 @@ export const UNCHANGED_TARGET_TEXT = 'Same again';
 /** A ramp weight that rounds further below its percentage than this is named by weight. */
 const MAX_ROUNDING_PERCENTAGE = 5;
 
+/** Names the new weight, since rounding into another unit adds an amount that no rule awarded. */
+function describeConvertedChange(
+  baseline: Baseline,
+  weight: Weight,
+  { target, prescription }: ExercisePlan,
+): string {
+  const { loadType } = prescription;
+  const load = describeLoad(weight, prescription);
+  if (target.reason.code === 'weightAdded') {
+    return loadType === 'assisted' ? 'less assistance' : `move up to ${load}`;
+  }
+  const addedReps = target.reps - baseline.reps;
+  return addedReps > 0 ? `+${formatReps(addedReps, loadType)} at ${load}` : `stay at ${load}`;
+}
+
 /** Describes the actual difference from `baseline` to the plan's target: `+2.5 kg`, `+1 rep`. */
-export function describeChange(baseline: Baseline, { target, prescription }: ExercisePlan): string {
+export function describeChange(baseline: Baseline, plan: ExercisePlan): string {
+  const { target, prescription } = plan;
   const { loadType, unit } = prescription;
   const isWeightUnchanged = isSameWeight(target.weight, baseline.weight);
   const addedReps = target.reps - baseline.reps;
@@ -24,13 +41,15 @@ export function describeChange(baseline: Baseline, { target, prescription }: Exe
     const isNewWeight = 'isNewWeight' in target.reason && target.reason.isNewWeight;
     return isNewWeight ? `aim for ${formatTargetSet(target, prescription)}` : UNCHANGED_TARGET_TEXT;
   }
-  if (target.reason.code === 'weightAdded' && target.weight && baseline.weight.unit === unit) {
+  if (target.weight && baseline.weight.unit !== unit) {
+    return describeConvertedChange(baseline, target.weight, plan);
+  }
+  if (target.reason.code === 'weightAdded' && target.weight) {
     const difference = Decimal.sub(target.weight.value, baseline.weight.value).abs();
     const amount = formatWeight(toWeight(difference, unit));
     return loadType === 'assisted' ? `${amount} less assistance` : `+${amount}`;
   }
-  // Rounding into another unit moves the weight by an amount that no rule awarded.
-  return `now ${formatTargetSet(target, prescription)}`;
+  return `aim for ${formatTargetSet(target, prescription)}`;
 }
 
 /** Describes a ramp target as `80%`, or by its reps or weight where the percentage is inexact. */
