@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Slug } from 'react-native-body-highlighter';
 import type { Muscle } from '../../domain/movement/movement';
@@ -66,10 +66,19 @@ export function BodyThumbnail({
 }: BodyThumbnailProps): ReactElement {
   const [side, crop] = VIEW_BY_MUSCLE[muscles.primaryMuscles[0] ?? 'chest'];
   const figureHeight = size / crop.height;
+  // The figures are most of a list's views, so its rows appear first and the figures follow.
+  const isFigureVisible = useDeferredValue(true, false);
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       <View style={{ marginTop: -figureHeight * crop.top }}>
-        <BodyFigure side={side} height={figureHeight} hiddenParts={crop.hiddenParts} {...muscles} />
+        {isFigureVisible && (
+          <BodyFigure
+            side={side}
+            height={figureHeight}
+            hiddenParts={crop.hiddenParts}
+            {...muscles}
+          />
+        )}
       </View>
     </View>
   );

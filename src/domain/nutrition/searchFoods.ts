@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { normalizeWords, singularizeWord } from '../../utils/words';
 
 interface SearchableFood {
@@ -11,20 +11,28 @@ function normalizeFoodWords(text: string): string[] {
   return normalizeWords(text).map(word => word.replace('yogh', 'yog'));
 }
 
+// Every keystroke searches the same few hundred names.
+const indexName = memoize((name: string): { words: string[]; singularWords: string[] } => {
+  const words = normalizeFoodWords(name);
+  return { words, singularWords: words.map(singularizeWord) };
+});
+
 /**
  * Returns the `foods` in whose name or brand every word of `query` starts a word. Whole words rank
  * first, then names that start with the query, then input order. A blank `query` matches all.
  */
 export function searchFoods<T extends SearchableFood>(foods: readonly T[], query: string): T[] {
-  const queryWords = normalizeFoodWords(query);
+  const queryWords = normalizeFoodWords(query).map(text => ({
+    text,
+    singular: singularizeWord(text),
+  }));
   const matches = foods.flatMap(food => {
-    const words = normalizeFoodWords(`${food.name} ${food.brand ?? ''}`);
-    const singularWords = words.map(singularizeWord);
-    const prefixes = queryWords.filter(word => !singularWords.includes(singularizeWord(word)));
-    if (!prefixes.every(prefix => words.some(word => word.startsWith(prefix)))) {
+    const { words, singularWords } = indexName(`${food.name} ${food.brand ?? ''}`);
+    const prefixes = queryWords.filter(({ singular }) => !singularWords.includes(singular));
+    if (!prefixes.every(({ text }) => words.some(word => word.startsWith(text)))) {
       return [];
     }
-    const isLeadingMatch = singularWords[0]?.startsWith(singularizeWord(queryWords[0] ?? ''));
+    const isLeadingMatch = singularWords[0]?.startsWith(queryWords[0]?.singular ?? '');
     return { food, prefixCount: prefixes.length, positionRank: isLeadingMatch ? 0 : 1 };
   });
   return sortBy(matches, ['prefixCount', 'positionRank']).map(match => match.food);

@@ -1,5 +1,6 @@
 import type { BodyWeight } from '../../domain/bodyWeight/bodyWeight';
 import { sortBodyWeights } from '../../domain/bodyWeight/bodyWeightTrend';
+import type { LocalMonth } from '../../domain/calendar/localDate';
 import type { DocumentReader } from '../../storage/database/document';
 import { StorageReadError, type ReadFailure } from '../../storage/database/storageErrors';
 import { collections } from '../../storage/records/collections';
@@ -16,30 +17,34 @@ interface BodyWeightLog {
   failures: ReadFailure[];
 }
 
+async function readMonth(reader: DocumentReader, month: LocalMonth): Promise<BodyWeightLog> {
+  try {
+    const entries = await readRecords(reader, collections.bodyWeights, month);
+    return { entries: sortBodyWeights(entries), failures: [] };
+  } catch (error) {
+    if (!(error instanceof StorageReadError)) {
+      throw error;
+    }
+    return { entries: [], failures: [error.failure] };
+  }
+}
+
 /** Reads from the latest month back, until `maxMonthCount` months with entries have been read. */
 async function readBodyWeights(
   reader: DocumentReader,
   maxMonthCount = Infinity,
 ): Promise<BodyWeightLog> {
-  const monthlyEntries: BodyWeight[][] = [];
-  const failures: ReadFailure[] = [];
-  for (const month of (await listMonths(reader, collections.bodyWeights)).reverse()) {
-    if (monthlyEntries.length === maxMonthCount) {
-      break;
-    }
-    try {
-      const entries = await readRecords(reader, collections.bodyWeights, month);
-      if (entries.length > 0) {
-        monthlyEntries.push(entries);
-      }
-    } catch (error) {
-      if (!(error instanceof StorageReadError)) {
-        throw error;
-      }
-      failures.push(error.failure);
-    }
+  const unreadMonths = await listMonths(reader, collections.bodyWeights);
+  const logs: BodyWeightLog[] = [];
+  let remainingCount = maxMonthCount;
+  while (remainingCount > 0 && unreadMonths.length > 0) {
+    // Each read is a round trip to native storage, so the months are read together.
+    const months = unreadMonths.splice(-remainingCount);
+    const batch = await Promise.all(months.map(month => readMonth(reader, month)));
+    logs.unshift(...batch);
+    remainingCount -= batch.filter(log => log.entries.length > 0).length;
   }
-  return { entries: monthlyEntries.reverse().flatMap(sortBodyWeights), failures };
+  return { entries: logs.flatMap(log => log.entries), failures: logs.flatMap(log => log.failures) };
 }
 
 export const bodyWeightApi = storageApi.injectEndpoints({

@@ -77,7 +77,7 @@ export function AddFoodScreen({ route }: StaticScreenProps<MealSlot>): ReactElem
       )}
       {library ? (
         <View style={styles.results}>
-          <FoodResults key={`${state.category}:${search.query}`} {...state} library={library} />
+          <FoodResults {...state} library={library} />
         </View>
       ) : (
         <SkeletonList label="Loading your foods" rowCount={8} />

@@ -31,7 +31,7 @@ interface FoodResultsProps extends Pick<
 /** Leaves the database's group in view under the offline matches. */
 const COLLAPSED_MATCH_COUNT = 5;
 
-/** The selected category, or the matches of the query. Remount it when either changes. */
+/** The selected category, or the matches of the query. */
 export function FoodResults({
   library,
   slot,
@@ -43,8 +43,9 @@ export function FoodResults({
   openItem,
   addItem,
 }: FoodResultsProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedQuery, setExpandedQuery] = useState<string>();
   const query = search.query.trim();
+  const isExpanded = query === expandedQuery;
   const isTextQuery = parseBarcode(query) === null;
   const newFoodName = isTextQuery ? upperFirst(query) : '';
   const addedFoodIds = new Set(addedEntries.map(entry => entry.foodId));
@@ -82,7 +83,9 @@ export function FoodResults({
       const label = `Show ${matches.length - rows.length} more`;
       rows.push({
         key: 'more',
-        content: <ActionRow icon={ChevronDown} label={label} onPress={() => setIsExpanded(true)} />,
+        content: (
+          <ActionRow icon={ChevronDown} label={label} onPress={() => setExpandedQuery(query)} />
+        ),
       });
     }
     return rows.length > 0 ? { title: 'Your foods and basics', rows } : null;
@@ -118,7 +121,13 @@ export function FoodResults({
           createDatabaseGroup(),
           { title: 'Not listed', rows: [newFoodRow] },
         ]);
-  return <GroupedList groups={groups} contentContainerStyle={styles.content} />;
+  return (
+    <GroupedList
+      groups={groups}
+      scrollResetKey={`${category}:${query}`}
+      contentContainerStyle={styles.content}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListGroupCell } from '../../../components/lists/ListGroupCell';
 import { SectionHeader } from '../../../components/text/SectionHeader';
@@ -24,6 +24,8 @@ interface Cell extends GroupedRow {
 
 interface GroupedListProps extends Omit<FlashListProps<Cell>, 'data' | 'renderItem'> {
   groups: RowGroup[];
+  /** The list scrolls to its top when this changes. Unlike `key`, it keeps the rows' views. */
+  scrollResetKey?: string;
 }
 
 function createCells({ title, caption, rows, footer }: RowGroup): Cell[] {
@@ -42,9 +44,18 @@ function createCells({ title, caption, rows, footer }: RowGroup): Cell[] {
 }
 
 /** Titled list groups on one FlashList. */
-export function GroupedList({ groups, ...listProps }: GroupedListProps): ReactElement {
+export function GroupedList({
+  groups,
+  scrollResetKey,
+  ...listProps
+}: GroupedListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Cell>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <FlashList
+      ref={listRef}
       data={groups.flatMap(createCells)}
       keyExtractor={cell => cell.key}
       getItemType={cell => cell.type}
