@@ -27,3 +27,9 @@ input {
 body * {
   scrollbar-width: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, its FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
