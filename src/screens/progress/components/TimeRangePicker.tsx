@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/buttons/AppPressable';
 import { AppText } from '../../../components/text/AppText';
@@ -14,7 +14,7 @@ interface TimeRangePickerProps {
   onChange: (range: TimeRange) => void;
 }
 
-export function TimeRangePicker({ value, onChange }: TimeRangePickerProps): ReactElement {
+function UnmemoizedTimeRangePicker({ value, onChange }: TimeRangePickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Time range" style={styles.row}>
       {TIME_RANGES.map(range => (
@@ -40,6 +40,9 @@ export function TimeRangePicker({ value, onChange }: TimeRangePickerProps): Reac
     </View>
   );
 }
+
+/** Its card renders again at every step of a scrub. */
+export const TimeRangePicker = memo(UnmemoizedTimeRangePicker);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: spacing.xs },
