@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupCell } from '../../../components/lists/ListGroupCell';
 import { StateMessage } from '../../../components/states/StateMessage';
@@ -44,8 +44,7 @@ export function MovementBrowser({
 }: MovementBrowserProps): ReactElement {
   const [filter, setFilter] = useState(EMPTY_MOVEMENT_FILTER);
   const listRef = useRef<FlashListRef<MovementListItem>>(null);
-  // The search field shows a keystroke without waiting for the rows.
-  const items = useMovementList(useDeferredValue(filter), listOptions);
+  const items = useMovementList(filter, listOptions);
 
   function changeFilter(changes: Partial<MovementFilter>): void {
     setFilter({ ...filter, ...changes });
