@@ -10,7 +10,7 @@ import { createDevTransferServices } from '../transfer/createDevTransferServices
 export function createPreviewServices(context: DevContext): Services {
   return {
     ...context.base,
-    ...createDevCompanionServices(context),
+    ...createDevCompanionServices(),
     ...createDevFoodServices(context),
     ...createDevPhotoServices(context),
     ...createDevPlannerServices(context),

@@ -56,7 +56,9 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
     rolldownOptions: {
- moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false, bundlerTimings: false } },
+      moduleTypes: MODULE_TYPES,
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
   },
   server: { host: '127.0.0.1', port: 5173, strictPort: true },
 }));

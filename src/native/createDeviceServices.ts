@@ -13,11 +13,11 @@ export function createDeviceServices(config: BuildConfig): Services {
   const base = { ...createSystemServices(), config, DateTimePicker: DeviceDateTimePicker };
   return {
     ...base,
-    ...createCompanionServices(base),
+    ...createCompanionServices(),
     ...createFoodServices(base),
     ...createPhotoServices(),
     ...createPlannerServices(base),
-    ...createSyncServices(base),
+    ...createSyncServices(),
     ...createTransferServices(),
   };
 }

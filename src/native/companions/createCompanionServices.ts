@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
 import type { AppLinks, CompanionServices } from '../../services/companions/CompanionServices';
-import type { BaseServices } from '../../services/Services';
 import NativeCompanions from '../specs/NativeCompanions';
 
 function createAppLinks(): AppLinks {
@@ -17,7 +16,7 @@ function createAppLinks(): AppLinks {
   };
 }
 
-export function createCompanionServices(_base: BaseServices): CompanionServices {
+export function createCompanionServices(): CompanionServices {
   return {
     appLinks: createAppLinks(),
     companionBridge: {

@@ -1,6 +1,11 @@
 import type { Image } from 'react-native-nitro-image';
 import type { CameraPhotoOutput } from 'react-native-vision-camera';
-import { getScaledSize, type Bytes, type CapturedPhoto, type ImageSize } from '../../domain/photos/photoFile';
+import {
+  getScaledSize,
+  type Bytes,
+  type CapturedPhoto,
+  type ImageSize,
+} from '../../domain/photos/photoFile';
 import { isLensMirrored, type Lens } from '../../domain/photos/photoSet';
 
 /** 0 to 100, unlike the camera's quality, which is 0 to 1. */

@@ -1,4 +1,11 @@
-import { DocumentDirectoryPath, exists, mkdir, readFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { PhotoFileStore } from '../../services/photos/PhotoFileStore';
 
@@ -13,7 +20,9 @@ async function deleteDirectory(path: string): Promise<void> {
 export const devicePhotoFileStore: PhotoFileStore = {
   async readFile(setId, fileName) {
     const path = `${ROOT_DIRECTORY}/${setId}/${fileName}`;
-    return (await exists(path)) ? new Uint8Array(toByteArray(await readFile(path, 'base64'))) : null;
+    return (await exists(path))
+      ? new Uint8Array(toByteArray(await readFile(path, 'base64')))
+      : null;
   },
   async writeFile(setId, fileName, bytes) {
     const directory = `${ROOT_DIRECTORY}/${setId}`;

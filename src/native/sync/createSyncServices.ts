@@ -1,4 +1,3 @@
-import type { BaseServices } from '../../services/Services';
 import { unsupportedSyncServices, type SyncServices } from '../../services/sync/SyncServices';
 import { createHealthSource } from '../health/createHealthSource';
 import NativeCloudStore from '../specs/NativeCloudStore';
@@ -6,7 +5,7 @@ import NativeHealth from '../specs/NativeHealth';
 import { createCloudStore } from './createCloudStore';
 
 /** Only the iOS app registers the two modules. */
-export function createSyncServices(_base: BaseServices): SyncServices {
+export function createSyncServices(): SyncServices {
   if (!NativeCloudStore || !NativeHealth) {
     return unsupportedSyncServices;
   }

@@ -90,7 +90,8 @@ export function createImageSession({ services, database }: VaultContext): ImageS
 
   return {
     loadImage: (set, file) => decryptImage(set, file).catch(handleFailure),
-    decodeCapturedPhoto: (photo, size) => decodeImage(photo.images[size], photo, size).catch(handleFailure),
+    decodeCapturedPhoto: (photo, size) =>
+      decodeImage(photo.images[size], photo, size).catch(handleFailure),
     clearKeys,
     close() {
       isClosed = true;

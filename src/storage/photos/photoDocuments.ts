@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import type { LocalMonth } from '../../domain/calendar/localDate';
-import { photoSetSchema, type PhotoSet, type PhotoSetReference } from '../../domain/photos/photoSet';
+import {
+  photoSetSchema,
+  type PhotoSet,
+  type PhotoSetReference,
+} from '../../domain/photos/photoSet';
 import { defineDocument, type StoredDocument } from '../database/document';
 
 export const PHOTO_SETS_GROUP = 'photoSets';

@@ -43,5 +43,7 @@ export async function unwrapSetKey(
   set: PhotoSet,
   deviceKey: Bytes | null,
 ): Promise<Bytes | null> {
-  return deviceKey && cipher.decrypt(deviceKey, decodeHex(set.wrappedKey), getKeyAssociatedData(set));
+  return (
+    deviceKey && cipher.decrypt(deviceKey, decodeHex(set.wrappedKey), getKeyAssociatedData(set))
+  );
 }

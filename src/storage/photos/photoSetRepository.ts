@@ -10,7 +10,9 @@ function buildIndex(sets: PhotoSetReference[]): PhotoSetReference[] {
   return orderBy(sets, ['date', 'id'], ['desc', 'desc']).map(({ id, date }) => ({ id, date }));
 }
 
-async function listMonthDocuments(reader: DocumentReader): Promise<Array<StoredDocument<PhotoSet[]>>> {
+async function listMonthDocuments(
+  reader: DocumentReader,
+): Promise<Array<StoredDocument<PhotoSet[]>>> {
   return filterKeySuffixes(await reader.listKeys(), PHOTO_SETS_GROUP).map(getPhotoSetsDocument);
 }
 
@@ -39,7 +41,10 @@ export async function readPhotoSet(
   return sets.find(set => set.id === id) ?? null;
 }
 
-export async function findPhotoSet(reader: DocumentReader, setId: string): Promise<PhotoSet | null> {
+export async function findPhotoSet(
+  reader: DocumentReader,
+  setId: string,
+): Promise<PhotoSet | null> {
   const reference = (await readPhotoIndex(reader)).find(({ id }) => id === setId);
   return reference ? readPhotoSet(reader, reference) : null;
 }

@@ -2,7 +2,6 @@ import {
   createSharedSet,
   createSyncDevice,
   getCloudRecords,
-  interceptRequest,
   listCloudSetIds,
   readImageStatus,
 } from '../../../../test/support/syncDevice';
