@@ -20,12 +20,17 @@ export function sortBodyWeights(entries: readonly BodyWeight[]): BodyWeight[] {
   return sortBy(entries, ['date', 'updatedAt']);
 }
 
+/** Returns the first and last date on which `findNearestBodyWeight` accepts an entry. */
+export function getNearbyDateRange(date: LocalDate): [start: LocalDate, end: LocalDate] {
+  return [addDays(date, -AVERAGE_DAY_COUNT), addDays(date, AVERAGE_DAY_COUNT)];
+}
+
 /** Returns the entry closest to `date`, or null when none is within seven days of it. */
 export function findNearestBodyWeight(
   entries: readonly BodyWeight[],
   date: LocalDate,
 ): BodyWeight | null {
-  const [start, end] = [addDays(date, -AVERAGE_DAY_COUNT), addDays(date, AVERAGE_DAY_COUNT)];
+  const [start, end] = getNearbyDateRange(date);
   const candidates = entries.filter(entry => entry.date >= start && entry.date <= end);
   return minBy(candidates, entry => Math.abs(countDaysBetween(entry.date, date))) ?? null;
 }

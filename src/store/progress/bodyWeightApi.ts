@@ -1,6 +1,11 @@
+import { uniq } from 'es-toolkit';
 import type { BodyWeight } from '../../domain/bodyWeight/bodyWeight';
-import { sortBodyWeights } from '../../domain/bodyWeight/bodyWeightTrend';
-import type { LocalMonth } from '../../domain/calendar/localDate';
+import {
+  findNearestBodyWeight,
+  getNearbyDateRange,
+  sortBodyWeights,
+} from '../../domain/bodyWeight/bodyWeightTrend';
+import { getMonth, type LocalDate, type LocalMonth } from '../../domain/calendar/localDate';
 import type { DocumentReader } from '../../storage/database/document';
 import { StorageReadError, type ReadFailure } from '../../storage/database/storageErrors';
 import { collections } from '../../storage/records/collections';
@@ -57,7 +62,20 @@ export const bodyWeightApi = storageApi.injectEndpoints({
       query: () => reader => readBodyWeights(reader, RECENT_MONTH_COUNT),
       providesTags: getKeyTags(collections.bodyWeights.name),
     }),
+    getNearestBodyWeight: build.query<BodyWeight | null, LocalDate>({
+      query: date => async reader => {
+        const months = uniq(getNearbyDateRange(date).map(getMonth));
+        const logs = await Promise.all(months.map(month => readMonth(reader, month)));
+        const entries = logs.flatMap(log => log.entries);
+        return findNearestBodyWeight(entries, date);
+      },
+      providesTags: getKeyTags(collections.bodyWeights.name),
+    }),
   }),
 });
 
-export const { useGetBodyWeightsQuery, useGetRecentBodyWeightsQuery } = bodyWeightApi;
+export const {
+  useGetBodyWeightsQuery,
+  useGetNearestBodyWeightQuery,
+  useGetRecentBodyWeightsQuery,
+} = bodyWeightApi;

@@ -1,16 +1,13 @@
-import { useMemo } from 'react';
-import { findNearestBodyWeight } from '../../../domain/bodyWeight/bodyWeightTrend';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import { convertWeight } from '../../../domain/weight/convertWeight';
 import type { Weight } from '../../../domain/weight/weight';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectUnits } from '../../../store/log/logSelectors';
-import { useGetBodyWeightsQuery } from '../../../store/progress/bodyWeightApi';
+import { useGetNearestBodyWeightQuery } from '../../../store/progress/bodyWeightApi';
 
 /** Returns the weigh-in nearest to `date` in the lifter's unit, or null when none is close. */
 export function useBodyWeight(date: LocalDate): Weight | null {
   const units = useAppSelector(selectUnits);
-  const entries = useGetBodyWeightsQuery().data?.entries;
-  const entry = useMemo(() => findNearestBodyWeight(entries ?? [], date), [entries, date]);
-  return entry && convertWeight(entry.weight, units);
+  const { currentData: entry } = useGetNearestBodyWeightQuery(date);
+  return entry ? convertWeight(entry.weight, units) : null;
 }

@@ -35,3 +35,21 @@ it('reads the other months when one is damaged', async () => {
     failures: [{ key: 'bodyWeights:2026-12' }],
   });
 });
+
+it.each([
+  ['2026-12-28', '2027-01-04'],
+  ['2026-12-27', undefined],
+])('finds the entry within seven days of %s: %s', async (date, expectedDate) => {
+  const query = bodyWeightApi.endpoints.getNearestBodyWeight.initiate(date);
+  expect((await store.dispatch(query).unwrap())?.date).toBe(expectedDate);
+});
+
+it('reads the last three months with entries as recent, oldest first', async () => {
+  for (const date of ['2026-09-01', '2026-10-01', '2026-11-01']) {
+    await store.dispatch(saveBodyWeight({ date, weight: buildWeight(80) }));
+  }
+  services.keyValueStore.values.set('bodyWeights:2026-12', '{');
+  const query = bodyWeightApi.endpoints.getRecentBodyWeights.initiate();
+  const { entries } = await store.dispatch(query).unwrap();
+  expect(entries.map(entry => entry.date)).toEqual(['2026-10-01', '2026-11-01', '2027-01-04']);
+});
