@@ -26,7 +26,6 @@ test('Today after a break', async ({ page }) => {
 });
 
 test('Today in two columns at 768 wide', async ({ page }) => {
-  test.skip(page.viewportSize().width < 768);
   await openApp(page, { scenario: 'trained' });
   await page.setViewportSize({ width: 768, height: 1024 });
   await captureScreen(page, 'today');

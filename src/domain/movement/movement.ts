@@ -62,7 +62,7 @@ export const equipmentSchema = z.enum([
 ]);
 export type Equipment = z.infer<typeof equipmentSchema>;
 
-export const movementDefinitionSchema = z.object({
+const movementDefinitionSchema = z.object({
   name: z.string().min(1),
   /** Null for an imported movement whose muscles are unknown. */
   muscleGroup: muscleGroupSchema.nullable(),

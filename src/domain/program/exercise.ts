@@ -3,7 +3,7 @@ import { localDateSchema } from '../calendar/localDate';
 import { idSchema, storedRecordSchema, timestampSchema } from '../record/storedRecord';
 import { weightSchema, weightUnitSchema } from '../weight/weight';
 
-export const targetOverrideSchema = z.object({
+const targetOverrideSchema = z.object({
   weight: weightSchema.nullable(),
   reps: z.int().positive(),
   /** The exercise's rep range at `createdAt`. A later change of the range clamps `reps`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { localDateSchema, WEEKDAYS, weekdaySchema } from '../calendar/localDate';
 import { idSchema, storedRecordSchema } from '../record/storedRecord';
 
-export const programDaySchema = z.object({
+const programDaySchema = z.object({
   id: idSchema,
   name: z.string(),
   weekday: weekdaySchema,
