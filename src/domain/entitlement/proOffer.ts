@@ -15,7 +15,7 @@ export interface PlanPrice {
 /** Where the Pro page was opened from. */
 export type ProSource = 'profile' | 'planner' | 'summary';
 
-/** No price shows before the first workout. Until the third, only the profile's row leads to one. */
+/** No price shows before the first workout. Until the third, only the Pro row in Settings leads to one. */
 export function canShowPrices(freeWorkoutsUsed: number, source: ProSource): boolean {
   return freeWorkoutsUsed >= (source === 'profile' ? 1 : FREE_WORKOUT_LIMIT);
 }
