@@ -39,6 +39,7 @@ test('a note typed in the detail pane is saved after the window narrows', async 
   await expect(progress.getButton('Workout options')).toBeHidden();
   await progress.pressSheetButton('Save');
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(progress.getButton('Undo')).toBeInViewport();
   await page.setViewportSize({ width: 1133, height: 744 });
   await expect(page.getByText('Slept badly')).toBeInViewport();
 });

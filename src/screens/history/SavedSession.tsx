@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
+import { useIsWideLayout } from '../../components/layout/useIsWideLayout';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { Banner } from '../../components/states/Banner';
 import type { Session } from '../../domain/session/session';
@@ -19,12 +20,17 @@ import { useSavedSession } from './useSavedSession';
 
 interface SavedSessionProps {
   session: Session;
+  /** Omitted in the detail pane. */
   onBack?: () => void;
   onDeleted: () => void;
 }
 
 export function SavedSession({ session, onBack, onDeleted }: SavedSessionProps): ReactElement {
-  const { notice, dismissNotice, applyEdit, deleteWithUndo } = useSavedSession(session, onDeleted);
+  const isWide = useIsWideLayout();
+  const { notice, dismissNotice, applyEdit, deleteWithUndo } = useSavedSession(session, {
+    isPaneHidden: !isWide && onBack === undefined,
+    onDeleted,
+  });
   const workoutStarter = useStartWorkout();
   const menu = useSheet();
   const library = useAppSelector(selectMovementLibrary);

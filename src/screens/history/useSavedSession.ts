@@ -14,6 +14,12 @@ interface EditNotice {
   onUndo: () => void;
 }
 
+interface SavedSessionOptions {
+  /** A form can outlive its pane when the window narrows. Its edit is then reported in a toast. */
+  isPaneHidden: boolean;
+  onDeleted: () => void;
+}
+
 interface SavedSessionActions {
   /** The outcome of the latest edit, until a change from elsewhere that Undo would overwrite. */
   notice: EditNotice | null;
@@ -23,7 +29,10 @@ interface SavedSessionActions {
 }
 
 /** Saves each edit of `session` at once, and reports the targets that it changed. */
-export function useSavedSession(session: Session, onDeleted: () => void): SavedSessionActions {
+export function useSavedSession(
+  session: Session,
+  { isPaneHidden, onDeleted }: SavedSessionOptions,
+): SavedSessionActions {
   const dispatch = useAppDispatch();
   const { save } = useSaveAction();
   const [notice, setNotice] = useState<EditNotice | null>(null);
@@ -59,11 +68,12 @@ export function useSavedSession(session: Session, onDeleted: () => void): SavedS
         return removeSession();
       }
       const targetChanges = await dispatch(editSession(session.id, update));
-      setNotice({
-        message: formatChangeNotice(heading, targetChanges),
-        editedSession,
-        onUndo: restoreSession,
-      });
+      const message = formatChangeNotice(heading, targetChanges);
+      if (isPaneHidden) {
+        showToast({ message, action: { label: 'Undo', onPress: restoreSession } });
+      } else {
+        setNotice({ message, editedSession, onUndo: restoreSession });
+      }
     },
   };
 }
