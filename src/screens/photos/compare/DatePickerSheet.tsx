@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../../components/chips/Tag';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -24,6 +24,9 @@ interface DatePickerSheetProps {
   onClose: () => void;
 }
 
+/** Up to this many rows, the sheet fits its content. A virtualized list takes the full height. */
+const MAX_STATIC_ROW_COUNT = 8;
+
 export function DatePickerSheet({
   sets,
   comparison,
@@ -31,7 +34,9 @@ export function DatePickerSheet({
   onSelect,
   ...sheetProps
 }: DatePickerSheetProps): ReactElement {
-  function renderRow({ item: set }: { item: PhotoSetReference }): ReactElement {
+  const isVirtualized = sets.length > MAX_STATIC_ROW_COUNT;
+
+  function renderRow(set: PhotoSetReference): ReactElement {
     const currentSide = findSide(comparison, set);
     return (
       <ListRow
@@ -54,8 +59,20 @@ export function DatePickerSheet({
   }
 
   return (
-    <Sheet title={`Choose the ${side} date`} isScrollable={false} {...sheetProps}>
-      <FlashList data={sets} keyExtractor={set => set.id} renderItem={renderRow} />
+    <Sheet title={`Choose the ${side} date`} isScrollable={!isVirtualized} {...sheetProps}>
+      {isVirtualized ? (
+        <FlashList
+          data={sets}
+          keyExtractor={set => set.id}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      ) : (
+        <View>
+          {sets.map(set => (
+            <Fragment key={set.id}>{renderRow(set)}</Fragment>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -1,44 +1,18 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import ServerOff from 'lucide-react-native/icons/server-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../../components/lists/ListGroup';
-import { ListRow } from '../../../components/lists/ListRow';
-import { colors, sizes, spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
+import { VaultFacts } from './VaultFacts';
 
 interface VaultIntroductionProps {
   children: ReactNode;
 }
-
-const FACTS = [
-  {
-    icon: KeyRound,
-    label: 'Encrypted on this phone',
-    caption: 'Before anything is written to storage',
-  },
-  {
-    icon: ImageOff,
-    label: 'Kept out of your photo library',
-    caption: 'The app never saves there by itself',
-  },
-  {
-    icon: ServerOff,
-    label: 'Never sent to our servers',
-    caption: 'Optional sync goes only to your iCloud',
-  },
-];
 
 /** A centred column of `children` above the privacy facts. */
 export function VaultIntroduction({ children }: VaultIntroductionProps): ReactElement {
   return (
     <View style={styles.column}>
       {children}
-      <ListGroup title="How they are kept">
-        {FACTS.map(fact => (
-          <ListRow key={fact.label} iconColor={colors.textChart} {...fact} />
-        ))}
-      </ListGroup>
+      <VaultFacts />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { TabScreen, type TabScrollProps } from '../../../components/layout/TabScreen';
 import { useIsWideLayout } from '../../../components/layout/useIsWideLayout';
+import { StateMessage } from '../../../components/states/StateMessage';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useGetPhotoSetsQuery } from '../../../store/photos/photoApi';
 import { spacing } from '../../../theme';
@@ -38,6 +40,15 @@ export function PhotoGrid(): ReactElement {
         keyExtractor={set => set.id}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<GridHeader sets={sets} />}
+        ListFooterComponent={
+          sets.length === 1 ? (
+            <StateMessage
+              icon={Columns2}
+              title="Your starting point"
+              message="Take another set in a few weeks, and compare the two here."
+            />
+          ) : null
+        }
         renderItem={({ item, index }) => (
           <View style={isWide && (index % 2 === 0 ? styles.leftColumn : styles.rightColumn)}>
             <PhotoSetRow

@@ -12,6 +12,7 @@ import { selectDeviceSettings } from '../../../store/device/deviceSettingsSlice'
 import { colors } from '../../../theme';
 import { PhotoSyncGroup } from '../../sync/PhotoSyncGroup';
 import { CloudDeletionBanner } from '../components/CloudDeletionBanner';
+import { VaultFacts } from '../components/VaultFacts';
 import { VaultGate } from '../lock/VaultGate';
 import { EraseAllSheet } from './EraseAllSheet';
 
@@ -35,6 +36,7 @@ export function PhotoSettingsScreen(): ReactElement {
             />
           </ListGroup>
         )}
+        <VaultFacts />
         <ListGroup title="Erase">
           <ListRow
             icon={Trash2}
