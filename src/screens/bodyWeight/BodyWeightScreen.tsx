@@ -99,7 +99,7 @@ export function BodyWeightScreen(): ReactElement {
         <StateMessage
           icon={Weight}
           title="No weigh-ins yet"
-          message="Weigh in a few mornings a week. The seven-day average smooths out the daily swings."
+          message="Weigh in a few mornings a week. The 7-day average smooths out the daily swings."
         />
       )}
       <BodyWeightSheet key={sheet.key} entry={sheet.value} entries={entries} {...sheet.props} />

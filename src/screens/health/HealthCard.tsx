@@ -25,7 +25,7 @@ const REFRESH_INTERVAL_MS = 5 * 60_000;
 export function HealthCard({ date, startedAt, endedAt }: HealthCardProps): ReactElement | null {
   const unit = useAppSelector(selectUnits);
   const isNarrow = useIsNarrowLayout();
-  const query = useCallback<HealthQuery<HealthReading[]>>(
+  const loadReadings = useCallback<HealthQuery<HealthReading[]>>(
     (source, now) =>
       readHealthReadings(
         source,
@@ -35,7 +35,7 @@ export function HealthCard({ date, startedAt, endedAt }: HealthCardProps): React
       ),
     [date, startedAt, endedAt],
   );
-  const readings = useHealthQuery(query, REFRESH_INTERVAL_MS);
+  const readings = useHealthQuery(loadReadings, REFRESH_INTERVAL_MS);
   if (!readings?.length) {
     return null;
   }

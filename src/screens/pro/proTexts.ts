@@ -34,7 +34,7 @@ function describeSubscription(
   const endsAt = trialEndsAt ?? expiresAt;
   const periodName = trialEndsAt === null ? 'This period' : 'Your trial';
   const period =
-    endsAt !== null && endsAt > now ? `${periodName} runs to ${formatDay(endsAt)}. ` : '';
+    endsAt !== null && endsAt > now ? `${periodName} runs to ${formatDay(endsAt)}.\n` : '';
   return {
     overline: trialEndsAt === null ? 'Active' : 'Free trial',
     title: 'The planner is in your corner',

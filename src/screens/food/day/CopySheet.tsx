@@ -72,7 +72,7 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
   return (
     <Sheet title={meal ? 'Copy a meal' : 'Copy a day'} footer={footer} {...sheetProps}>
       {failure ? (
-        <ReadFailureBanner title="That day didn’t open" error={failure} />
+        <ReadFailureBanner title="That day couldn’t be read" error={failure} />
       ) : (
         <Card variant="raised" style={styles.preview}>
           <AppText variant="bodyStrong">{formatPortionsSummary(entries)}</AppText>

@@ -29,7 +29,7 @@ export function DayOverview({
   return (
     <View style={styles.overview}>
       <DateSwitcher date={date} onChange={onChangeDate} />
-      {failure && <ReadFailureBanner title="This day didn’t open" error={failure} />}
+      {failure && <ReadFailureBanner title="This day couldn’t be read" error={failure} />}
       {!day && !failure && (
         <SkeletonGroup label="Loading the day">
           <Skeleton height={foodSizes.summarySkeletonHeight} radius={radii.hero} />

@@ -29,7 +29,7 @@ export function NutritionCard(): ReactElement {
   const { day, failure } = useFoodDay(useCurrentDate());
 
   if (failure) {
-    return <ReadFailureBanner title="Today’s food didn’t open" error={failure} />;
+    return <ReadFailureBanner title="Today’s food couldn’t be read" error={failure} />;
   }
   if (!day) {
     return <Skeleton height={foodSizes.summarySkeletonHeight} radius={radii.card} />;

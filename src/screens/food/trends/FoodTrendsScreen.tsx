@@ -38,7 +38,7 @@ export function FoodTrendsScreen({ route }: FoodTrendsScreenProps): ReactElement
         onNext={() => trends.shiftPeriod(1)}
       />
       {trends.failure && (
-        <ReadFailureBanner title="These days didn’t open" error={trends.failure} />
+        <ReadFailureBanner title="These days couldn’t be read" error={trends.failure} />
       )}
       {!days && !trends.failure && (
         <SkeletonGroup label="Loading the charts">

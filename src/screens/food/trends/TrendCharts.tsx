@@ -29,7 +29,7 @@ export function TrendCharts({ goals, ...chartProps }: TrendChartsProps): ReactEl
       <StateMessage
         icon={ChartColumn}
         iconColor={colors.textChart}
-        title="No food in these days"
+        title="No food logged"
         message="Log a meal and your calories and protein show up here."
       />
     );

@@ -19,7 +19,7 @@ interface ContextPreviewProps {
 
 const DESTINATION_TEXTS: Record<PlanRequest['provider'], string> = {
   hosted:
-    'Sent with a random install token to the Ironsage server, which passes it to its AI provider and doesn’t store it.',
+    'Sent with a random install ID to the Ironsage server, which passes it to its AI provider and doesn’t store it.',
   own: 'Sent straight to your provider, with your key and Ironsage’s fixed coaching instructions.',
 };
 

@@ -31,7 +31,10 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
         onPress: () => setIsExpanded(!isExpanded),
       }
     : { trailing: <ChangeTag kind={kind} /> };
-  const facts = [formatWeekday(day.weekday, 'weekday'), formatCount(day.exercises.length, 'lift')];
+  const facts = [
+    formatWeekday(day.weekday, 'weekday'),
+    formatCount(day.exercises.length, 'exercise'),
+  ];
   return (
     <ListGroup>
       <ListRow

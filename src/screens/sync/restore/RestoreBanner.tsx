@@ -30,7 +30,7 @@ export function RestoreBanner(): ReactElement | null {
         message={
           log.isEnabled
             ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far`
-            : 'Restore your plan and workouts.'
+            : 'Bring it to this phone.'
         }
         action={{
           label: log.isEnabled ? 'View' : 'Restore',

@@ -32,12 +32,15 @@ export function RestoreScreen(): ReactElement {
   );
   return (
     <PushedScreen hasGlow title="Restore from iCloud" footer={footer} onBack={navigation.goBack}>
-      <StateMessage {...message} />
+      <StateMessage variant="hero" {...message} />
       {progress && (
         <StatStrip
           stats={[
             { label: 'Workouts', value: formatNumber(progress.workoutCount) },
-            { label: 'Plans', value: formatNumber(progress.programCount) },
+            {
+              label: progress.programCount === 1 ? 'Program' : 'Programs',
+              value: formatNumber(progress.programCount),
+            },
             { label: 'Entries', value: formatNumber(progress.recordCount) },
           ]}
         />

@@ -46,7 +46,7 @@ export const RESTORE_TEXTS: Record<RestorePhase, RestoreText> = {
   restoring: {
     icon: CloudDownload,
     title: 'Restoring your log',
-    message: 'You can leave this screen. If you close the app, it carries on when you are back.',
+    message: 'You can leave this screen. If you close the app, it carries on next time.',
     actionLabel: 'Restoring',
   },
   completed: {

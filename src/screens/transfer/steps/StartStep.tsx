@@ -30,7 +30,7 @@ export function StartStep({ errorMessage, onChooseFile }: StartStepProps): React
     >
       <HeroCard
         icon={ShieldCheck}
-        overline="Read on this device"
+        overline="Read on this phone"
         title="Bring your history"
         message="Your charts and records start full, and Ironsage can build a plan from what you lift. You check everything before it is saved."
       />
