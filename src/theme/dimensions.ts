@@ -47,7 +47,7 @@ export const sizes = {
   pageGlow: 390,
   headerButtonWidth: 88,
   /** Clears the tab bar with its resume bar, a pinned footer and the rest bar. */
-  toastBottomOffset: 124,
+  toastBottomOffset: 132,
   multilineField: 128,
   stepperValue: 100,
   switchWidth: 50,

@@ -6,6 +6,7 @@ import {
   colors,
   getTint,
   iconSizes,
+  maxFontScales,
   radii,
   sizes,
   spacing,
@@ -31,6 +32,7 @@ interface ButtonProps extends ButtonAction, Omit<AppPressableProps, 'children' |
   /** 44 tall instead of 52. */
   isCompact?: boolean;
   isIconFilled?: boolean;
+  maxFontScale?: number;
 }
 
 function getAppearance(
@@ -56,6 +58,7 @@ export function Button({
   color = variant === 'tertiary' ? colors.textData : colors.action,
   isCompact,
   isIconFilled,
+  maxFontScale = maxFontScales.text,
   isBusy,
   isDisabled,
   onPress,
@@ -80,7 +83,13 @@ export function Button({
             fill={isIconFilled ? labelColor : 'none'}
           />
         )}
-        <AppText variant="button" color={labelColor} align="center" style={styles.label}>
+        <AppText
+          variant="button"
+          color={labelColor}
+          align="center"
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

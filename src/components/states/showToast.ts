@@ -10,11 +10,21 @@ export interface ToastOptions {
   action?: ButtonAction;
 }
 
+let latestTone: NoticeTone | undefined;
+
 /** Replaces the current toast. An open sheet covers toasts, so use a `Banner` inside one. */
 export function showToast(options: ToastOptions): void {
+  latestTone = options.tone;
   Toast.show({
     position: options.tone === 'record' ? 'top' : 'bottom',
     visibilityTime: options.action ? durations.toastWithAction : durations.toast,
     props: options,
   });
+}
+
+/** Leaves a toast of any other tone visible, since it may offer Undo or Retry. */
+export function hideRecordToast(): void {
+  if (latestTone === 'record') {
+    Toast.hide();
+  }
 }

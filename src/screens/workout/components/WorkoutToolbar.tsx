@@ -6,7 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Overline } from '../../../components/text/Overline';
-import { sizes, spacing } from '../../../theme';
+import { maxFontScales, sizes, spacing } from '../../../theme';
 import { LiveHeartRate } from '../../health/LiveHeartRate';
 import { useFinishRequest } from '../hooks/useFinishRequest';
 import { ElapsedClock } from './ElapsedClock';
@@ -28,7 +28,14 @@ function UnmemoizedWorkoutToolbar({ name, startedAt }: WorkoutToolbarProps): Rea
         <ElapsedClock variant={isNarrow ? 'stepperValue' : 'clock'} startedAt={startedAt} />
       </View>
       <LiveHeartRate />
-      <Button variant="secondary" label="Finish" onPress={requestFinish} style={styles.finish} />
+      {/* The record toast leaves only `headerButtonWidth` uncovered. */}
+      <Button
+        variant="secondary"
+        label="Finish"
+        maxFontScale={maxFontScales.fixed}
+        onPress={requestFinish}
+        style={styles.finish}
+      />
     </View>
   );
 }

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { hideRecordToast } from '../../../components/states/showToast';
 import type { ActiveWorkout } from '../../../domain/workout/activeWorkout';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet, type SheetController } from '../../../hooks/useSheet';
@@ -39,6 +41,9 @@ export function useWorkoutScreen(): WorkoutScreenModel {
     wakeLock.acquire();
     return () => wakeLock.release();
   }, [isIdle, wakeLock]);
+
+  // The record toast is laid out for this screen's header and would cover another screen's title.
+  useFocusEffect(useCallback(() => hideRecordToast, []));
 
   const controls = useMemo<WorkoutControls>(
     () => ({
