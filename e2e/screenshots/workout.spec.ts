@@ -62,7 +62,7 @@ test('logging sets', async ({ page }) => {
   await captureScreen(page, 'workout-edit-logged-set');
   await openApp(page, { scenario: 'trained', now: '2027-01-11T18:45:00Z' });
   await captureScreen(page, 'workout-second-hour');
-  await workout.pressExerciseOption('History and records');
+  await workout.pressExerciseOption('Progress and records');
   await captureScreen(page, 'workout-exercise-history');
 });
 

@@ -40,7 +40,7 @@ export function Banner({
         accessible
         role={isAnnounced ? 'alert' : undefined}
         aria-live={isAnnounced ? 'polite' : 'off'}
-        style={styles.text}
+        style={[styles.text, !action && !onDismiss && styles.trailingText]}
       >
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         <AppText variant="caption" color={title ? colors.textData : colors.textPrimary}>
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.cardGap,
     paddingVertical: spacing.md,
   },
+  trailingText: { paddingRight: spacing.rowPadding },
   action: { maxWidth: '40%', paddingLeft: spacing.xs },
 });

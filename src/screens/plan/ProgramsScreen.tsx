@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { StateMessage } from '../../components/states/StateMessage';
+import { AppText } from '../../components/text/AppText';
 import { sortByWeekday } from '../../domain/program/program';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectInactivePrograms } from '../../store/plan/planSelectors';
@@ -32,7 +33,11 @@ export function ProgramsScreen(): ReactElement {
           />
         );
       })}
-      {programs.length === 0 && (
+      {programs.length > 0 ? (
+        <AppText variant="caption" align="center">
+          Open a program to edit it or make it active.
+        </AppText>
+      ) : (
         <StateMessage
           icon={Layers}
           title="No other programs"

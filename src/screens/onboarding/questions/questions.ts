@@ -15,16 +15,17 @@ interface Question {
   Fields: ComponentType<QuestionProps>;
 }
 
+// U+00A0 (no-break space) prevents a title from wrapping to a one-word line.
 export const QUESTIONS: Record<QuestionId, Question> = {
   goal: {
     overline: 'Your goal',
-    title: 'What are you training for?',
+    title: 'What are you training\u00A0for?',
     caption: 'This sets your starting rep ranges and rest. You can change it any time.',
     Fields: GoalQuestion,
   },
   experience: {
     overline: 'Your experience',
-    title: 'How long have you been lifting?',
+    title: 'How long have you been\u00A0lifting?',
     caption: 'This sets your starting lifts and number of sets. Count only steady training.',
     Fields: ExperienceQuestion,
   },
@@ -36,7 +37,7 @@ export const QUESTIONS: Record<QuestionId, Question> = {
   },
   gymHours: {
     overline: 'Your hours',
-    title: 'When do you usually train?',
+    title: 'When do you usually\u00A0train?',
     caption: 'This decides whether workout one is today or on your next gym day.',
     Fields: GymHoursQuestion,
   },

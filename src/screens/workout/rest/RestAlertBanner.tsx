@@ -22,7 +22,7 @@ export function RestAlertBanner({ workout }: RestAlertBannerProps): ReactElement
     <Banner
       icon={BellOff}
       title="Rest alerts are off"
-      message="Allow notifications to know when rest ends while your phone is locked."
+      message="Allow notifications to get them on your lock screen."
       action={{ label: 'Open Settings', onPress: () => systemLinks.openSettings() }}
     />
   );

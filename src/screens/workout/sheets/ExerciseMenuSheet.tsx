@@ -59,13 +59,13 @@ export function ExerciseMenuSheet({
       onPress: () => openSheet({ name: 'restLength', exercise }),
     },
     hasHistory && {
-      label: 'History and records',
+      label: 'Progress and records',
       icon: ChartLine,
       onPress: () => navigation.navigate('ExerciseProgress', { movementId }),
     },
     movement && {
       label: movement.note ? 'Edit pinned note' : 'Pin a note',
-      caption: 'Shown every time you do this exercise',
+      caption: 'Shown whenever you train this exercise',
       icon: Pin,
       onPress: () => openSheet({ name: 'pinnedNote', exercise }),
     },

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { FieldError } from '../../../components/forms/FieldError';
@@ -45,6 +45,7 @@ export function FinishSheet({ workout, ...sheetProps }: FinishSheetProps): React
   const idleEndTime = useIdleEndTime(workout);
   const { title, message, finishLabel } = getTexts(idleEndTime);
   const remainingSets = listRemainingSets(workout);
+  const setCountsByExerciseId = countBy(remainingSets, ({ exercise }) => exercise.id);
   const sessionId = workout.session.id;
   const footer = (
     <>
@@ -72,17 +73,19 @@ export function FinishSheet({ workout, ...sheetProps }: FinishSheetProps): React
           variant="raised"
           title={`${formatCount(remainingSets.length, 'set')} not logged`}
         >
-          {uniq(remainingSets.map(({ exercise }) => exercise)).map(exercise => (
-            <ListRow
-              key={exercise.id}
-              leading={<ExerciseStripe exercise={exercise} />}
-              label={exercise.name}
-              value={formatCount(
-                remainingSets.filter(entry => entry.exercise === exercise).length,
-                'set',
-              )}
-            />
-          ))}
+          {workout.session.exercises.flatMap(exercise => {
+            const setCount = setCountsByExerciseId[exercise.id];
+            return setCount ? (
+              <ListRow
+                key={exercise.id}
+                leading={<ExerciseStripe exercise={exercise} />}
+                label={exercise.name}
+                value={formatCount(setCount, 'set')}
+              />
+            ) : (
+              []
+            );
+          })}
         </ListGroup>
       )}
     </Sheet>

@@ -27,7 +27,7 @@ export function SwapSheet({ draft, entry, ...sheetProps }: SwapSheetProps): Reac
 
   return (
     <MovementPickerSheet
-      caption={`In place of ${entry.movement.name}`}
+      caption={`Instead of ${entry.movement.name}`}
       replacedMovementId={entry.movement.id}
       onSelect={swapMovement}
       {...sheetProps}
