@@ -21,6 +21,13 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/(.cache|android|build|server)/'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  // No timer or `findBy` timeout depends on the machine's speed, and `Date` is the same in each run.
+  fakeTimers: {
+    enableGlobally: true,
+    now: Date.UTC(2027, 0, 11, 11),
+    // React and Redux Toolkit schedule their updates with these.
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  },
 };
 
 module.exports = {
@@ -45,8 +52,11 @@ module.exports = {
       ],
     },
   ],
-  testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  // With a cold cache, Babel transforms React Native's lazily required modules inside a test.
+  testTimeout: 300_000,
+  // The default, one less than the core count, runs the files serially on two cores.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   // Device adapters need their native modules, so they run only on a phone.
   collectCoverageFrom: ['App.tsx', '{src,cli}/**/*.{ts,tsx}', '!src/native/**', '!**/__tests__/**'],
   coverageReporters: ['text-summary', 'lcov'],

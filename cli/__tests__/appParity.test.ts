@@ -13,7 +13,7 @@ import { shareSetsCsv } from '../../src/store/transfer/exportThunks';
 import { formatNumber } from '../../src/utils/formatNumber';
 import { queryLog, writeLogFile } from '../../test/support/cli';
 import { createTestStore } from '../../test/support/createTestStore';
-import { exportFile, importCsv } from '../../test/support/transfer';
+import { exportFile, importCsv } from '../../test/support/store/transfer';
 
 const TODAY = '2027-01-11';
 

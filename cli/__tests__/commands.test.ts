@@ -1,6 +1,6 @@
 import { truncateSync } from 'node:fs';
 import { queryLog, runCommand, TEMPORARY_DIRECTORY, writeLogFile } from '../../test/support/cli';
-import { buildStrongCsv, getSamplePath } from '../../test/support/transfer';
+import { buildStrongCsv, getSamplePath } from '../../test/support/store/transfer';
 
 const HEVY_PATH = getSamplePath('hevy-english');
 

@@ -5,7 +5,10 @@ import { StdioClientTransport } from '@modelcontextprotocol/sdk/client/stdio.js'
 import { listDates } from '../../src/domain/calendar/localDate';
 import { MCP_CONFIGURATION } from '../../src/screens/transfer/cliSetup';
 import { queryLog, TEMPORARY_DIRECTORY, writeLogFile } from '../../test/support/cli';
-import { buildStrongCsv, readSample } from '../../test/support/transfer';
+import { buildStrongCsv, readSample } from '../../test/support/store/transfer';
+
+// The server is a child process, which reads the system clock.
+jest.useRealTimers();
 
 const LOG_NAME = 'log.csv';
 const client = new Client({ name: 'test', version: '1.0.0' });
@@ -27,7 +30,7 @@ beforeAll(async () => {
       cwd: TEMPORARY_DIRECTORY,
     }),
   );
-}, 60_000);
+});
 
 beforeEach(() => {
   logPath = writeLogFile(LOG_NAME, readSample('hevy-english'));

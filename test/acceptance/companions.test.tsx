@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { getPublishedWorkout } from '../support/companions';
+import { getPublishedWorkout } from '../support/store/companions';
 import { pressControl, renderApp } from '../support/renderApp';
-import { logSets, renderWorkout } from '../support/workoutScreen';
+import { logSets, renderWorkout } from '../support/screens/workoutScreen';
 
 // Check 11 is PhotoViewerTests in ios/IronsageKit.
 

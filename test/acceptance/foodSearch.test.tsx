@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { findButton, openFoodTab, submitSearch } from '../support/foodActions';
+import { findButton, openFoodTab, submitSearch } from '../support/screens/foodActions';
 import { pressControl } from '../support/renderApp';
 
 describe('acceptance check 10', () => {

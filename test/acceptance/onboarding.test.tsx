@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { toTimestamp } from '../../src/domain/calendar/localDate';
-import { acceptDefaultAnswers, renderFreshInstall } from '../support/onboardingActions';
+import { acceptDefaultAnswers, renderFreshInstall } from '../support/screens/onboardingActions';
 import { pressControl, relaunchApp, renderApp } from '../support/renderApp';
 
 describe('acceptance check 1', () => {

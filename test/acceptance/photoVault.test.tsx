@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openPhotosTab, openUnlockedVault } from '../support/photoActions';
-import { createDeviceWithSets } from '../support/photoSupport';
+import { openPhotosTab, openUnlockedVault } from '../support/screens/photoActions';
+import { createDeviceWithSets } from '../support/storage/photoSupport';
 import { pressControl, relaunchApp } from '../support/renderApp';
-import { createSyncDevice, getCloudRecords } from '../support/syncDevice';
+import { createSyncDevice, getCloudRecords } from '../support/storage/syncDevice';
 
 async function typeEraseConfirmation(text) {
   await pressControl('Photo settings');

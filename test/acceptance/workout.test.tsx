@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { buildWeight } from '../builders/recordBuilders';
 import { pressControl } from '../support/renderApp';
-import { completeWorkout, createStoreWithPlan } from '../support/workoutActions';
-import { logSets, pressControls, renderWorkout } from '../support/workoutScreen';
+import { completeWorkout, createStoreWithPlan } from '../support/store/workoutActions';
+import { logSets, pressControls, renderWorkout } from '../support/screens/workoutScreen';
 
 async function changeRepsOfAllSets(...keys) {
   await pressControls(/^Set 1,/, 'Edit', /^Reps,/, ...keys, 'Confirm');

@@ -1,7 +1,7 @@
 import { buildSampleExercise } from '../../dev/planner/sampleDrafts';
 
 /** Bench Press, 3 × 8–12 with 90 s rest, unless `overrides` differ. */
-export function buildDraftExercise(overrides = {}) {
+function buildDraftExercise(overrides = {}) {
   return { ...buildSampleExercise('bench-press', 'kg'), ...overrides };
 }
 

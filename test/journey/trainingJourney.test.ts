@@ -9,8 +9,8 @@ import { skipRamps, skipWorkout } from '../../src/store/schedule/scheduleThunks'
 import { buildFoodEntry } from '../builders/foodBuilders';
 import { createFakePhotos } from '../fakes/photos/fakeCamera';
 import { createTestStore } from '../support/createTestStore';
-import { createTestVault } from '../support/photoSupport';
-import { buildStrongCsv, importCsv } from '../support/transfer';
+import { createTestVault } from '../support/storage/photoSupport';
+import { buildStrongCsv, importCsv } from '../support/store/transfer';
 import { completeOfferedWorkout, getJourneyDate, runJourney } from './trainingJourney';
 
 const photoSets = [];

@@ -68,7 +68,6 @@ describe('Sheet', () => {
 
   describe('after a native presentation', () => {
     beforeEach(async () => {
-      jest.useFakeTimers();
       await render(<DayMenu />, RENDER_OPTIONS);
       await fireEvent(screen.getByLabelText('Upper A'), 'show');
     });
@@ -78,10 +77,7 @@ describe('Sheet', () => {
       await advanceTime(100);
     }
 
-    afterEach(async () => {
-      await finishDismissal();
-      jest.useRealTimers();
-    });
+    afterEach(finishDismissal);
 
     it('keeps only the closing sheet, with its last title, while it slides out', async () => {
       await pressButtons('Delete');

@@ -13,7 +13,7 @@ import { createFakeNotifications } from './fakeNotifications';
 import { createFakeSecureStore } from './fakeSecureStore';
 
 /** A Monday, inside the default gym hours. */
-export const DEFAULT_TIME = '2027-01-11T17:42:00';
+const DEFAULT_TIME = '2027-01-11T17:42:00';
 
 /** A test finds it by `label` and picks a value with `fireEvent.changeText`. */
 function FakeDateTimePicker({ label, value, onChange }: DateTimePickerProps) {

@@ -1,4 +1,4 @@
-import { buildStrongCsv } from '../../../../test/support/transfer';
+import { buildStrongCsv } from '../../../../test/support/store/transfer';
 import { parseLogFile } from '../parseLogFile';
 
 function parseMonthNames(names) {

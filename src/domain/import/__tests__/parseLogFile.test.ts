@@ -1,5 +1,9 @@
 import { readdirSync } from 'node:fs';
-import { buildStrongCsv, readSample, SAMPLE_DIRECTORY } from '../../../../test/support/transfer';
+import {
+  buildStrongCsv,
+  readSample,
+  SAMPLE_DIRECTORY,
+} from '../../../../test/support/store/transfer';
 import { formatWeight } from '../../weight/formatWeight';
 import { checkFileSize, parseLogFile } from '../parseLogFile';
 

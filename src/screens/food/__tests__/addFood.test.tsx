@@ -5,7 +5,7 @@ import {
   findButton,
   openFoodTab,
   submitSearch,
-} from '../../../../test/support/foodActions';
+} from '../../../../test/support/screens/foodActions';
 import { pressControl } from '../../../../test/support/renderApp';
 
 async function openAddFood(...entryOverrides) {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, findButton, openFoodTab } from '../../../../test/support/foodActions';
+import { fillField, findButton, openFoodTab } from '../../../../test/support/screens/foodActions';
 import { pressControl } from '../../../../test/support/renderApp';
 import { selectNutritionGoals } from '../../../store/food/foodSelectors';
 import { updatePreferences } from '../../../store/log/logThunks';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { openSegment } from '../../../../test/support/progressActions';
+import { openSegment } from '../../../../test/support/screens/progressActions';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { getMonth } from '../../../domain/calendar/localDate';
 import { collections } from '../../../storage/records/collections';

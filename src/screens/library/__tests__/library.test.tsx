@@ -6,7 +6,7 @@ import {
   matchThumbnailRow,
   pressButtons,
   renderPlanTab,
-} from '../../../../test/support/planControls';
+} from '../../../../test/support/screens/planControls';
 import { pressControl } from '../../../../test/support/renderApp';
 import { collections } from '../../../storage/records/collections';
 import { readRecords } from '../../../storage/records/readRecords';

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import {
   acceptDefaultAnswers,
   renderFreshInstall,
-} from '../../../../test/support/onboardingActions';
+} from '../../../../test/support/screens/onboardingActions';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
 import { buildStarterPlan } from '../../../data/templates/starterPlan';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';

@@ -5,8 +5,8 @@ import {
   openUnlockedVault,
   startCapture,
   waitForShots,
-} from '../../../../test/support/photoActions';
-import { createDeviceWithSets } from '../../../../test/support/photoSupport';
+} from '../../../../test/support/screens/photoActions';
+import { createDeviceWithSets } from '../../../../test/support/storage/photoSupport';
 import { pressControl } from '../../../../test/support/renderApp';
 
 async function captureThreePoses() {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openPhotosTab, openUnlockedVault } from '../../../../test/support/photoActions';
-import { createDeviceWithSets } from '../../../../test/support/photoSupport';
+import { openPhotosTab, openUnlockedVault } from '../../../../test/support/screens/photoActions';
+import { createDeviceWithSets } from '../../../../test/support/storage/photoSupport';
 import { pressControl, relaunchApp } from '../../../../test/support/renderApp';
 import { flushSettings } from '../../../store/persistence/storageThunks';
 import { selectIsVaultUnlocked } from '../../../store/photos/vaultSlice';

@@ -6,7 +6,7 @@ import {
   matchThumbnailRow,
   pressButtons,
   renderPlanTab,
-} from '../../../../test/support/planControls';
+} from '../../../../test/support/screens/planControls';
 import { pressControl } from '../../../../test/support/renderApp';
 import { removeDay } from '../../../domain/program/editing/programEdits';
 import { formatTarget } from '../../../domain/progression/presentation/formatTarget';

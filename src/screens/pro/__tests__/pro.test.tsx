@@ -10,7 +10,7 @@ async function renderPlans(storeState = {}) {
   return app;
 }
 
-it('returns to the profile with Pro active after a monthly purchase', async () => {
+it('returns to Settings with Pro active after a monthly purchase', async () => {
   await renderPlans();
   await pressControl(/Monthly/, 'radio');
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildWeight } from '../../../../test/builders/recordBuilders';
-import { openSegment } from '../../../../test/support/progressActions';
+import { openSegment } from '../../../../test/support/screens/progressActions';
 import { pressControl } from '../../../../test/support/renderApp';
 import { saveBodyWeight } from '../../../store/progress/bodyWeightThunks';
 

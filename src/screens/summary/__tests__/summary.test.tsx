@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { pressControl } from '../../../../test/support/renderApp';
-import { completeWorkout, createStoreWithPlan } from '../../../../test/support/workoutActions';
+import {
+  completeWorkout,
+  createStoreWithPlan,
+} from '../../../../test/support/store/workoutActions';
 import {
   logSets,
   pressControls,
   renderPlannedWorkout,
   renderWorkout,
-} from '../../../../test/support/workoutScreen';
+} from '../../../../test/support/screens/workoutScreen';
 
 describe('the Summary', () => {
   it('shows a record and the workout note', async () => {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildWeight } from '../../../../test/builders/recordBuilders';
 import { pressControl, renderApp } from '../../../../test/support/renderApp';
-import { completeWorkout } from '../../../../test/support/workoutActions';
+import { completeWorkout } from '../../../../test/support/store/workoutActions';
 import { updatePreferences } from '../../../store/log/logThunks';
 import { selectTodayOverview } from '../../../store/schedule/todaySelectors';
 import { startWorkout } from '../../../store/workout/startWorkout';

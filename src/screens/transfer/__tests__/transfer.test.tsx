@@ -7,7 +7,7 @@ import {
   exportFile,
   importCsv,
   readSample,
-} from '../../../../test/support/transfer';
+} from '../../../../test/support/store/transfer';
 import { readLogRecords } from '../../../storage/transfer/backupRepository';
 import { selectActiveProgram } from '../../../store/log/logSelectors';
 

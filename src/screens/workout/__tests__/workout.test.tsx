@@ -7,7 +7,7 @@ import {
   pressControls,
   renderPlannedWorkout,
   renderWorkout,
-} from '../../../../test/support/workoutScreen';
+} from '../../../../test/support/screens/workoutScreen';
 import { deviceSettingsChanged } from '../../../store/device/deviceSettingsSlice';
 
 async function expectButton(name) {

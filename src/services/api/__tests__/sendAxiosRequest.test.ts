@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { sendAxiosRequest } from '../sendAxiosRequest';
 
+// The requests go through real sockets.
+jest.useRealTimers();
+
 let server;
 
 async function sendToServer(handleRequest, options = {}) {

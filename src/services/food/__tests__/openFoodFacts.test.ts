@@ -14,6 +14,9 @@ const sendMalformedJson = response => response.end('{"hits": [');
 const dropConnection = response => response.destroy();
 const sendNothing = () => {};
 
+// The requests go through real sockets.
+jest.useRealTimers();
+
 let server;
 
 /** Starts a local server that answers each path in `handlers`, and an adapter that calls it. */

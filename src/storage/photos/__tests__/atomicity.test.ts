@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { createTestVault } from '../../../../test/support/photoSupport';
+import { createTestVault } from '../../../../test/support/storage/photoSupport';
 import { StorageWriteError } from '../../database/storageErrors';
 import { readPhotoIndex } from '../photoSetRepository';
 

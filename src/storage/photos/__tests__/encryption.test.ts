@@ -1,6 +1,6 @@
 import { createDecipheriv } from 'node:crypto';
 import { createFakePhotos } from '../../../../test/fakes/photos/fakeCamera';
-import { createTestVault } from '../../../../test/support/photoSupport';
+import { createTestVault } from '../../../../test/support/storage/photoSupport';
 import { createCipher } from '../../../services/photos/cipher';
 
 const FRONT_FULL = { pose: 'front', size: 'full' };

@@ -1,4 +1,4 @@
-import { createTestVault } from '../../../../test/support/photoSupport';
+import { createTestVault } from '../../../../test/support/storage/photoSupport';
 import { readPhotoIndex } from '../photoSetRepository';
 import { completePhotoUpload } from '../photoSyncQueue';
 

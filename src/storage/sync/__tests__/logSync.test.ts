@@ -5,7 +5,7 @@ import {
   createSyncDevice,
   getCloudRecords,
   interceptRequest,
-} from '../../../../test/support/syncDevice';
+} from '../../../../test/support/storage/syncDevice';
 import { CloudError } from '../../../services/sync/CloudError';
 import { FORMAT_VERSION } from '../../database/storageFormat';
 import { collections } from '../../records/collections';

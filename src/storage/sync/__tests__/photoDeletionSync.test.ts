@@ -3,7 +3,7 @@ import {
   createSharedSet,
   interceptRequest,
   listCloudSetIds,
-} from '../../../../test/support/syncDevice';
+} from '../../../../test/support/storage/syncDevice';
 import { CloudError } from '../../../services/sync/CloudError';
 import { collections } from '../../records/collections';
 import { stopPhotoSync } from '../photos/photoSyncSettings';

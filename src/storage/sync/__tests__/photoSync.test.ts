@@ -4,7 +4,7 @@ import {
   getCloudRecords,
   listCloudSetIds,
   readImageStatus,
-} from '../../../../test/support/syncDevice';
+} from '../../../../test/support/storage/syncDevice';
 import { queueShowOnTV, stopPhotoSync } from '../photos/photoSyncSettings';
 
 test('log sync alone uploads no photo', async () => {

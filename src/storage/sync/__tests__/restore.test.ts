@@ -6,7 +6,10 @@ import {
   buildSession,
   buildSessionExercise,
 } from '../../../../test/builders/recordBuilders';
-import { createLogSyncDevices, createSyncDevice } from '../../../../test/support/syncDevice';
+import {
+  createLogSyncDevices,
+  createSyncDevice,
+} from '../../../../test/support/storage/syncDevice';
 import { addDays } from '../../../domain/calendar/localDate';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences/preferences';
 import { findActiveProgram } from '../../../domain/program/program';

@@ -1,7 +1,10 @@
 import { mapValues, range } from 'es-toolkit';
 import { buildFoodEntry } from '../../../../test/builders/foodBuilders';
 import { buildProgram, buildSession } from '../../../../test/builders/recordBuilders';
-import { createLogSyncDevices, createSyncDevice } from '../../../../test/support/syncDevice';
+import {
+  createLogSyncDevices,
+  createSyncDevice,
+} from '../../../../test/support/storage/syncDevice';
 import { trainingSummaryDocument } from '../../derived/derivedDocuments';
 import { collections } from '../../records/collections';
 import { savePreferences } from '../../records/preferencesRepository';

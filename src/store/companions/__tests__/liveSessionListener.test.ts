@@ -1,12 +1,12 @@
 import endedFixture from '../../../../test/fixtures/companions/live-session-ended.json';
-import { createCompanionStore, getPublishedWorkout } from '../../../../test/support/companions';
-import { startPlannedWorkout } from '../../../../test/support/workoutActions';
+import {
+  createCompanionStore,
+  getPublishedWorkout,
+} from '../../../../test/support/store/companions';
+import { startPlannedWorkout } from '../../../../test/support/store/workoutActions';
 import { CloudError } from '../../../services/sync/CloudError';
 import { setLogSync } from '../../sync/syncSettingsThunks';
 import { finishWorkout, logWorkoutSet } from '../../workout/workoutThunks';
-
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 async function createSyncedStore() {
   const app = await createCompanionStore();

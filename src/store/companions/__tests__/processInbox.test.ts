@@ -5,9 +5,12 @@ import {
   createCompanionStore,
   getPublishedSchedule,
   getPublishedWorkout,
-} from '../../../../test/support/companions';
+} from '../../../../test/support/store/companions';
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
-import { completeWorkout, startPlannedWorkout } from '../../../../test/support/workoutActions';
+import {
+  completeWorkout,
+  startPlannedWorkout,
+} from '../../../../test/support/store/workoutActions';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { readSession } from '../../../storage/records/sessionRepository';
 import { selectTrainingSummary } from '../../log/logSelectors';
@@ -18,9 +21,6 @@ const { events, finishEvent, expected } = fixture;
 const [logEvent, skipRestEvent] = events;
 /** Each workout has one write for its start, one for each event and one for Finish. */
 const TWO_WORKOUTS_WRITE_COUNT = 2 * (events.length + 2);
-
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 async function deliverEvents({ services }, ...deliveredEvents) {
   services.companionBridge.receiveEvents(...deliveredEvents);

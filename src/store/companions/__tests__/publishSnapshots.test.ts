@@ -5,14 +5,14 @@ import {
   createCompanionStore,
   getPublishedSchedule,
   getPublishedWorkout,
-} from '../../../../test/support/companions';
+} from '../../../../test/support/store/companions';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { completeWorkout, startPlannedWorkout } from '../../../../test/support/workoutActions';
+import {
+  completeWorkout,
+  startPlannedWorkout,
+} from '../../../../test/support/store/workoutActions';
 import { lifecycleChanged } from '../../device/deviceStatusSlice';
 import { discardWorkout, finishWorkout } from '../../workout/workoutThunks';
-
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 async function waitForSchedule(app) {
   await jest.advanceTimersByTimeAsync(300);

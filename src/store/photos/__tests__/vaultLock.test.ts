@@ -13,7 +13,7 @@ function simulatePrompt(services, [service, method], state, durationMs) {
   const showPrompt = services[service][method];
   services[service][method] = () => {
     services.lifecycle.emit(state);
-    setTimeout(() => {
+    setImmediate(() => {
       services.clock.advanceTime(durationMs);
       services.lifecycle.emit('active');
     });

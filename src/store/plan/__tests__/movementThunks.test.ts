@@ -11,7 +11,7 @@ import {
   select,
   startFirstDay,
   startProgram,
-} from '../../../../test/support/planStore';
+} from '../../../../test/support/store/planStore';
 import { selectMovementLibrary } from '../../log/logSelectors';
 import { deleteCustomMovement, saveMovementDefinition } from '../movementThunks';
 import { selectIsMovementLogged } from '../planSelectors';

@@ -13,7 +13,7 @@ import {
   startFirstDay,
   startProgram,
   trainFirstDay,
-} from '../../../../test/support/planStore';
+} from '../../../../test/support/store/planStore';
 import { removeDay, updateProgram } from '../../../domain/program/editing/programEdits';
 import { replaceDayExercise } from '../../../storage/plan/exerciseRepository';
 import { selectPrograms } from '../../log/logSelectors';

@@ -7,7 +7,7 @@ import {
   select,
   startProgram,
   trainFirstDay,
-} from '../../../../test/support/planStore';
+} from '../../../../test/support/store/planStore';
 import { setExerciseSettings } from '../../../domain/program/editing/programEdits';
 import { saveProgramRecords } from '../../../storage/plan/programRepository';
 import { runTransaction } from '../../log/logThunks';

@@ -1,5 +1,5 @@
-import { acceptExercises, receiveAdjustment } from '../../../../test/support/draftActions';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+import { acceptExercises, receiveAdjustment } from '../../../../test/support/store/draftActions';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 import { formatTarget } from '../../../domain/progression/presentation/formatTarget';
 import { buildTargetOverride } from '../../../domain/progression/overrides';
 import { readAllProgramRecords, saveProgramRecords } from '../../../storage/plan/programRepository';

@@ -1,7 +1,7 @@
 import { setImmediate as flushTasks } from 'node:timers/promises';
 import { buildErrorResponse } from '../../../../dev/planner/fakePlannerServer';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 import { flushSettings } from '../../persistence/storageThunks';
 import { purchasePro, refreshEntitlement, restorePro } from '../billingThunks';
 import {

@@ -7,8 +7,8 @@ import {
   acceptExercises,
   receiveAdjustment,
   receiveDraft,
-} from '../../../../test/support/draftActions';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+} from '../../../../test/support/store/draftActions';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 
 describe('validation', () => {
   it.each([

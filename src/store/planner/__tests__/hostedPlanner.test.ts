@@ -1,7 +1,7 @@
 import { buildErrorResponse } from '../../../../dev/planner/fakePlannerServer';
 import { buildOneDayDraft } from '../../../../test/builders/draftBuilders';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 import { flushSettings } from '../../persistence/storageThunks';
 import { requestTextChanged, selectLastPlanTransmission } from '../plannerSlice';
 
@@ -10,13 +10,10 @@ function listIdempotencyKeys(network) {
 }
 
 async function generateAfterDelay(app, delayMs) {
-  jest.useFakeTimers();
   const status = app.generatePlan();
   await jest.advanceTimersByTimeAsync(delayMs);
   return status;
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('sends the previewed body with the install token from the keychain', async () => {
   const app = await createPlannerStore();

@@ -1,5 +1,5 @@
 import { buildDraft } from '../../../../test/builders/draftBuilders';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 import { COACH_PROMPT, PLAN_OUTPUT_SCHEMA } from '../../../services/api/coachPrompt.generated';
 import { exportRawValues } from '../../../storage/database/recovery';
 import { flushSettings } from '../../persistence/storageThunks';
@@ -23,8 +23,6 @@ function buildCompletion(message, finishReason = 'stop') {
 }
 
 const DRAFT_MESSAGE = { content: JSON.stringify(buildDraft()) };
-
-afterEach(() => jest.useRealTimers());
 
 it('sends only the previewed body to a chat completions endpoint', async () => {
   const app = await createOwnProviderStore();
@@ -88,7 +86,6 @@ it('calls the provider again after a failure', async () => {
 
 it('collects a slow reply on retry without a second call', async () => {
   const app = await createOwnProviderStore();
-  jest.useFakeTimers();
   app.network.queuedResponses.push(
     new Promise(resolve => setTimeout(resolve, 40_000, buildCompletion(DRAFT_MESSAGE))),
   );

@@ -4,7 +4,7 @@ import {
   buildSet,
   buildWeight,
 } from '../../../../test/builders/recordBuilders';
-import { createPlannerStore } from '../../../../test/support/plannerStore';
+import { createPlannerStore } from '../../../../test/support/store/plannerStore';
 import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';
 import { contextPartToggled } from '../plannerSlice';

@@ -2,7 +2,7 @@ import { noop, range } from 'es-toolkit';
 import { buildSession } from '../../../../test/builders/recordBuilders';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
-import { createSyncDevice, interceptRequest } from '../../../../test/support/syncDevice';
+import { createSyncDevice, interceptRequest } from '../../../../test/support/storage/syncDevice';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { CloudError } from '../../../services/sync/CloudError';
 import { collections } from '../../../storage/records/collections';
@@ -14,9 +14,6 @@ import { finishWorkout, logWorkoutSet } from '../../workout/workoutThunks';
 import { setLogSync } from '../syncSettingsThunks';
 
 const SESSION = buildSession();
-
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
 
 async function createSyncingStore(options) {
   const device = await createTestStore(options);

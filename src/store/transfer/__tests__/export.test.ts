@@ -4,7 +4,7 @@ import { buildProgram, buildSession } from '../../../../test/builders/recordBuil
 import { createSchemaArbitrary } from '../../../../test/builders/schemaArbitrary';
 import { createTestDatabase } from '../../../../test/support/createTestDatabase';
 import { createTestStore } from '../../../../test/support/createTestStore';
-import { exportFile, importCsv, reviewCsv } from '../../../../test/support/transfer';
+import { exportFile, importCsv, reviewCsv } from '../../../../test/support/store/transfer';
 import { backupSchema, serializeBackup } from '../../../domain/export/backup';
 import { serializeSetsCsv } from '../../../domain/export/setsCsv';
 import { parseLogFile } from '../../../domain/import/parseLogFile';

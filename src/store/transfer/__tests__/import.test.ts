@@ -5,7 +5,7 @@ import {
   importCsv,
   readSample,
   reviewCsv,
-} from '../../../../test/support/transfer';
+} from '../../../../test/support/store/transfer';
 import { correctLift } from '../../../domain/import/importReview';
 import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';

@@ -3,8 +3,16 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createFakeBaseServices } from '../../../../test/fakes/device/createFakeBaseServices';
 import { createFakeKeyValueStore } from '../../../../test/fakes/device/fakeKeyValueStore';
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
-import { exportFile, importCsv, readSample, reviewCsv } from '../../../../test/support/transfer';
-import { completeWorkout, createStoreWithPlan } from '../../../../test/support/workoutActions';
+import {
+  exportFile,
+  importCsv,
+  readSample,
+  reviewCsv,
+} from '../../../../test/support/store/transfer';
+import {
+  completeWorkout,
+  createStoreWithPlan,
+} from '../../../../test/support/store/workoutActions';
 import { parseLogFile } from '../../../domain/import/parseLogFile';
 import { readLogRecords } from '../../../storage/transfer/backupRepository';
 import { importsDocument } from '../../../storage/transfer/importRepository';

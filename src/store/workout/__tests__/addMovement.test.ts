@@ -9,7 +9,7 @@ import {
   completeWorkout,
   createStoreWithPlan,
   startPlannedWorkout,
-} from '../../../../test/support/workoutActions';
+} from '../../../../test/support/store/workoutActions';
 import { formatReason } from '../../../domain/progression/presentation/formatReason';
 import { formatTarget } from '../../../domain/progression/presentation/formatTarget';
 import { listRemainingSets } from '../../../domain/workout/setOrder';

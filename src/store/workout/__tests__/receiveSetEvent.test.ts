@@ -1,4 +1,7 @@
-import { createStoreWithPlan, startPlannedWorkout } from '../../../../test/support/workoutActions';
+import {
+  createStoreWithPlan,
+  startPlannedWorkout,
+} from '../../../../test/support/store/workoutActions';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { collections } from '../../../storage/records/collections';
 import { readSession } from '../../../storage/records/sessionRepository';

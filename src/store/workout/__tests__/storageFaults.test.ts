@@ -1,5 +1,5 @@
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
-import { createStoreWithPlan } from '../../../../test/support/workoutActions';
+import { createStoreWithPlan } from '../../../../test/support/store/workoutActions';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { editSet, undoSet } from '../../../domain/workout/logSet';
 import { adjustRest } from '../../../domain/workout/timers';

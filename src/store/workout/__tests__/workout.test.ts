@@ -4,7 +4,7 @@ import {
   completeWorkout,
   createStoreWithPlan,
   startPlannedWorkout,
-} from '../../../../test/support/workoutActions';
+} from '../../../../test/support/store/workoutActions';
 import { readSession } from '../../../storage/records/sessionRepository';
 import { deviceSettingsChanged } from '../../device/deviceSettingsSlice';
 import { selectMovementLibrary } from '../../log/logSelectors';

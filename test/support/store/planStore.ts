@@ -1,21 +1,21 @@
-import { toTimestamp } from '../../src/domain/calendar/localDate';
-import { formatTarget } from '../../src/domain/progression/presentation/formatTarget';
-import { createPlannedSession } from '../../src/domain/session/createSession';
-import { planDay } from '../../src/domain/session/plannedExercise';
-import { collections } from '../../src/storage/records/collections';
-import { readAllRecords } from '../../src/storage/records/readRecords';
-import { saveRecords } from '../../src/storage/records/writeRecords';
+import { toTimestamp } from '../../../src/domain/calendar/localDate';
+import { formatTarget } from '../../../src/domain/progression/presentation/formatTarget';
+import { createPlannedSession } from '../../../src/domain/session/createSession';
+import { planDay } from '../../../src/domain/session/plannedExercise';
+import { collections } from '../../../src/storage/records/collections';
+import { readAllRecords } from '../../../src/storage/records/readRecords';
+import { saveRecords } from '../../../src/storage/records/writeRecords';
 import {
   selectActiveProgram,
   selectExercisesById,
   selectTrainingContext,
-} from '../../src/store/log/logSelectors';
-import { runTransaction } from '../../src/store/log/logThunks';
-import { createProgram } from '../../src/store/plan/programThunks';
-import { startWorkout } from '../../src/store/workout/startWorkout';
-import { buildOutlineDay, buildOutlineExercise } from '../builders/outlineBuilders';
-import { buildSession, buildSet, buildWeight } from '../builders/recordBuilders';
-import { createTestStore } from './createTestStore';
+} from '../../../src/store/log/logSelectors';
+import { runTransaction } from '../../../src/store/log/logThunks';
+import { createProgram } from '../../../src/store/plan/programThunks';
+import { startWorkout } from '../../../src/store/workout/startWorkout';
+import { buildOutlineDay, buildOutlineExercise } from '../../builders/outlineBuilders';
+import { buildSession, buildSet, buildWeight } from '../../builders/recordBuilders';
+import { createTestStore } from '../createTestStore';
 
 const TODAY = '2027-01-11';
 const BENCH_DAY = buildOutlineDay({

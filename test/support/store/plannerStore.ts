@@ -1,15 +1,15 @@
-import { toLocalDate } from '../../src/domain/calendar/localDate';
-import { listPlannedDays } from '../../src/domain/planner/plannedDays';
-import { refreshEntitlement } from '../../src/store/planner/billingThunks';
-import { generatePlan } from '../../src/store/planner/generatePlan';
+import { toLocalDate } from '../../../src/domain/calendar/localDate';
+import { listPlannedDays } from '../../../src/domain/planner/plannedDays';
+import { refreshEntitlement } from '../../../src/store/planner/billingThunks';
+import { generatePlan } from '../../../src/store/planner/generatePlan';
 import {
   selectDraftPreview,
   selectPlannerContext,
   selectPlanRequest,
   selectTrainingState,
-} from '../../src/store/planner/plannerSelectors';
-import { recentSessionsApi } from '../../src/store/planner/recentSessionsApi';
-import { createTestStore } from './createTestStore';
+} from '../../../src/store/planner/plannerSelectors';
+import { recentSessionsApi } from '../../../src/store/planner/recentSessionsApi';
+import { createTestStore } from '../createTestStore';
 
 /** Launches a store as `createTestStore` does, with `subscription` verified and the planner's actions. */
 export async function createPlannerStore({ scenario = 'two-workouts', subscription = null } = {}) {

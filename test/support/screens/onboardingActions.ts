@@ -1,6 +1,6 @@
-import { QUESTION_IDS } from '../../src/domain/onboarding/onboardingDraft';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { pressControl, renderApp } from './renderApp';
+import { QUESTION_IDS } from '../../../src/domain/onboarding/onboardingDraft';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { pressControl, renderApp } from '../renderApp';
 
 /** Renders a fresh install whose clock stands at the ISO `time`. */
 export function renderFreshInstall(time) {

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { shareBackup } from '../../src/store/transfer/exportThunks';
-import { reviewLogFile, saveImport } from '../../src/store/transfer/importThunks';
+import { shareBackup } from '../../../src/store/transfer/exportThunks';
+import { reviewLogFile, saveImport } from '../../../src/store/transfer/importThunks';
 
-export const SAMPLE_DIRECTORY = join(__dirname, '../fixtures/imports');
+export const SAMPLE_DIRECTORY = join(__dirname, '../../fixtures/imports');
 
 export function getSamplePath(name) {
   return join(SAMPLE_DIRECTORY, `${name}.csv`);

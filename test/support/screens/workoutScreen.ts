@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { stopStore } from './createTestStore';
-import { pressControl, renderApp } from './renderApp';
-import { createStoreWithPlan, startPlannedWorkout } from './workoutActions';
+import { stopStore } from '../createTestStore';
+import { pressControl, renderApp } from '../renderApp';
+import { createStoreWithPlan, startPlannedWorkout } from '../store/workoutActions';
 
 /** Renders the Workout screen on the first day of `device`, a result of `createStoreWithPlan`. */
 export async function renderWorkout(device) {

@@ -1,16 +1,16 @@
-import { listSets } from '../../src/domain/workout/activeWorkout';
-import { collections } from '../../src/storage/records/collections';
-import { saveRecords } from '../../src/storage/records/writeRecords';
-import { selectActiveProgram } from '../../src/store/log/logSelectors';
-import { startWorkout } from '../../src/store/workout/startWorkout';
-import { finishWorkout, logWorkoutSet } from '../../src/store/workout/workoutThunks';
+import { listSets } from '../../../src/domain/workout/activeWorkout';
+import { collections } from '../../../src/storage/records/collections';
+import { saveRecords } from '../../../src/storage/records/writeRecords';
+import { selectActiveProgram } from '../../../src/store/log/logSelectors';
+import { startWorkout } from '../../../src/store/workout/startWorkout';
+import { finishWorkout, logWorkoutSet } from '../../../src/store/workout/workoutThunks';
 import {
   buildExercise,
   buildProgram,
   buildProgramDay,
   buildWeight,
-} from '../builders/recordBuilders';
-import { createTestStore } from './createTestStore';
+} from '../../builders/recordBuilders';
+import { createTestStore } from '../createTestStore';
 
 /** Launches a store whose Monday has these exercises. Each defaults to Bench Press, 3 × 8–12, 60 kg. */
 export async function createStoreWithPlan(exerciseOverrides = [{}]) {

@@ -1,14 +1,14 @@
-import { createDatabase } from '../../src/storage/database/database';
-import { readPhotoIndex } from '../../src/storage/photos/photoSetRepository';
-import { createPhotoVault } from '../../src/storage/photos/photoVault';
-import { readAllRecords } from '../../src/storage/records/readRecords';
-import { deleteRecords, saveRecords } from '../../src/storage/records/writeRecords';
-import { setLogSyncEnabled } from '../../src/storage/sync/log/logQueue';
-import { restartPhotoSync } from '../../src/storage/sync/photos/photoSyncSettings';
-import { syncAllChannels } from '../../src/storage/sync/syncAllChannels';
-import { readSyncState } from '../../src/storage/sync/syncState';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { createFakePhotos } from '../fakes/photos/fakeCamera';
+import { createDatabase } from '../../../src/storage/database/database';
+import { readPhotoIndex } from '../../../src/storage/photos/photoSetRepository';
+import { createPhotoVault } from '../../../src/storage/photos/photoVault';
+import { readAllRecords } from '../../../src/storage/records/readRecords';
+import { deleteRecords, saveRecords } from '../../../src/storage/records/writeRecords';
+import { setLogSyncEnabled } from '../../../src/storage/sync/log/logQueue';
+import { restartPhotoSync } from '../../../src/storage/sync/photos/photoSyncSettings';
+import { syncAllChannels } from '../../../src/storage/sync/syncAllChannels';
+import { readSyncState } from '../../../src/storage/sync/syncState';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { createFakePhotos } from '../../fakes/photos/fakeCamera';
 
 /** A device on `cloud` that syncs only when told to. Passing its `services` again relaunches it. */
 export function createSyncDevice(cloud = {}, services = createFakeServices()) {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 /** One second of steadiness and five of countdown. */
 const SHOT_DURATION_MS = 6000;

@@ -1,19 +1,21 @@
-import { collections } from '../../src/storage/records/collections';
-import { saveRecords } from '../../src/storage/records/writeRecords';
+import { collections } from '../../../src/storage/records/collections';
+import { saveRecords } from '../../../src/storage/records/writeRecords';
 import {
   buildExercise,
   buildProgram,
   buildProgramDay,
   buildWeight,
-} from '../builders/recordBuilders';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { createTestStore } from './createTestStore';
+} from '../../builders/recordBuilders';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { createTestStore } from '../createTestStore';
+import { setTimeZone } from '../timeZone';
 
-/** Monday 11 January 2027, 11:00 UTC, which is that date from UTC−11 to UTC+12. */
 const START_TIME = Date.UTC(2027, 0, 11, 11);
 
 /** Launches the device that test/fixtures/companions describes: bench, a superset and a plank. */
 export async function createCompanionStore() {
+  // The fixtures pair timestamps with the local dates that they have in UTC.
+  setTimeZone('UTC');
   const services = createFakeServices();
   services.clock.advanceTime(START_TIME - services.clock.now());
   const app = await createTestStore({ scenario: 'no-plan', services });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addFoodEntries } from '../../src/store/food/foodThunks';
-import { buildFoodEntry } from '../builders/foodBuilders';
-import { createTestStore, stopStore } from './createTestStore';
-import { pressControl, renderApp } from './renderApp';
+import { addFoodEntries } from '../../../src/store/food/foodThunks';
+import { buildFoodEntry } from '../../builders/foodBuilders';
+import { createTestStore, stopStore } from '../createTestStore';
+import { pressControl, renderApp } from '../renderApp';
 
 /** Opens the Food tab over one entry for each of `entryOverrides`. */
 export async function openFoodTab(...entryOverrides) {

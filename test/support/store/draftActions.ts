@@ -1,5 +1,5 @@
-import { acceptDraft } from '../../src/store/planner/acceptDraft';
-import { buildDraft, buildOneDayDraft } from '../builders/draftBuilders';
+import { acceptDraft } from '../../../src/store/planner/acceptDraft';
+import { buildDraft, buildOneDayDraft } from '../../builders/draftBuilders';
 
 export function receiveDraft(app, draft, options) {
   app.network.queuedResponses.push({ status: 200, body: draft });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 export async function renderPlanTab(scenario = 'first-workout') {
   const app = await renderApp({ scenario });

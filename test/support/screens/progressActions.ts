@@ -1,4 +1,4 @@
-import { pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 /** Renders the app and opens `segment` of the Progress tab. */
 export async function openSegment(segment, scenario = 'two-workouts') {

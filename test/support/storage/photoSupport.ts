@@ -1,8 +1,8 @@
-import { PHOTO_FILES } from '../../src/domain/photos/photoFile';
-import { setPhotoSyncEnabled } from '../../src/storage/photos/photoSyncQueue';
-import { pendingOperationsDocument } from '../../src/storage/sync/pendingOperations';
-import { createFakePhotos } from '../fakes/photos/fakeCamera';
-import { createTestStore, stopStore } from './createTestStore';
+import { PHOTO_FILES } from '../../../src/domain/photos/photoFile';
+import { setPhotoSyncEnabled } from '../../../src/storage/photos/photoSyncQueue';
+import { pendingOperationsDocument } from '../../../src/storage/sync/pendingOperations';
+import { createFakePhotos } from '../../fakes/photos/fakeCamera';
+import { createTestStore, stopStore } from '../createTestStore';
 
 const MS_PER_DAY = 86_400_000;
 
