@@ -31,7 +31,7 @@ export function ProScreen({ route }: StaticScreenProps<{ source: ProSource }>): 
         <AppText variant="footnote" align="center">
           {hasFinishedWorkout
             ? 'To subscribe, open Ironsage Pro in Settings.'
-            : 'Train first. You can subscribe after your first workout.'}
+            : 'You can subscribe after your first workout.'}
         </AppText>
       )}
       <Button isCompact variant="tertiary" color={colors.textData} {...secondaryAction} />

@@ -64,7 +64,7 @@ export function describePro(
     return {
       overline: 'Optional',
       title,
-      message: 'Your first three workouts include the hosted planner. After that, Pro keeps it on.',
+      message: 'Your first three workouts include the hosted planner. Pro keeps it on.',
     };
   }
   return {

@@ -79,7 +79,7 @@ export function ShutterPanel({ pose, shutter, isDisabled }: ShutterPanelProps): 
         <AppText variant="bodyStrong" aria-live="polite">
           {INSTRUCTIONS[pose]}
         </AppText>
-        <AppText variant="caption">{`${isSteady ? 'Fires by itself' : 'Keep the phone still'} · Tap to pause`}</AppText>
+        <AppText variant="caption">{`${isSteady ? 'Fires by itself' : 'Keep the phone still'} · Tap\u00a0to\u00a0pause`}</AppText>
       </View>
     </AppPressable>
   );

@@ -36,7 +36,6 @@ export function PhotoSettingsScreen(): ReactElement {
             />
           </ListGroup>
         )}
-        <VaultFacts />
         <ListGroup title="Erase">
           <ListRow
             icon={Trash2}
@@ -47,6 +46,7 @@ export function PhotoSettingsScreen(): ReactElement {
             onPress={() => eraseSheet.open()}
           />
         </ListGroup>
+        <VaultFacts />
         <EraseAllSheet key={eraseSheet.key} {...eraseSheet.props} />
       </PushedScreen>
     </VaultGate>

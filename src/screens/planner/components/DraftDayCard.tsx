@@ -33,7 +33,7 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
     : { trailing: <ChangeTag kind={kind} /> };
   const facts = [
     formatWeekday(day.weekday, 'weekday'),
-    formatCount(day.exercises.length, 'exercise'),
+    formatCount(day.exercises.length, 'exercise').replace(' ', '\u00a0'),
   ];
   return (
     <ListGroup>

@@ -20,7 +20,7 @@ function selectProviderCaption(state: RootState): string {
   if (selectIsPro(state)) {
     return 'Hosted comes with your Pro plan';
   }
-  return selectIsProRequired(state) ? 'Hosted needs Pro' : 'Included in your first three workouts';
+  return selectIsProRequired(state) ? 'Hosted needs Pro' : 'Free for your first 3 workouts';
 }
 
 export function ProviderControl(): ReactElement {
