@@ -1,7 +1,7 @@
 import { expect, openApp, test } from '../support/test';
 import { WorkoutPage } from '../support/WorkoutPage';
 
-/** The first three Bench Press workouts of a real Strong export. */
+/** A lifter's first three Bench Press workouts, published in ys-math/strength-training (MIT). */
 const REAL_WORKOUTS = [
   { date: '2027-01-11', weight: 40, reps: [10, 10, 10], expectedTarget: '3 × 9 · 40 kg' },
   { date: '2027-01-18', weight: 42.5, reps: [10], expectedTarget: '3 × 8 · 42.5 kg' },
