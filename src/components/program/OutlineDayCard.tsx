@@ -45,7 +45,7 @@ export function OutlineDayCard({
             {day.name}
           </AppText>
         </View>
-        <AppText variant="caption">{formatCount(rows.length, 'lift')}</AppText>
+        <AppText variant="caption">{formatCount(rows.length, 'exercise')}</AppText>
       </View>
       <Divider />
       {rows.map(({ exercise, movement, index, pair }) => (

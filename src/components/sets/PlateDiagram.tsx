@@ -24,7 +24,10 @@ export function PlateDiagram({ weight, barbell, variant }: PlateDiagramProps): R
     <Card variant={variant} style={styles.card}>
       <View style={styles.header}>
         <AppText variant="overline">Plates per side</AppText>
-        <Figure value={plates.length > 0 ? `${plates.join(' + ')} ${unit}` : 'Empty bar'} />
+        <Figure
+          value={plates.length > 0 ? `${plates.join(' + ')} ${unit}` : 'Empty bar'}
+          style={styles.plateList}
+        />
       </View>
       <View style={styles.barbell}>
         <BarbellSleeve side="left" plates={plates} unit={unit} />
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  plateList: { flexShrink: 1 },
   barbell: { height: workoutSizes.maxPlateHeight, flexDirection: 'row' },
   middle: { flexGrow: 1, minWidth: workoutSizes.minShaftWidth, justifyContent: 'center' },
   shaft: { height: workoutSizes.shaftHeight, backgroundColor: colors.controlBorder },

@@ -24,7 +24,6 @@ export function RecordToast({ message }: RecordToastProps): ReactElement {
         aria-live="polite"
         variant="footnoteStrong"
         color={color}
-        numberOfLines={3}
         maxFontSizeMultiplier={maxFontScales.fixed}
         style={styles.message}
       >

@@ -60,7 +60,7 @@ export function MovementScreen({ route }: MovementScreenProps): ReactElement {
         <ListRow
           icon={Pin}
           label={movement.note || 'Pin a note'}
-          caption={movement.note ? 'Pinned note' : 'Seat height, grip, anything to remember'}
+          caption={movement.note ? 'Pinned note' : 'Seat height, grip or stance'}
           onPress={noteSheet.open}
         />
         <ListRow
@@ -70,7 +70,7 @@ export function MovementScreen({ route }: MovementScreenProps): ReactElement {
           caption={
             summary
               ? `${formatCount(summary.sessionCount, 'workout')} since ${formatDate(summary.firstDate, 'withYear')}`
-              : 'Appears after your first workout with it'
+              : 'Appears once you log it'
           }
           onPress={summary && (() => navigation.navigate('ExerciseProgress', { movementId }))}
         />

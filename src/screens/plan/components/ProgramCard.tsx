@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/cards/Card';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import { Overline } from '../../../components/text/Overline';
@@ -24,6 +25,7 @@ export function ProgramCard({
   records: { program, exercises },
   ...menuProps
 }: ProgramCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const library = useAppSelector(selectMovementLibrary);
   const { recentSessions } = useAppSelector(selectTrainingSummary);
   const week = getProgramWeek(program, recentSessions, useCurrentDate());
@@ -45,7 +47,7 @@ export function ProgramCard({
         </View>
         <ProgramMenu program={program} {...menuProps} />
       </View>
-      <View style={styles.figures}>
+      <View style={[styles.figures, isNarrow && styles.narrowFigures]}>
         <Figure value={formatCount(program.days.length, 'day')} />
         <Figure value={formatCount(entries.length, 'exercise')} />
         <Figure value={formatCount(setCount, 'set')} unit="a week" />
@@ -60,4 +62,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   titles: { flex: 1, gap: spacing.xxs, marginRight: spacing.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  narrowFigures: { columnGap: spacing.md },
 });

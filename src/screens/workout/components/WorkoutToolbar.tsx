@@ -24,7 +24,7 @@ function UnmemoizedWorkoutToolbar({ name, startedAt }: WorkoutToolbarProps): Rea
     <View style={styles.row}>
       <IconButton isLarge icon={ChevronDown} label="Minimise workout" onPress={navigation.goBack} />
       <View style={styles.titles}>
-        <Overline hasDot text={`Live · ${name}`} numberOfLines={1} />
+        <Overline hasDot text={isNarrow ? name : `Live · ${name}`} numberOfLines={1} />
         <ElapsedClock variant={isNarrow ? 'stepperValue' : 'clock'} startedAt={startedAt} />
       </View>
       <LiveHeartRate />

@@ -23,7 +23,7 @@ export function RestAlertBanner({ workout }: RestAlertBannerProps): ReactElement
       icon={BellOff}
       title="Rest alerts are off"
       message="Allow notifications to get them on your lock screen."
-      action={{ label: 'Open Settings', onPress: () => systemLinks.openSettings() }}
+      action={{ label: 'Turn on', onPress: () => systemLinks.openSettings() }}
     />
   );
 }
