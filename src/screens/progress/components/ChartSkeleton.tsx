@@ -7,13 +7,12 @@ interface ChartSkeletonProps {
   label: string;
 }
 
-/** The shape of a stat strip, a chart card and a list. */
+/** The shape of a stat strip above a chart card. */
 export function ChartSkeleton({ label }: ChartSkeletonProps): ReactElement {
   return (
     <SkeletonGroup label={label}>
       <Skeleton height={sizes.tileLarge} radius={radii.card} />
       <Skeleton height={sizes.chartLarge + sizes.chartMedium} radius={radii.card} />
-      <Skeleton height={sizes.chartLarge} radius={radii.card} />
     </SkeletonGroup>
   );
 }
