@@ -48,12 +48,13 @@ test('adding food', async ({ page }) => {
   await food.captureSheet(/^Post-workout shake/, 'food-saved-meal');
   await food.selectOption('My foods');
   await food.captureSheet('Create a food', 'food-custom');
-  await food.submitSearch('chicken');
-  await page.getByText(/ODbL/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'food-search');
   await food.submitSearch('durian');
   await page.getByText('No match').waitFor();
   await captureScreen(page, 'food-search-no-match');
+  // The scrolled search comes last: react-native-web blurs the field when the scroll offset resets.
+  await food.submitSearch('chicken');
+  await page.getByText(/ODbL/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food-search');
 });
 
 test('an empty food log, offline', async ({ page, context }) => {
