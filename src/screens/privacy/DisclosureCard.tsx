@@ -27,7 +27,7 @@ export function DisclosureCard({ disclosure, today }: DisclosureCardProps): Reac
             color={sentAt === null ? colors.action : colors.textChart}
           >
             {sentAt === null
-              ? 'Never sent'
+              ? 'Nothing sent yet'
               : `Last sent ${formatEventTime(sentAt, today)}${hostSuffix}`}
           </AppText>
         )}

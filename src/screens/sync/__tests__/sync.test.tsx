@@ -144,14 +144,14 @@ describe('Settings', () => {
     await pressControl(/^Privacy/);
 
     expect(
-      (await screen.findAllByText(/^(Last|Never) sent/)).map(({ props }) => props.children),
+      (await screen.findAllByText(/^(Last|Nothing) sent/)).map(({ props }) => props.children),
     ).toEqual([
       'Last sent at 17:42',
-      'Never sent',
-      'Never sent',
+      'Nothing sent yet',
+      'Nothing sent yet',
       'Last sent at 17:43',
-      'Never sent',
-      'Never sent',
+      'Nothing sent yet',
+      'Nothing sent yet',
     ]);
   });
 });
