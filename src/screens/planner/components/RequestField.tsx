@@ -6,6 +6,7 @@ import { Chip } from '../../../components/chips/Chip';
 import { ChipRow } from '../../../components/chips/ChipRow';
 import { BaseTextInput } from '../../../components/forms/BaseTextInput';
 import { FieldError } from '../../../components/forms/FieldError';
+import { useIsWideLayout } from '../../../components/layout/useIsWideLayout';
 import { Overline } from '../../../components/text/Overline';
 import { appendSentence, MAX_REQUEST_LENGTH } from '../../../domain/planner/requestText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
@@ -33,6 +34,7 @@ const ADJUSTMENT_PROMPTS = {
 
 export function RequestField({ isAdjustment, isReadOnly, error }: RequestFieldProps): ReactElement {
   const dispatch = useAppDispatch();
+  const isWide = useIsWideLayout();
   const text = useAppSelector(selectRequestText);
   const { placeholder, examples } = isAdjustment ? ADJUSTMENT_PROMPTS : NEW_PLAN_PROMPTS;
   return (
@@ -54,7 +56,7 @@ export function RequestField({ isAdjustment, isReadOnly, error }: RequestFieldPr
       </Card>
       <FieldError message={error} />
       {!isReadOnly && (
-        <ChipRow isScrollable>
+        <ChipRow isScrollable={!isWide}>
           {examples.map(example => (
             <Chip
               key={example}

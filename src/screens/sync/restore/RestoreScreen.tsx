@@ -32,7 +32,7 @@ export function RestoreScreen(): ReactElement {
   );
   return (
     <PushedScreen hasGlow title="Restore from iCloud" footer={footer} onBack={navigation.goBack}>
-      <StateMessage variant="hero" {...message} />
+      <StateMessage variant={progress ? 'hero' : 'plain'} {...message} />
       {progress && (
         <StatStrip
           stats={[
