@@ -14,7 +14,7 @@ test('food day and its sheets', async ({ page }) => {
   await food.captureSheet(/^Copy a meal/, 'food-copy-meal');
   await food.pressButton('Breakfast options');
   await food.captureSheet('Save as a meal', 'food-save-meal');
-  await food.getButton('Daily goals').scrollIntoViewIfNeeded();
+  await food.getButton('Nutrition goals').scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-day-scrolled');
 });
 

@@ -7,7 +7,7 @@ export interface SaveAction {
    * Runs `action` and resolves whether it succeeded. A call while another is running is ignored,
    * so a double tap acts once.
    */
-  save(action: () => Promise<unknown>): Promise<boolean>;
+  runSave(action: () => Promise<unknown>): Promise<boolean>;
   isSaving: boolean;
   /** Why the last action failed, for the lifter. */
   errorMessage: string | null;
@@ -23,7 +23,7 @@ export function useSaveAction(errorDisplay: 'toast' | 'inline' = 'toast'): SaveA
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  async function save(action: () => Promise<unknown>): Promise<boolean> {
+  async function runSave(action: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) {
       return false;
     }
@@ -40,7 +40,7 @@ export function useSaveAction(errorDisplay: 'toast' | 'inline' = 'toast'): SaveA
         showToast({
           message,
           tone: 'error',
-          action: { label: 'Retry', onPress: () => save(action) },
+          action: { label: 'Retry', onPress: () => runSave(action) },
         });
       }
       return false;
@@ -50,5 +50,5 @@ export function useSaveAction(errorDisplay: 'toast' | 'inline' = 'toast'): SaveA
     }
   }
 
-  return { save, isSaving, errorMessage, clearError: () => setErrorMessage(null) };
+  return { runSave, isSaving, errorMessage, clearError: () => setErrorMessage(null) };
 }

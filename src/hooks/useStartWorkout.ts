@@ -13,7 +13,7 @@ interface StartWorkoutAction {
 export function useStartWorkout(): StartWorkoutAction {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
 
   async function openWorkout(source: WorkoutSource): Promise<void> {
     const { status, session } = await dispatch(startWorkout(source));
@@ -24,5 +24,5 @@ export function useStartWorkout(): StartWorkoutAction {
     navigation.navigate('Workout', undefined, { pop: true });
   }
 
-  return { startWorkout: source => save(() => openWorkout(source)), isStarting: isSaving };
+  return { startWorkout: source => runSave(() => openWorkout(source)), isStarting: isSaving };
 }

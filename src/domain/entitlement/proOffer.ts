@@ -13,11 +13,11 @@ export interface PlanPrice {
 }
 
 /** Where the Pro page was opened from. */
-export type ProSource = 'profile' | 'planner' | 'summary';
+export type ProSource = 'settings' | 'planner' | 'summary';
 
 /** No price shows before the first workout. Until the third, only the Pro row in Settings leads to one. */
 export function canShowPrices(freeWorkoutsUsed: number, source: ProSource): boolean {
-  return freeWorkoutsUsed >= (source === 'profile' ? 1 : FREE_WORKOUT_LIMIT);
+  return freeWorkoutsUsed >= (source === 'settings' ? 1 : FREE_WORKOUT_LIMIT);
 }
 
 /** Returns the whole percent that a year saves on twelve months; 0 when it saves nothing. */

@@ -40,7 +40,7 @@ export function BodyWeightSheet({
   const dispatch = useAppDispatch();
   const today = useCurrentDate();
   const unit = useAppSelector(selectUnits);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const undoAction = useSaveAction();
   const initialText = entry ? formatWeightValue(entry.weight, unit) : '';
   const { control, handleSubmit, formState } = useForm({
@@ -53,7 +53,7 @@ export function BodyWeightSheet({
   );
 
   const submitForm = handleSubmit(values =>
-    save(async () => {
+    runSave(async () => {
       // An unchanged field keeps the stored weight, which may be in the other unit.
       const weight = entry && values.weight.value === initialText ? entry.weight : values.weight;
       await dispatch(saveBodyWeight({ ...values, weight }, entry));
@@ -68,7 +68,7 @@ export function BodyWeightSheet({
       message: 'Weigh-in deleted',
       action: {
         label: 'Undo',
-        onPress: () => undoAction.save(() => dispatch(restoreBodyWeight(deletedEntry))),
+        onPress: () => undoAction.runSave(() => dispatch(restoreBodyWeight(deletedEntry))),
       },
     });
   }
@@ -109,7 +109,7 @@ export function BodyWeightSheet({
           color={colors.textDanger}
           icon={Trash2}
           label="Delete weigh-in"
-          onPress={() => save(() => deleteEntry(entry))}
+          onPress={() => runSave(() => deleteEntry(entry))}
         />
       )}
     </FormSheet>

@@ -12,7 +12,7 @@ export function HealthSyncRow(): ReactElement {
   const dispatch = useAppDispatch();
   const { healthSource } = useServices();
   const { healthSync } = useAppSelector(selectDeviceSettings);
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
 
   async function setHealthSync(isEnabled: boolean): Promise<void> {
     if (isEnabled) {
@@ -28,7 +28,7 @@ export function HealthSyncRow(): ReactElement {
       label="Health sync"
       caption="Sleep, heart rate, steps, weight"
       value={healthSync}
-      onChange={isEnabled => save(() => setHealthSync(isEnabled))}
+      onChange={isEnabled => runSave(() => setHealthSync(isEnabled))}
     />
   );
 }

@@ -43,14 +43,14 @@ export function usePastWorkout({ date, programDayId }: PastWorkoutParams): PastW
   );
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const guard = useUnsavedChangesGuard(draft !== initialDraft);
   const draftError = findPastSessionError(draft);
 
   async function saveDraft(): Promise<void> {
     setIsSubmitted(true);
     if (draftError === null) {
-      await save(async () => {
+      await runSave(async () => {
         const targetChanges = await dispatch(savePastSession(draft));
         showToast({
           message: formatChangeNotice(`Saved to ${formatDate(draft.date, 'long')}`, targetChanges),

@@ -34,7 +34,7 @@ export function useSavedSession(
   { isPaneHidden, onDeleted }: SavedSessionOptions,
 ): SavedSessionActions {
   const dispatch = useAppDispatch();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const [notice, setNotice] = useState<EditNotice | null>(null);
   const isNoticeCurrent = isEqual(session, {
     ...notice?.editedSession,
@@ -43,7 +43,7 @@ export function useSavedSession(
 
   // The closure holds the session as it was before the edit or the deletion.
   function restoreSession(): Promise<boolean> {
-    return save(async () => {
+    return runSave(async () => {
       await dispatch(saveSession(session));
       setNotice(null);
     });
@@ -61,7 +61,7 @@ export function useSavedSession(
   return {
     notice: isNoticeCurrent ? notice : null,
     dismissNotice: () => setNotice(null),
-    deleteWithUndo: () => save(removeSession),
+    deleteWithUndo: () => runSave(removeSession),
     applyEdit: async (heading, update) => {
       const editedSession = update(session);
       if (session.exercises.length > 0 && editedSession.exercises.length === 0) {

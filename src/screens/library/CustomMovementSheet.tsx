@@ -31,7 +31,7 @@ export function CustomMovementSheet({
   isLoadTypeLocked,
   ...options
 }: CustomMovementSheetProps): ReactElement {
-  const { form, submit, isSaving, errorMessage } = useCustomMovementForm(options);
+  const { form, submitForm, isSaving, errorMessage } = useCustomMovementForm(options);
   const { control } = form;
   const muscles = useController({ control, name: 'primaryMuscles' });
   const equipment = useController({ control, name: 'equipment' }).field;
@@ -52,7 +52,7 @@ export function CustomMovementSheet({
       isDirty={form.formState.isDirty}
       isSaving={isSaving}
       error={errorMessage}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={options.onClose}
     >
       <FormTextField control={control} name="name" label="Exercise name" autoCapitalize="words" />
@@ -90,7 +90,7 @@ export function CustomMovementSheet({
         label="Cue (optional)"
         placeholder="What to think about during a rep"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

@@ -20,7 +20,7 @@ export interface CustomMovementFormOptions {
 
 interface CustomMovementForm extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {
   form: UseFormReturn<CustomMovementValues, unknown, MovementDefinition>;
-  submit(): void;
+  submitForm(): void;
 }
 
 export function useCustomMovementForm({
@@ -31,7 +31,7 @@ export function useCustomMovementForm({
 }: CustomMovementFormOptions): CustomMovementForm {
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectMovementLibrary);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const otherMovements = [...library.values()].filter(({ id }) => id !== movement?.id);
   const form = useForm<CustomMovementValues, unknown, MovementDefinition>({
     resolver: zodResolver(createCustomMovementSchema(otherMovements)),
@@ -55,6 +55,6 @@ export function useCustomMovementForm({
     onClose();
   }
 
-  const submit = form.handleSubmit(definition => save(() => saveDefinition(definition)));
-  return { form, submit: () => submit(), isSaving, errorMessage };
+  const submitForm = form.handleSubmit(definition => runSave(() => saveDefinition(definition)));
+  return { form, submitForm: () => submitForm(), isSaving, errorMessage };
 }

@@ -49,7 +49,7 @@ export function useReadyPage(answers: Answers): ReadyPageModel {
   const { sessions } = useAppSelector(selectSchedule);
   const { exercises, movements } = useAppSelector(selectTrainingContext);
   const { morningTime } = useAppSelector(selectDeviceSettings);
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
 
   const now = clock.now();
 
@@ -83,6 +83,6 @@ export function useReadyPage(answers: Answers): ReadyPageModel {
         : 'You already have a plan, so you carry on where you left off.',
     reminderCaption: `${firstBrief ? formatRelativeDate(firstBrief.date, today) : 'Gym days'} at ${morningTime}`,
     isSaving,
-    finishSetup: options => save(() => dispatch(completeOnboarding(options))),
+    finishSetup: options => runSave(() => dispatch(completeOnboarding(options))),
   };
 }

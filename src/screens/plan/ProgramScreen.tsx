@@ -18,7 +18,7 @@ export function ProgramScreen({ route }: ProgramScreenProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const returnToPlan = useReturnToPlan();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
   const records = useAppSelector(state => selectProgramRecords(state, programId));
   if (!records) {
     return <RemovedScreen subject="Program" />;
@@ -28,7 +28,7 @@ export function ProgramScreen({ route }: ProgramScreenProps): ReactElement {
     <Button
       label="Make this my active program"
       isBusy={isSaving}
-      onPress={() => save(() => dispatch(activateProgram(programId)).then(returnToPlan))}
+      onPress={() => runSave(() => dispatch(activateProgram(programId)).then(returnToPlan))}
     />
   );
   return (

@@ -18,7 +18,7 @@ export function AiProviderScreen(): ReactElement {
       {form.errorMessage && (
         <Banner tone="error" title="The keychain wasn’t updated" message={form.errorMessage} />
       )}
-      <Button label="Save" isBusy={form.isSaving} onPress={form.submit} />
+      <Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />
     </>
   );
   return (

@@ -16,7 +16,7 @@ interface DraftPageProps {
 }
 
 export function DraftPage({ preview, actions }: DraftPageProps): ReactElement {
-  const { accept, discard, goBack, isSaving, errorMessage } = actions;
+  const { confirmDraft, discardDraft, goBack, isSaving, errorMessage } = actions;
   const footer = (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
@@ -26,14 +26,14 @@ export function DraftPage({ preview, actions }: DraftPageProps): ReactElement {
           color={colors.textData}
           label="Discard"
           isDisabled={isSaving}
-          onPress={discard}
+          onPress={discardDraft}
           style={styles.discard}
         />
         <Button
           label="Accept"
           icon={Check}
           isBusy={isSaving}
-          onPress={accept}
+          onPress={confirmDraft}
           style={styles.accept}
         />
       </View>

@@ -10,8 +10,8 @@ import { draftDiscarded, draftReceived, selectSavedDraft } from '../../store/pla
 import { acceptDraft } from '../../store/planner/acceptDraft';
 
 export interface DraftActions extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {
-  accept(): void;
-  discard(): void;
+  confirmDraft(): void;
+  discardDraft(): void;
   goBack(): void;
 }
 
@@ -21,7 +21,7 @@ export function useDraftReview(): DraftActions & { preview: DraftPreview | null 
   const today = useCurrentDate();
   const preview = useAppSelector(state => selectDraftPreview(state, today));
   const savedDraft = useAppSelector(selectSavedDraft);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   // Accepting clears the draft, and this keeps it on the page while the page slides out.
   const [acceptedPreview, setAcceptedPreview] = useState<DraftPreview | null>(null);
 
@@ -36,8 +36,8 @@ export function useDraftReview(): DraftActions & { preview: DraftPreview | null 
     preview: acceptedPreview ?? preview,
     isSaving,
     errorMessage: acceptedPreview && errorMessage,
-    accept: () => preview && save(() => activateDraft(preview)),
-    discard() {
+    confirmDraft: () => preview && runSave(() => activateDraft(preview)),
+    discardDraft() {
       setAcceptedPreview(null);
       dispatch(draftDiscarded());
       showToast({

@@ -11,15 +11,15 @@ export interface PlanGeneration {
   isGenerating: boolean;
   /** Null again once the lifter changes the request. */
   failure: Exclude<PlanFailure, 'proRequired'> | null;
-  generate(): void;
-  cancel(): void;
+  startGeneration(): void;
+  cancelGeneration(): void;
   openProviderSettings(): void;
 }
 
 export function usePlanGeneration(request: PlanRequest): PlanGeneration {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
   const controller = useRef<AbortController | null>(null);
   const [result, setResult] = useState<{
     request: PlanRequest;
@@ -47,8 +47,8 @@ export function usePlanGeneration(request: PlanRequest): PlanGeneration {
   return {
     isGenerating: isSaving,
     failure: result && isEqual(result.request, request) ? result.failure : null,
-    generate: () => save(requestPlan),
-    cancel: () => controller.current?.abort(),
+    startGeneration: () => runSave(requestPlan),
+    cancelGeneration: () => controller.current?.abort(),
     openProviderSettings() {
       setResult(undefined);
       navigation.navigate('AiProvider');

@@ -27,7 +27,7 @@ export interface ProviderForm extends Pick<SaveAction, 'isSaving' | 'errorMessag
   /** The form's endpoint is the one that the saved key was entered for. */
   isSavedEndpoint: boolean;
   selectPreset(presetId: PresetId): void;
-  submit(): void;
+  submitForm(): void;
   removeKey(): void;
 }
 
@@ -40,7 +40,7 @@ export function useProviderForm(): ProviderForm {
   const dispatch = useAppDispatch();
   const saved = useAppSelector(selectOwnProvider);
   const isOwnSelected = useAppSelector(selectAiProvider) === 'own';
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { control, formState, handleSubmit, reset } = useForm<ProviderConnection>({
     resolver: zodResolver(createProviderFormSchema(saved?.baseUrl)),
     defaultValues: getPresetValues(saved?.presetId ?? 'openai', saved),
@@ -49,7 +49,7 @@ export function useProviderForm(): ProviderForm {
   const guard = useUnsavedChangesGuard(formState.isDirty);
 
   function saveAndLeave(thunk: AppThunk, message: string): Promise<boolean> {
-    return save(async () => {
+    return runSave(async () => {
       await dispatch(thunk);
       showToast({ tone: 'success', message });
       guard.leaveScreen();
@@ -71,7 +71,8 @@ export function useProviderForm(): ProviderForm {
         guard.confirmDiscard(() => reset(getPresetValues(selectedId, saved)));
       }
     },
-    submit: () => handleSubmit(values => saveAndLeave(saveOwnProvider(values), 'Provider saved'))(),
+    submitForm: () =>
+      handleSubmit(values => saveAndLeave(saveOwnProvider(values), 'Provider saved'))(),
     removeKey: () => saveAndLeave(removeOwnProvider(), 'Key removed from this phone'),
   };
 }

@@ -16,15 +16,23 @@ import { describeTerms } from './proTexts';
 import { useProPlans } from './useProPlans';
 
 export function ProPlansScreen(): ReactElement {
-  const { prices, selectedPrice, storeName, actions, selectPlan, reloadPrices, goBack, close } =
-    useProPlans();
+  const {
+    prices,
+    selectedPrice,
+    storeName,
+    actions,
+    selectPlan,
+    reloadPrices,
+    goBack,
+    closeScreen,
+  } = useProPlans();
   return (
     <>
       <PushedScreen
         hasGlow
         title="Choose a plan"
         onBack={goBack}
-        action={<IconButton icon={X} color={colors.textData} label="Close" onPress={close} />}
+        action={<IconButton icon={X} color={colors.textData} label="Close" onPress={closeScreen} />}
         footer={<PurchaseFooter selectedPrice={selectedPrice} actions={actions} />}
       >
         {prices === null && <SkeletonList label="Loading prices" rowCount={2} />}

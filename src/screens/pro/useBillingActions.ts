@@ -18,7 +18,7 @@ export interface BillingActions {
   /** Of the latest operation; null while one runs. */
   outcome: BillingOutcome | null;
   isPurchasing: boolean;
-  purchase(plan: ProPlan): void;
+  startPurchase(plan: ProPlan): void;
   restoreAction: ButtonAction;
   verifyAction: ButtonAction;
   manageAction: ButtonAction;
@@ -28,13 +28,13 @@ export interface BillingActions {
 export function useBillingActions(): BillingActions {
   const dispatch = useAppDispatch();
   const { billing, systemLinks } = useServices();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
   const [operation, setOperation] = useState<Operation>();
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
   const runningOperation = isSaving ? operation : undefined;
 
   function runOperation(name: Operation, thunk: BillingThunk): Promise<boolean> {
-    return save(async () => {
+    return runSave(async () => {
       setOperation(name);
       setOutcome(null);
       setOutcome(await dispatch(thunk));
@@ -46,13 +46,13 @@ export function useBillingActions(): BillingActions {
   }
 
   function createLinkAction(label: string, url: string): ButtonAction {
-    return { label, onPress: () => save(() => systemLinks.openUrl(url)) };
+    return { label, onPress: () => runSave(() => systemLinks.openUrl(url)) };
   }
 
   return {
     outcome,
     isPurchasing: runningOperation === 'purchase',
-    purchase: plan => runOperation('purchase', purchasePro(plan)),
+    startPurchase: plan => runOperation('purchase', purchasePro(plan)),
     restoreAction: createAction('Restore', 'restore', restorePro()),
     verifyAction: createAction('Retry', 'verify', refreshEntitlement()),
     manageAction: createLinkAction('Manage subscription', billing.store.managementUrl),

@@ -19,7 +19,7 @@ export interface ProPlans {
   selectPlan(plan: ProPlan): void;
   reloadPrices(): void;
   goBack(): void;
-  close(): void;
+  closeScreen(): void;
 }
 
 export function useProPlans(): ProPlans {
@@ -51,6 +51,6 @@ export function useProPlans(): ProPlans {
     selectPlan,
     reloadPrices: () => setPrices(null),
     goBack: () => navigation.goBack(),
-    close: () => navigation.dispatch(CLOSE_ACTION),
+    closeScreen: () => navigation.dispatch(CLOSE_ACTION),
   };
 }

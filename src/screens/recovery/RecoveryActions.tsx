@@ -17,7 +17,7 @@ interface RecoveryActionsProps {
 
 export function RecoveryActions({ failure }: RecoveryActionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   return (
     <View style={styles.actions}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
@@ -25,20 +25,20 @@ export function RecoveryActions({ failure }: RecoveryActionsProps): ReactElement
         label="Try again"
         icon={RotateCw}
         isBusy={isSaving}
-        onPress={() => save(() => dispatch(retryReads()))}
+        onPress={() => runSave(() => dispatch(retryReads()))}
       />
       <Button
         variant="secondary"
         label="Export raw data"
         icon={Share}
-        onPress={() => save(() => dispatch(shareRawValues()))}
+        onPress={() => runSave(() => dispatch(shareRawValues()))}
       />
       {failure.kind === 'damaged' && (
         <Button
           variant="tertiary"
           label="Set aside and continue"
           icon={Archive}
-          onPress={() => save(() => dispatch(quarantineKey(failure.key)))}
+          onPress={() => runSave(() => dispatch(quarantineKey(failure.key)))}
         />
       )}
     </View>

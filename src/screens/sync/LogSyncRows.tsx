@@ -23,7 +23,7 @@ export function LogSyncRows(): ReactElement {
   const { logSync } = useAppSelector(selectDeviceSettings);
   const hasCheckFailed = useAppSelector(selectCloudCheck) === 'failed';
   const status = useSyncStatus('log');
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const checkCaption = hasCheckFailed
     ? 'The last check failed. Try again'
     : 'Look for a log from another phone';
@@ -43,7 +43,7 @@ export function LogSyncRows(): ReactElement {
         label="iCloud sync"
         caption={status && describeSyncStatus(status, today)}
         value={logSync}
-        onChange={isEnabled => save(() => dispatch(setLogSync(isEnabled)))}
+        onChange={isEnabled => runSave(() => dispatch(setLogSync(isEnabled)))}
       />
       <SyncFailureRow failure={status?.failure} />
       {status?.hasMerged === false && (

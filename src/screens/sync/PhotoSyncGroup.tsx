@@ -26,7 +26,7 @@ export function PhotoSyncGroup(): ReactElement {
   const { photoSync, showOnTV } = useAppSelector(selectDeviceSettings);
   const status = useSyncStatus('photos');
   const disableSheet = useSheet();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   return (
     <>
       <ListGroup title="iCloud">
@@ -37,7 +37,7 @@ export function PhotoSyncGroup(): ReactElement {
           caption={status && describeSyncStatus(status, today)}
           value={photoSync}
           onChange={isEnabled =>
-            isEnabled ? save(() => dispatch(enablePhotoSync())) : disableSheet.open()
+            isEnabled ? runSave(() => dispatch(enablePhotoSync())) : disableSheet.open()
           }
         />
         <SyncFailureRow failure={status?.failure} />
@@ -48,7 +48,7 @@ export function PhotoSyncGroup(): ReactElement {
           caption={photoSync ? 'On an Apple TV with your account' : 'Needs photo sync'}
           isDisabled={!photoSync}
           value={showOnTV}
-          onChange={isEnabled => save(() => dispatch(setShowOnTV(isEnabled)))}
+          onChange={isEnabled => runSave(() => dispatch(setShowOnTV(isEnabled)))}
         />
       </ListGroup>
       <MenuSheet
@@ -58,7 +58,7 @@ export function PhotoSyncGroup(): ReactElement {
             icon: Cloud,
             label: 'Keep the iCloud copies',
             caption: 'A new phone can still restore them. New photos stay on this phone.',
-            onPress: () => save(() => dispatch(disablePhotoSync('keep'))),
+            onPress: () => runSave(() => dispatch(disablePhotoSync('keep'))),
           },
           {
             icon: CloudOff,
@@ -66,7 +66,7 @@ export function PhotoSyncGroup(): ReactElement {
             caption:
               'Photos already on your devices stay there. Any that are only in iCloud are lost.',
             isDestructive: true,
-            onPress: () => save(() => dispatch(disablePhotoSync('delete'))),
+            onPress: () => runSave(() => dispatch(disablePhotoSync('delete'))),
           },
         ]}
         {...disableSheet.props}

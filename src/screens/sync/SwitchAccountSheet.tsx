@@ -13,7 +13,7 @@ interface SwitchAccountSheetProps {
 
 export function SwitchAccountSheet({ isVisible, onClose }: SwitchAccountSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { data } = useGetPhotoCloudStatusQuery(undefined, { skip: !isVisible });
   return (
     <ConfirmSheet
@@ -24,7 +24,7 @@ export function SwitchAccountSheet({ isVisible, onClose }: SwitchAccountSheetPro
       error={errorMessage}
       isVisible={isVisible}
       onClose={onClose}
-      onConfirm={() => save(() => dispatch(switchToCurrentAccount()).then(onClose))}
+      onConfirm={() => runSave(() => dispatch(switchToCurrentAccount()).then(onClose))}
     >
       {data?.isDeletionPending && (
         <Banner

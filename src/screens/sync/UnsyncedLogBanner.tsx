@@ -18,7 +18,7 @@ export function UnsyncedLogBanner(): ReactElement | null {
   const { cloudStore } = useServices();
   const hasSyncOffer = useAppSelector(selectHasSyncOffer);
   const failure = useAppSelector(selectBlockingFailure);
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   if (failure) {
     return (
       <Banner
@@ -37,7 +37,7 @@ export function UnsyncedLogBanner(): ReactElement | null {
     <Banner
       icon={CloudOff}
       message="Without iCloud sync, losing this phone loses your log."
-      action={{ label: 'Turn on', onPress: () => save(() => dispatch(setLogSync(true))) }}
+      action={{ label: 'Turn on', onPress: () => runSave(() => dispatch(setLogSync(true))) }}
       onDismiss={() => dispatch(syncOfferDismissed())}
     />
   );

@@ -7,13 +7,13 @@ import { skipWorkout, undoSkip } from '../../store/schedule/scheduleThunks';
 /** Returns a function that skips a planned workout and offers Undo. */
 export function useSkipWorkout(): (workout: PlannedWorkout) => void {
   const dispatch = useAppDispatch();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   return workout =>
-    save(async () => {
+    runSave(async () => {
       const session = await dispatch(skipWorkout(workout));
       showToast({
         message: `${workout.day.name} skipped.`,
-        action: { label: 'Undo', onPress: () => save(() => dispatch(undoSkip(session))) },
+        action: { label: 'Undo', onPress: () => runSave(() => dispatch(undoSkip(session))) },
       });
     });
 }

@@ -26,7 +26,7 @@ interface HistoryPlan {
 export function useHistoryPlan(fileUnit: WeightUnit): HistoryPlan {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { data: sessions, isLoading } = useGetRoutineSessionsQuery();
   const { hasCompletedOnboarding } = useAppSelector(selectDeviceSettings);
   const context = useAppSelector(selectTrainingContext);
@@ -44,7 +44,9 @@ export function useHistoryPlan(fileUnit: WeightUnit): HistoryPlan {
     isSaving,
     errorMessage,
     async acceptOutline(outline) {
-      if (await save(() => dispatch(createProgram(outline, { source: 'manual', active: true })))) {
+      if (
+        await runSave(() => dispatch(createProgram(outline, { source: 'manual', active: true })))
+      ) {
         showToast({ message: `“${outline.name}” is now your plan`, tone: 'success' });
         navigation.goBack();
       }

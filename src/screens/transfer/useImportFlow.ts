@@ -50,7 +50,7 @@ interface ImportFlow {
 
 export function useImportFlow(): ImportFlow {
   const dispatch = useAppDispatch();
-  const { save, errorMessage, clearError } = useSaveAction('inline');
+  const { runSave, errorMessage, clearError } = useSaveAction('inline');
   const [step, setStep] = useState<ImportStep>({ status: 'start' });
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
@@ -67,7 +67,7 @@ export function useImportFlow(): ImportFlow {
     showProgress('reading', Math.max(PHASE_STARTS.reading, fraction * PHASE_STARTS.saving));
 
   function advanceStep(getNextStep: () => Promise<ImportStep>): void {
-    void save(async () => {
+    void runSave(async () => {
       try {
         setStep(await getNextStep());
       } finally {

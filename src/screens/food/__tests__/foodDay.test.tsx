@@ -123,7 +123,7 @@ describe('water', () => {
 
 test('setting a calorie goal shows what is left of it', async () => {
   await openFoodTab({});
-  await pressControl('Daily goals');
+  await pressControl('Nutrition goals');
   await fillField('Calories', '2000');
   await pressControl('Save goals');
   expect(await findButton(/^1,730 kcal left/)).toBeOnTheScreen();
@@ -132,7 +132,7 @@ test('setting a calorie goal shows what is left of it', async () => {
 test('saving goals in fluid ounces leaves an unedited water goal unchanged', async () => {
   const { store } = await openFoodTab();
   await act(() => store.dispatch(updatePreferences({ units: 'lb' })));
-  await pressControl('Daily goals');
+  await pressControl('Nutrition goals');
   await fillField('Calories', '2000');
   await pressControl('Save goals');
   await findButton(/^2,000 kcal left/);

@@ -20,7 +20,7 @@ export function DayTools({ date, onCopyDay, onEditGoals }: DayToolsProps): React
       <WeekCard date={date} />
       <ListGroup>
         <ListRow icon={Copy} iconColor={colors.textChart} label="Copy a day" onPress={onCopyDay} />
-        <ListRow icon={Target} label="Daily goals" onPress={onEditGoals} />
+        <ListRow icon={Target} label="Nutrition goals" onPress={onEditGoals} />
       </ListGroup>
     </View>
   );

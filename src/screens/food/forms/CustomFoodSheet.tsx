@@ -32,7 +32,7 @@ export function CustomFoodSheet({
 
   async function submitFood(details: FoodDetails): Promise<void> {
     const customFood = { ...details, id: isStored ? food.id : createId() };
-    if (await saveAction.save(() => dispatch(saveCustomFood(customFood)))) {
+    if (await saveAction.runSave(() => dispatch(saveCustomFood(customFood)))) {
       sheetProps.onClose();
       onSaved(convertCustomFood(customFood));
     }

@@ -23,7 +23,7 @@ export function GoalsSheet(sheetProps: SheetVisibility): ReactElement {
   const dispatch = useAppDispatch();
   const goals = useAppSelector(selectNutritionGoals);
   const waterUnit = useAppSelector(selectWaterUnit);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { control, formState, handleSubmit } = useForm({
     defaultValues: createGoalsFormValues(goals, waterUnit),
     resolver: zodResolver(createGoalsFormSchema(waterUnit)),
@@ -38,14 +38,14 @@ export function GoalsSheet(sheetProps: SheetVisibility): ReactElement {
       ...goals,
       ...pickBy(typedGoals, (_goal, name) => name in dirtyFields),
     };
-    if (await save(() => dispatch(updatePreferences({ nutritionGoals })))) {
+    if (await runSave(() => dispatch(updatePreferences({ nutritionGoals })))) {
       sheetProps.onClose();
     }
   }
 
   return (
     <FormSheet
-      title="Daily goals"
+      title="Nutrition goals"
       caption="Leave a field empty for no goal."
       submitLabel="Save goals"
       isDirty={isDirty}

@@ -26,7 +26,7 @@ export function SaveMealSheet({ entries, ...sheetProps }: SaveMealSheetProps): R
 
   async function submitMeal({ name }: { name: string }): Promise<void> {
     const meal = { id: createId(), name, portions: entries.map(extractPortion) };
-    if (await saveAction.save(() => dispatch(saveMeal(meal)))) {
+    if (await saveAction.runSave(() => dispatch(saveMeal(meal)))) {
       sheetProps.onClose();
       showToast({ message: `Saved ${name} to your meals` });
     }

@@ -12,16 +12,16 @@ export interface UndoableAction extends Pick<SaveAction, 'isSaving' | 'errorMess
 export function useUndoableAction(errorDisplay: 'toast' | 'inline' = 'toast'): UndoableAction {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const { save, isSaving, errorMessage } = useSaveAction(errorDisplay);
+  const { runSave, isSaving, errorMessage } = useSaveAction(errorDisplay);
   const undoAction = useSaveAction();
   return {
     isSaving,
     errorMessage,
     runThunk: (thunk, message, onSuccess) =>
-      save(async () => {
+      runSave(async () => {
         const undo = await dispatch(thunk);
         haptics.play('light');
-        showToast({ message, action: { label: 'Undo', onPress: () => undoAction.save(undo) } });
+        showToast({ message, action: { label: 'Undo', onPress: () => undoAction.runSave(undo) } });
         onSuccess?.();
       }),
   };

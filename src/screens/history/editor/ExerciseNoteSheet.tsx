@@ -20,12 +20,14 @@ export function ExerciseNoteSheet({
   onSave,
   ...sheetProps
 }: ExerciseNoteSheetProps): ReactElement {
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { note: exercise.note },
     resolver: zodResolver(z.object({ note: createNoteSchema(exercise.note) })),
   });
-  const submitForm = handleSubmit(({ note }) => save(() => onSave(note).then(sheetProps.onClose)));
+  const submitForm = handleSubmit(({ note }) =>
+    runSave(() => onSave(note).then(sheetProps.onClose)),
+  );
   return (
     <FormSheet
       title={exercise.name}

@@ -32,7 +32,7 @@ export function SessionDetailsSheet({
   ...sheetProps
 }: SessionDetailsSheetProps): ReactElement {
   const { clock } = useServices();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: getSessionDetails(session),
     resolver: zodResolver(createSessionDetailsSchema(session, clock.now())),
@@ -42,7 +42,7 @@ export function SessionDetailsSheet({
   const startTime = useController({ control, name: 'startTime' });
 
   const submitForm = handleSubmit(details =>
-    save(async () => {
+    runSave(async () => {
       // An untouched field must not overwrite a change that arrived while the form was open.
       const changes = pickBy(details, (_value, field) => Boolean(dirtyFields[field]));
       await onEdit('Details saved', current => applySessionDetails(current, changes));

@@ -21,7 +21,7 @@ interface SessionExerciseMenuProps {
 
 export function SessionExerciseMenu({ exercise, onEdit }: SessionExerciseMenuProps): ReactElement {
   const navigation = useNavigation();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const menu = useSheet();
   const noteSheet = useSheet();
   const { name, movementId, plan, isJustToday } = exercise;
@@ -35,7 +35,7 @@ export function SessionExerciseMenu({ exercise, onEdit }: SessionExerciseMenuPro
     label: isJustToday ? 'Count towards targets' : 'Don’t count towards targets',
     caption: 'Charts and records keep it either way',
     onPress: (): Promise<boolean> =>
-      save(() => applyChanges(`${name} saved`, { isJustToday: !isJustToday })),
+      runSave(() => applyChanges(`${name} saved`, { isJustToday: !isJustToday })),
   };
   return (
     <>
@@ -54,7 +54,7 @@ export function SessionExerciseMenu({ exercise, onEdit }: SessionExerciseMenuPro
             icon: Trash2,
             label: 'Remove exercise',
             isDestructive: true,
-            onPress: () => save(() => applyChanges(`${name} removed`, { sets: [] })),
+            onPress: () => runSave(() => applyChanges(`${name} removed`, { sets: [] })),
           },
         ]}
         {...menu.props}

@@ -35,7 +35,7 @@ export function useSetEditor(onEdit: ApplySessionEdit): SetEditor {
   const { createId } = useServices();
   const unit = useAppSelector(selectUnits);
   const { movements } = useAppSelector(selectTrainingSummary);
-  const { save, errorMessage, clearError } = useSaveAction('inline');
+  const { runSave, errorMessage, clearError } = useSaveAction('inline');
   const [entry, setEntry] = useState<WorkoutSet | null>(null);
 
   function closeSheet(): void {
@@ -47,7 +47,7 @@ export function useSetEditor(onEdit: ApplySessionEdit): SetEditor {
     heading: string,
     update: (session: Session, openEntry: WorkoutSet) => Session,
   ): Promise<boolean> {
-    return save(async () => {
+    return runSave(async () => {
       await onEdit(heading, session => (entry ? update(session, entry) : session));
       closeSheet();
     });

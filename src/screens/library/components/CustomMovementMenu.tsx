@@ -25,14 +25,14 @@ export function CustomMovementMenu({ movement }: CustomMovementMenuProps): React
   const dispatch = useAppDispatch();
   const isLogged = useAppSelector(state => selectIsMovementLogged(state, movement.id));
   const isPlanned = useAppSelector(state => selectIsMovementPlanned(state, movement.id));
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const menuSheet = useSheet();
   const editSheet = useSheet();
   const deleteSheet = useSheet();
 
   function getRemovalAction(): MenuAction {
     const toggleArchived = (): Promise<boolean> =>
-      save(() => dispatch(setMovementArchived(movement.id, !movement.isArchived)));
+      runSave(() => dispatch(setMovementArchived(movement.id, !movement.isArchived)));
     if (movement.isArchived) {
       return { label: 'Restore', icon: ArchiveRestore, onPress: toggleArchived };
     }

@@ -45,7 +45,7 @@ export function CameraStep({
   });
 
   function handleFailure(): void {
-    shutter.disarm();
+    shutter.disarmShutter();
     setHasFailed(true);
   }
 
@@ -61,7 +61,7 @@ export function CameraStep({
             onSelectLens(lens === 'front' ? 'back' : 'front');
           }}
           onClose={() => {
-            shutter.disarm();
+            shutter.disarmShutter();
             onClose();
           }}
         />

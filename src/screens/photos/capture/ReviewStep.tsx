@@ -30,7 +30,7 @@ export function ReviewStep({
   onSave,
   onBack,
 }: ReviewStepProps): ReactElement {
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const footer = (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
@@ -48,7 +48,7 @@ export function ReviewStep({
           icon={Lock}
           label="Save set"
           isBusy={isSaving}
-          onPress={() => save(() => onSave(photos))}
+          onPress={() => runSave(() => onSave(photos))}
           style={styles.action}
         />
       </View>

@@ -45,7 +45,7 @@ export function ShutterPanel({ pose, shutter, isDisabled }: ShutterPanelProps): 
           icon={Timer}
           label="Start hands-free"
           isDisabled={isDisabled}
-          onPress={shutter.arm}
+          onPress={shutter.armShutter}
         />
       </View>
     );
@@ -54,7 +54,7 @@ export function ShutterPanel({ pose, shutter, isDisabled }: ShutterPanelProps): 
   const isSteady = seconds !== null;
   const RingIcon = isSteady ? Camera : Pause;
   return (
-    <AppPressable onPress={shutter.disarm} style={[styles.panel, styles.armed]}>
+    <AppPressable onPress={shutter.disarmShutter} style={[styles.panel, styles.armed]}>
       <ProgressRing
         progress={(seconds ?? 0) / COUNTDOWN_SECONDS}
         size={photoSizes.countdownRing}

@@ -9,8 +9,8 @@ export interface HandsFreeShutter {
   isArmed: boolean;
   /** Null until the device is steady, and 0 while the shot is taken. */
   countdownSeconds: number | null;
-  arm(): void;
-  disarm(): void;
+  armShutter(): void;
+  disarmShutter(): void;
 }
 
 const POLL_INTERVAL_MS = 100;
@@ -78,7 +78,7 @@ export function useHandsFreeShutter(takeShot: () => Promise<void>): HandsFreeShu
   return {
     isArmed,
     countdownSeconds: state.phase === 'firing' ? 0 : seconds,
-    arm: () => startWaiting('idle'),
-    disarm: () => setState(IDLE),
+    armShutter: () => startWaiting('idle'),
+    disarmShutter: () => setState(IDLE),
   };
 }

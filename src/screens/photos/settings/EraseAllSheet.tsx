@@ -20,7 +20,7 @@ const CONFIRMATION_TEXT = 'ERASE';
 
 export function EraseAllSheet({ isVisible, onClose }: EraseAllSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const warning = useDeletionWarning('Every progress photo');
   const [text, setText] = useState('');
 
@@ -41,7 +41,7 @@ export function EraseAllSheet({ isVisible, onClose }: EraseAllSheetProps): React
           label="Erase photos"
           isDisabled={text !== CONFIRMATION_TEXT}
           isBusy={isSaving}
-          onPress={() => save(erasePhotos)}
+          onPress={() => runSave(erasePhotos)}
         />
       }
     >

@@ -15,7 +15,7 @@ interface DeleteSetSheetProps {
 
 export function DeleteSetSheet({ set, ...sheetProps }: DeleteSetSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const warning = useDeletionWarning(`The three photos from ${formatDate(set.date, 'withYear')}`);
 
   async function deleteSet(): Promise<void> {
@@ -32,7 +32,7 @@ export function DeleteSetSheet({ set, ...sheetProps }: DeleteSetSheetProps): Rea
       isDestructive
       isBusy={isSaving}
       error={errorMessage && 'Couldn’t finish deleting. Try again.'}
-      onConfirm={() => save(deleteSet)}
+      onConfirm={() => runSave(deleteSet)}
     />
   );
 }

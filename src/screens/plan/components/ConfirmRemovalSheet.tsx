@@ -16,13 +16,13 @@ export function ConfirmRemovalSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmRemovalSheetProps): ReactElement {
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   return (
     <ConfirmSheet
       isDestructive
       isBusy={isSaving}
       error={errorMessage}
-      onConfirm={() => save(() => onConfirm().then(sheetProps.onClose))}
+      onConfirm={() => runSave(() => onConfirm().then(sheetProps.onClose))}
       {...sheetProps}
     />
   );

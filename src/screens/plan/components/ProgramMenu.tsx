@@ -32,7 +32,7 @@ export function ProgramMenu({
 }: ProgramMenuProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const menuSheet = useSheet();
   const renameSheet = useSheet();
   const deleteSheet = useSheet();
@@ -44,7 +44,7 @@ export function ProgramMenu({
 
   const actions = compact<MenuAction | false>([
     { label: 'Rename', icon: Pencil, onPress: renameSheet.open },
-    { label: 'Duplicate', icon: Copy, onPress: () => onLeave(() => save(openCopy)) },
+    { label: 'Duplicate', icon: Copy, onPress: () => onLeave(() => runSave(openCopy)) },
     program.active && {
       label: 'Adjust my plan',
       caption: 'Ask the AI Planner for changes',

@@ -31,12 +31,12 @@ export function TextEntrySheet({
   onSubmit,
   ...sheetProps
 }: TextEntrySheetProps): ReactElement {
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
   });
-  const submit = handleSubmit(({ text }) => save(() => onSubmit(text).then(sheetProps.onClose)));
+  const submit = handleSubmit(({ text }) => runSave(() => onSubmit(text).then(sheetProps.onClose)));
 
   return (
     <FormSheet

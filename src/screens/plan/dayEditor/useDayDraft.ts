@@ -48,7 +48,7 @@ export function useDayDraft(
   const dispatch = useAppDispatch();
   const library = useAppSelector(selectMovementLibrary);
   const { gymDays } = useAppSelector(selectPreferences);
-  const { save, isSaving, errorMessage, clearError } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage, clearError } = useSaveAction('inline');
   const [pending, setPending] = useState<PendingEdits | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   if (!stored || !dayId) {
@@ -93,7 +93,7 @@ export function useDayDraft(
       .map(({ movementId }) => movementId)
       .filter(movementId => !library.has(movementId));
     const removeDeleted: ProgramEdit = edited => deletedMovementIds.reduce(removeMovement, edited);
-    return save(async () => {
+    return runSave(async () => {
       await dispatch(editProgram(stored.program.id, [...edits, trimName, removeDeleted]));
       discardEdits();
     });

@@ -24,9 +24,9 @@ export function TemplateSheet({
   ...sheetProps
 }: TemplateSheetProps): ReactElement {
   const library = useAppSelector(selectMovementLibrary);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   const saveTemplate = (active: boolean): Promise<boolean> =>
-    save(() => onSave(outline, active).then(sheetProps.onClose));
+    runSave(() => onSave(outline, active).then(sheetProps.onClose));
   const frequency = `${formatCount(outline.days.length, 'day')} a week`;
 
   const footer = (

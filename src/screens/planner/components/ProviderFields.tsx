@@ -66,7 +66,7 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
         name="apiKey"
         label="API key"
         placeholder={form.isSavedEndpoint ? 'Leave empty to keep the saved key' : 'Paste your key'}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <PrivacyNote
         text={`Your key stays in this phone’s keychain and is sent only to ${destination}. It never syncs or exports.`}

@@ -14,11 +14,12 @@ interface RequestFooterProps {
 }
 
 export function RequestFooter({ generation, isDisabled }: RequestFooterProps): ReactElement {
-  const { isGenerating, failure, generate, cancel, openProviderSettings } = generation;
+  const { isGenerating, failure, startGeneration, cancelGeneration, openProviderSettings } =
+    generation;
   const notice = failure && FAILURE_NOTICES[failure];
   const actions = {
-    generate: { label: 'Generate', icon: Sparkles, onPress: generate },
-    retry: { label: 'Retry', icon: RotateCw, onPress: generate },
+    generate: { label: 'Generate', icon: Sparkles, onPress: startGeneration },
+    retry: { label: 'Retry', icon: RotateCw, onPress: startGeneration },
     providerSettings: {
       label: 'Open provider settings',
       icon: KeyRound,
@@ -37,7 +38,7 @@ export function RequestFooter({ generation, isDisabled }: RequestFooterProps): R
           variant="tertiary"
           color={colors.textData}
           label="Cancel"
-          onPress={cancel}
+          onPress={cancelGeneration}
         />
       )}
       <Button

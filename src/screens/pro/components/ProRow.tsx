@@ -22,7 +22,7 @@ export function ProRow(): ReactElement {
       caption="Hosted AI planning"
       icon={Sparkles}
       value={STATUS_LABELS[status]}
-      onPress={() => navigation.navigate('Pro', { source: 'profile' })}
+      onPress={() => navigation.navigate('Pro', { source: 'settings' })}
     />
   );
 }

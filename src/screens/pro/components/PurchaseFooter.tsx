@@ -18,7 +18,7 @@ export function PurchaseFooter({ selectedPrice, actions }: PurchaseFooterProps):
         <Button
           label={selectedPrice.trialDayCount > 0 ? 'Start free trial' : 'Subscribe'}
           isBusy={actions.isPurchasing}
-          onPress={() => actions.purchase(selectedPrice.plan)}
+          onPress={() => actions.startPurchase(selectedPrice.plan)}
         />
       )}
       <View style={styles.links}>

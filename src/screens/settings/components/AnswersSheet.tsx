@@ -35,7 +35,7 @@ export function AnswersSheet({
   const program = useAppSelector(selectActiveProgram);
   const [changes, setChanges] = useState<Partial<Answers>>({});
   const [isNewPlanRequested, setIsNewPlanRequested] = useState(false);
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
 
   const answers = { ...preferences, ...changes };
   const isValid = getGymDaysError(answers) === null;
@@ -55,7 +55,7 @@ export function AnswersSheet({
         label="Save"
         isDisabled={!isValid}
         isBusy={isSaving}
-        onPress={() => save(submitChanges)}
+        onPress={() => runSave(submitChanges)}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { useNotificationPermission } from '../useNotificationPermission';
 export function ExactAlarmRow(): ReactElement | null {
   const { notifications } = useServices();
   const { hasExactAlarms } = useNotificationPermission();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   if (hasExactAlarms) {
     return null;
   }
@@ -20,7 +20,7 @@ export function ExactAlarmRow(): ReactElement | null {
       iconColor={colors.warmup}
       label="Rest alerts may be late"
       caption="Allow alarms and reminders in system settings."
-      onPress={() => save(() => notifications.openAlarmSettings())}
+      onPress={() => runSave(() => notifications.openAlarmSettings())}
     />
   );
 }

@@ -29,7 +29,7 @@ export function MorningBriefRows({
   const { systemLinks } = useServices();
   const settings = useAppSelector(selectDeviceSettings);
   const { isDenied, requestPermission } = useNotificationPermission();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
 
   // The brief stays on after a denial, so it starts as soon as the lifter allows notifications.
   async function setMorningBrief(morningBrief: boolean): Promise<void> {
@@ -46,7 +46,7 @@ export function MorningBriefRows({
         label={label}
         caption={caption}
         value={settings.morningBrief}
-        onChange={isOn => save(() => setMorningBrief(isOn))}
+        onChange={isOn => runSave(() => setMorningBrief(isOn))}
       />
       {settings.morningBrief && (
         <TimeRow
@@ -63,7 +63,7 @@ export function MorningBriefRows({
           iconColor={colors.textDanger}
           label="Notifications are off"
           caption="Reminders and rest alerts can’t appear. Allow them in system settings."
-          onPress={() => save(() => systemLinks.openSettings())}
+          onPress={() => runSave(() => systemLinks.openSettings())}
         />
       )}
     </>

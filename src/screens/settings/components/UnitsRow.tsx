@@ -15,7 +15,7 @@ const UNIT_OPTIONS = weightUnitSchema.options.map(unit => ({ value: unit, label:
 export function UnitsRow(): ReactElement {
   const dispatch = useAppDispatch();
   const selectedUnits = useAppSelector(selectUnits);
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   return (
     <ListRow
       icon={Weight}
@@ -25,7 +25,7 @@ export function UnitsRow(): ReactElement {
           label="Units"
           options={UNIT_OPTIONS}
           value={selectedUnits}
-          onChange={units => save(() => dispatch(updatePreferences({ units })))}
+          onChange={units => runSave(() => dispatch(updatePreferences({ units })))}
           style={styles.control}
         />
       }

@@ -19,7 +19,7 @@ interface AdviceRowProps {
 export function AdviceRow({ exercise, advice }: AdviceRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
 
   function acceptAdvice(): Promise<void> {
     const result = applyAdvice(exercise, advice, clock.now());
@@ -35,7 +35,7 @@ export function AdviceRow({ exercise, advice }: AdviceRowProps): ReactElement {
         color={colors.textChart}
         label={advice.actionLabel}
         isBusy={isSaving}
-        onPress={() => save(acceptAdvice)}
+        onPress={() => runSave(acceptAdvice)}
       />
     </View>
   );

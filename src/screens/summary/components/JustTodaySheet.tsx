@@ -22,7 +22,7 @@ export function JustTodaySheet({
   ...sheetProps
 }: JustTodaySheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, errorMessage } = useSaveAction('inline');
+  const { runSave, errorMessage } = useSaveAction('inline');
   return (
     <Sheet
       title="Just today"
@@ -37,7 +37,9 @@ export function JustTodaySheet({
             label={performed.name}
             caption={`Next time ${formatTarget(plan)}`}
             value={performed.isJustToday}
-            onChange={value => save(() => dispatch(saveJustToday(sessionId, performed.id, value)))}
+            onChange={value =>
+              runSave(() => dispatch(saveJustToday(sessionId, performed.id, value)))
+            }
           />
         ))}
       </ListGroup>

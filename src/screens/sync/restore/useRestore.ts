@@ -32,13 +32,13 @@ export function useRestore(): RestoreModel {
   const hasExistingSetup = useAppSelector(selectHasExistingSetup);
   const workoutCount = listWorkoutDates(useAppSelector(selectTrainingSummary)).length;
   const programCount = useAppSelector(selectPrograms).length;
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const syncPhase = status?.hasMerged ? 'completed' : 'restoring';
   const phase = status?.isEnabled ? syncPhase : cloudCheck;
 
   function runAction(): void {
     if (phase === 'found') {
-      void save(() => dispatch(setLogSync(true)));
+      void runSave(() => dispatch(setLogSync(true)));
     } else if (phase === 'completed') {
       dispatch(restoreOfferDismissed());
       if (hasExistingSetup) {

@@ -23,7 +23,7 @@ export function TargetActions({ name, plan, exerciseId }: TargetActionsProps): R
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const [isEditing, setIsEditing] = useState(false);
-  const { save, errorMessage, clearError } = useSaveAction('inline');
+  const { runSave, errorMessage, clearError } = useSaveAction('inline');
 
   function setEditorVisibility(isVisible: boolean): void {
     clearError();
@@ -31,7 +31,7 @@ export function TargetActions({ name, plan, exerciseId }: TargetActionsProps): R
   }
 
   function saveOverride(override: TargetOverride): void {
-    void save(async () => {
+    void runSave(async () => {
       await dispatch(updateExercise(exerciseId, { override }));
       setIsEditing(false);
     });

@@ -134,7 +134,7 @@ describe('Today', () => {
   it('opens the Plan tab from the no-plan state', async () => {
     await renderApp({ scenario: 'no-plan' });
 
-    await pressControl('Choose a plan');
+    await pressControl('Choose a program');
 
     expect(await screen.findByRole('tab', { name: 'Plan', selected: true })).toBeOnTheScreen();
   });

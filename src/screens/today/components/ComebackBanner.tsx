@@ -21,7 +21,7 @@ const TEXT_BY_PHASE: Record<ComebackPhase, { title: string; message: string }> =
 
 export function ComebackBanner({ phase, targets }: ComebackBannerProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
 
   async function restoreFullTargets(): Promise<void> {
     const replacedOverrides = await dispatch(skipRamps(targets));
@@ -29,7 +29,7 @@ export function ComebackBanner({ phase, targets }: ComebackBannerProps): ReactEl
       message: 'Back to your full targets.',
       action: {
         label: 'Undo',
-        onPress: () => save(() => dispatch(saveOverrides(replacedOverrides))),
+        onPress: () => runSave(() => dispatch(saveOverrides(replacedOverrides))),
       },
     });
   }
@@ -38,7 +38,7 @@ export function ComebackBanner({ phase, targets }: ComebackBannerProps): ReactEl
     <Banner
       tone="warning"
       icon={Sunrise}
-      action={{ label: 'Skip ramps', onPress: () => save(restoreFullTargets) }}
+      action={{ label: 'Skip ramps', onPress: () => runSave(restoreFullTargets) }}
       {...TEXT_BY_PHASE[phase]}
     />
   );

@@ -20,7 +20,7 @@ export function NoPlanState({ completedSession }: NoPlanStateProps): ReactElemen
   const navigation = useNavigation();
   const { startWorkout } = useStartWorkout();
   const planAction = {
-    label: 'Choose a plan',
+    label: 'Choose a program',
     onPress: (): void => navigation.navigate('Tabs', { screen: 'Plan' }),
   };
   return (

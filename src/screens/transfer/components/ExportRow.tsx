@@ -12,14 +12,14 @@ interface ExportRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'caption'
 
 export function ExportRow({ shareFile, ...rowProps }: ExportRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving } = useSaveAction();
+  const { runSave, isSaving } = useSaveAction();
   return (
     <ListRow
       {...rowProps}
       iconColor={colors.textChart}
       hasChevron={!isSaving}
       trailing={isSaving && <ActivityIndicator aria-label="Exporting" color={colors.action} />}
-      onPress={() => save(() => dispatch(shareFile()))}
+      onPress={() => runSave(() => dispatch(shareFile()))}
     />
   );
 }

@@ -20,10 +20,10 @@ export function UndoImportSheet({
   ...sheetProps
 }: UndoImportSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
 
   async function confirmUndo(): Promise<void> {
-    if (await save(() => dispatch(undoImport(receipt)))) {
+    if (await runSave(() => dispatch(undoImport(receipt)))) {
       sheetProps.onClose();
       showToast({ message: 'Import undone', tone: 'success' });
       onUndone?.();

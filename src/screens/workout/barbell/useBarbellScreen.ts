@@ -23,12 +23,12 @@ export function useBarbellScreen(initialUnit: WeightUnit): BarbellScreenModel {
   const dispatch = useAppDispatch();
   const [unit, setUnit] = useState(initialUnit);
   const setups = useAppSelector(selectPreferences).barbell;
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const barbell = { ...setups[unit], unit };
 
   function saveSetup(changes: Partial<BarbellSetup>): void {
     const setup = { ...setups[unit], ...changes };
-    void save(() => dispatch(updatePreferences({ barbell: { ...setups, [unit]: setup } })));
+    void runSave(() => dispatch(updatePreferences({ barbell: { ...setups, [unit]: setup } })));
   }
 
   function savePairCount(plateWeight: string, pairCount: number): void {

@@ -12,7 +12,7 @@ export function useFinishRequest(): () => void {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const { openSheet } = useWorkoutControls();
-  const { save } = useSaveAction();
+  const { runSave } = useSaveAction();
   const readWorkout = useWorkoutReader();
 
   return () => {
@@ -22,7 +22,7 @@ export function useFinishRequest(): () => void {
     }
     const isComplete = getLastSetTime(workout) !== null && listRemainingSets(workout).length === 0;
     if (isComplete && getIdleEndTime(workout, clock.now()) === null) {
-      void save(() => dispatch(finishWorkout(workout.session.id)));
+      void runSave(() => dispatch(finishWorkout(workout.session.id)));
     } else {
       openSheet({ name: 'finish' });
     }

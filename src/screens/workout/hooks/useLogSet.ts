@@ -18,7 +18,7 @@ export function useLogSet({ exercise, set }: WorkoutSet, errorDisplay?: 'inline'
   const { haptics } = useServices();
   const { notifySetLogged } = useWorkoutControls();
   const unit = useAppSelector(state => selectExerciseUnit(state, exercise));
-  const { save, errorMessage } = useSaveAction(errorDisplay);
+  const { runSave, errorMessage } = useSaveAction(errorDisplay);
 
   async function logSet(edit?: SetEdit): Promise<void> {
     const record = await dispatch(logWorkoutSet(set.id, edit));
@@ -30,5 +30,5 @@ export function useLogSet({ exercise, set }: WorkoutSet, errorDisplay?: 'inline'
     }
   }
 
-  return { logSet: edit => save(() => logSet(edit)), errorMessage };
+  return { logSet: edit => runSave(() => logSet(edit)), errorMessage };
 }

@@ -11,19 +11,19 @@ interface SheetSave extends Pick<SaveAction, 'isSaving' | 'errorMessage'> {
 /** Returns the function that saves an update. A failure shows a toast with Retry. */
 export function useWorkoutUpdate(): (update: WorkoutUpdate) => Promise<boolean> {
   const dispatch = useAppDispatch();
-  const { save } = useSaveAction();
-  return update => save(() => dispatch(updateWorkout(update)));
+  const { runSave } = useSaveAction();
+  return update => runSave(() => dispatch(updateWorkout(update)));
 }
 
 /** Saves from a sheet, which covers toasts and so renders `errorMessage` itself. */
 export function useSheetSave(): SheetSave {
   const dispatch = useAppDispatch();
-  const { save, isSaving, errorMessage } = useSaveAction('inline');
+  const { runSave, isSaving, errorMessage } = useSaveAction('inline');
   return {
     isSaving,
     errorMessage,
     async saveThunk(thunk, onSaved) {
-      if (await save(() => dispatch(thunk))) {
+      if (await runSave(() => dispatch(thunk))) {
         onSaved?.();
       }
     },

@@ -40,7 +40,7 @@ export function ExerciseFormSheet({
     inputMode: 'numeric',
     enterKeyHint: 'done',
     selectTextOnFocus: true,
-    onSubmitEditing: form.submit,
+    onSubmitEditing: form.submitForm,
     style: styles.field,
   } as const;
   const unit = resolveUnit(form.unitChoice, form.defaultUnit);
@@ -56,7 +56,7 @@ export function ExerciseFormSheet({
       title={name}
       submitLabel="Done"
       isDirty={form.isDirty}
-      onSubmit={form.submit}
+      onSubmit={form.submitForm}
       {...sheetProps}
     >
       <View style={styles.row}>

@@ -33,7 +33,7 @@ interface ExerciseForm {
   staysShared: boolean;
   setStaysShared(staysShared: boolean): void;
   changeUnit(choice: UnitChoice): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 const WEIGHT_FIELDS = ['startingWeight', 'increment'] as const;
@@ -92,6 +92,6 @@ export function useExerciseForm(
     staysShared,
     setStaysShared,
     changeUnit,
-    submit: () => form.handleSubmit(applySettings)(),
+    submitForm: () => form.handleSubmit(applySettings)(),
   };
 }
