@@ -1,6 +1,7 @@
 import { createStore as createObjectStore, get, keys, setMany } from 'idb-keyval';
 import { version } from '../../package.json';
 import type { KeyValueStore } from '../../src/services/device/KeyValueStore';
+import type { Notifications } from '../../src/services/device/Notifications';
 import type { SecureStore } from '../../src/services/device/SecureStore';
 import { createFakeBaseServices } from '../../test/fakes/device/createFakeBaseServices';
 import { createFakeNotifications } from '../../test/fakes/device/fakeNotifications';
@@ -25,6 +26,12 @@ function createSecureStore(store: KeyValueStore): SecureStore {
   };
 }
 
+function createNotifications(outcome: string | undefined): Notifications {
+  const notifications = createFakeNotifications(outcome === 'denied' ? 'denied' : 'granted');
+  notifications.areAlarmsExact = outcome !== 'inexact';
+  return notifications;
+}
+
 export function createPreviewContext(parameters: DevContext['parameters']): DevContext {
   const { scenario = 'fresh-install', now, notifications, apiPort = '5055' } = parameters;
   const clockOffsetMs = now ? Date.parse(now) - Date.now() : 0;
@@ -45,7 +52,7 @@ export function createPreviewContext(parameters: DevContext['parameters']): DevC
       fileSharing: browserFileSharing,
       keyValueStore: createIndexedDbStore(scenario),
       lifecycle: browserLifecycle,
-      notifications: createFakeNotifications(notifications === 'denied' ? 'denied' : 'granted'),
+      notifications: createNotifications(notifications),
       secureStore: createSecureStore(standInStore),
     },
   };

@@ -19,6 +19,12 @@ test('Settings with notifications denied', async ({ page }) => {
   await captureScreen(page, 'settings-denied');
 });
 
+test('Settings without exact alarms', async ({ page }) => {
+  await openSettings(page, { notifications: 'inexact' });
+  await page.getByText('During a workout').evaluate(title => title.scrollIntoView());
+  await captureScreen(page, 'settings-inexact-alarms');
+});
+
 test('gym days sheet', async ({ page }) => {
   await openSettings(page);
   await page.getByRole('button', { name: 'Gym days and hours' }).click();

@@ -56,6 +56,24 @@ test('refused, ambiguous and slow files', async ({ page }) => {
   await captureScreen(page, 'import-progress');
 });
 
+test('import while its plan loads', async ({ page }) => {
+  await openSettingsRow(page, 'Import or restore');
+  await chooseFile(page, 'test/fixtures/imports/hevy-english.csv');
+  // After the import is written, no read completes.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (key === 'imports') {
+        IDBObjectStore.prototype.get = () => ({});
+      }
+      return put.call(this, value, key);
+    };
+  });
+  await clickButton(page, /^Import \d+ workouts/);
+  await expect(page.getByLabel('Building a plan')).toBeVisible();
+  await captureScreen(page, 'import-plan-loading');
+});
+
 test('restore from onboarding', async ({ page }) => {
   const path = await downloadExport(page, 'Export a backup');
   await openApp(page);
