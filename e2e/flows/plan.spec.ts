@@ -1,5 +1,5 @@
 import { PlanEditorPage } from '../support/PlanEditorPage';
-import { expect, openApp, test } from '../support/test';
+import { expect, openApp, pauseTimers, test } from '../support/test';
 
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 390, height: 844 };
@@ -49,6 +49,21 @@ test('edits an exercise from the keyboard in the detail pane', async ({ page }) 
   await page.keyboard.press('Enter');
 
   await expect(editor.getExercise('Bench Press')).toHaveText(/5 × 8–12.*3:00/);
+});
+
+test('keeps a digit typed before the timers of a newly focused field run', async ({ page }) => {
+  await editor.pressRow('Upper A');
+  await editor.getExercise('Bench Press').click();
+  await editor.getField('Sets').click();
+  await page.clock.install();
+  await pauseTimers(page);
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('1');
+  await page.clock.runFor(1);
+  await page.keyboard.type('80');
+
+  await expect(editor.getField('Rest')).toHaveValue('180');
 });
 
 test('keeps unsaved edits when the window narrows', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { expect, openApp, test } from '../support/test';
+import { expect, openApp, pauseTimers, test } from '../support/test';
 import { WorkoutPage } from '../support/WorkoutPage';
 
 /** A lifter's first three Bench Press workouts, published in ys-math/strength-training (MIT). */
@@ -9,7 +9,6 @@ const REAL_WORKOUTS = [
 ];
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
-const CLOCK_PAUSE_OFFSET_MS = 5000;
 
 let workout;
 
@@ -22,7 +21,7 @@ async function doubleTapButton(page, name) {
   await button.click({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
   // With the page's timers paused, a slow machine cannot stretch the interval between the taps.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_OFFSET_MS);
+  await pauseTimers(page);
   await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: DOUBLE_TAP_INTERVAL_MS / 2 });
   await page.clock.resume();
 }

@@ -3,6 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 /** A Monday, inside the scenarios' gym hours. */
 export const DEFAULT_NOW = '2027-01-11T17:42:00Z';
 
+/** `pauseAt` rejects a time that has passed when the page receives it. */
+const CLOCK_PAUSE_OFFSET_MS = 5000;
+
 /** Fails the test on an uncaught exception in the page. */
 export const test = baseTest.extend({
   page: async ({ page }, provide) => {
@@ -17,6 +20,11 @@ export const test = baseTest.extend({
 export async function openApp(page, parameters = {}) {
   await page.goto(`/?${new URLSearchParams({ now: DEFAULT_NOW, ...parameters })}`);
   await page.getByRole('button').first().waitFor({ timeout: 30_000 });
+}
+
+/** Stops the page's timers until the test runs or resumes them. Requires `page.clock.install`. */
+export async function pauseTimers(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_OFFSET_MS);
 }
 
 export { expect };
