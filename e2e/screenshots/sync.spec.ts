@@ -36,7 +36,7 @@ test('restore during onboarding', async ({ page }) => {
 test('failed cloud check', async ({ page }) => {
   await openSettings(page, { cloud: 'error' });
   await page.getByRole('button', { name: 'Restore from iCloud' }).click();
-  await page.getByRole('button', { name: 'Try again', exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Retry', exact: true }).waitFor();
   await captureScreen(page, 'restore-failed');
 });
 

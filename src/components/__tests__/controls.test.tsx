@@ -132,7 +132,7 @@ describe('ErrorBoundary', () => {
       { wrapper: SafeAreaWrapper },
     );
     Child.mockImplementation(() => <Figure value={42} />);
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
     expect(screen.getByText('42')).toBeVisible();
   });
 });

@@ -31,7 +31,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
           iconColor={colors.textDanger}
           title="Something went wrong"
           message="This screen could not be shown. Everything you saved is still on this phone."
-          action={{ label: 'Try again', onPress: () => this.setState({ hasError: false }) }}
+          action={{ label: 'Retry', onPress: () => this.setState({ hasError: false }) }}
         />
       </Screen>
     );

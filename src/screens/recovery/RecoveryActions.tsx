@@ -22,7 +22,7 @@ export function RecoveryActions({ failure }: RecoveryActionsProps): ReactElement
     <View style={styles.actions}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Button
-        label="Try again"
+        label="Retry"
         icon={RotateCw}
         isBusy={isSaving}
         onPress={() => runSave(() => dispatch(retryReads()))}

@@ -59,7 +59,7 @@ export function SummaryScreen({ route }: StaticScreenProps<{ sessionId: string }
             iconColor={colors.textDanger}
             title="Couldn’t show the summary"
             message="Your workout was saved, but it couldn’t be read back just now."
-            action={{ label: 'Try again', onPress: retryRead }}
+            action={{ label: 'Retry', onPress: retryRead }}
           />
         )}
       </Screen>

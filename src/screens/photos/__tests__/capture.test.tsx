@@ -138,7 +138,7 @@ test('a failed shot keeps the earlier poses', async () => {
   services.camera.isFailing = true;
 
   services.clock.advanceTime(6000);
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(screen.getByLabelText(/^Camera, side pose/)).toBeOnTheScreen();
 });

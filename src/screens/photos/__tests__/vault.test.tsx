@@ -99,7 +99,7 @@ test('a retry in the viewer opens a photo after a failed read', async () => {
   jest.spyOn(services.photoFileStore, 'readFile').mockRejectedValueOnce(new Error('EIO'));
   await pressControl(/^Side photo/);
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   await waitFor(() => expect(screen.queryByText('Couldn’t open this photo')).toBeNull());
   expect(services.decodedImages).toHaveLength(4);
@@ -142,7 +142,7 @@ test('an unreadable index shows an error that a retry clears', async () => {
   await screen.findByText('Couldn’t list your photos');
   services.keyValueStore.unreadableKeys.clear();
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Private vault · 1 set')).toBeOnTheScreen();
 });

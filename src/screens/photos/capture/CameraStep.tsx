@@ -89,7 +89,7 @@ export function CameraStep({
               iconColor={colors.textDanger}
               title="The camera stopped"
               message="The poses you’ve taken are kept. Close any other app that uses the camera."
-              action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
+              action={{ label: 'Retry', onPress: () => setHasFailed(false) }}
             />
           )}
         </ScrollView>

@@ -36,7 +36,7 @@ export function GridPlaceholder({
         iconColor={colors.textDanger}
         title="Couldn’t list your photos"
         message="Nothing was changed or deleted."
-        action={{ label: 'Try again', onPress: onRetry }}
+        action={{ label: 'Retry', onPress: onRetry }}
       />
     );
   }

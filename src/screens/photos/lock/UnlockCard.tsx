@@ -20,7 +20,7 @@ export function UnlockCard(): ReactElement {
         icon={ShieldAlert}
         title="Set a passcode first"
         message="The vault opens with this phone’s screen lock, and there isn’t one. Add it in the phone’s settings, then try again."
-        action={{ ...action, label: 'Try again' }}
+        action={{ ...action, label: 'Retry' }}
       />
     );
   }

@@ -26,7 +26,7 @@ export function FullPhoto({ set, pose }: ViewedPhoto): ReactElement {
         iconColor={colors.textDanger}
         title="Couldn’t open this photo"
         message="The phone couldn’t read it just now. Nothing was changed or deleted."
-        action={{ label: 'Try again', onPress: reloadImage }}
+        action={{ label: 'Retry', onPress: reloadImage }}
       />
     );
   }

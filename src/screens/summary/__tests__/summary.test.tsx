@@ -92,7 +92,7 @@ describe('reading the saved workout', () => {
       await screen.findByText('Couldn’t show the summary');
       beforeRead.mockReset();
 
-      await pressControl('Try again');
+      await pressControl('Retry');
 
       expect(await screen.findByText('Next time')).toBeOnTheScreen();
     },

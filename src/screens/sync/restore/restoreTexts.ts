@@ -34,7 +34,7 @@ export const RESTORE_TEXTS: Record<RestorePhase, RestoreText> = {
     iconColor: colors.warmup,
     title: 'Couldn’t check iCloud',
     message: 'Make sure that you are online and signed in to iCloud.',
-    actionLabel: 'Try again',
+    actionLabel: 'Retry',
   },
   found: {
     icon: CloudDownload,
