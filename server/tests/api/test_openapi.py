@@ -34,7 +34,7 @@ def test_openapi_file_matches_code():
 
 
 @schema.parametrize()
-@settings(max_examples=50, deadline=None, suppress_health_check=list(HealthCheck))
+@settings(max_examples=50, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_documented_response_and_no_5xx(case, unlimited_app):
     headers = {"Authorization": build_headers()["Authorization"]}
 

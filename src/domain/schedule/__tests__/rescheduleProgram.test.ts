@@ -48,6 +48,7 @@ describe('assignWeekdays', () => {
           Math.min(weekdays.length, gymDays.length),
         );
       }),
+      { seed: 20270111 },
     );
   });
 });

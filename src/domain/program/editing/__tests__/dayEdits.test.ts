@@ -68,5 +68,6 @@ test('any sequence of edits leaves pairs disjoint, adjacent and within the day',
       expect(new Set(pairs.flat()).size).toBe(pairs.length * 2);
       expect(pairs.filter(pair => !exerciseIds.join('').includes(pair.join('')))).toEqual([]);
     }),
+    { seed: 20270111 },
   );
 });
