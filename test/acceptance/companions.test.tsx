@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getPublishedWorkout } from '../support/store/companions';
+import { buildLogEvent, getPublishedWorkout } from '../support/store/companions';
 import { pressControl, renderApp } from '../support/renderApp';
 import { logSets, renderWorkout } from '../support/screens/workoutScreen';
 
@@ -21,9 +21,7 @@ describe('acceptance check 6 on the Live Activity and the watch', () => {
 
   it('shows a set that the watch logged', async () => {
     const app = await renderWorkout();
-    const { id: workoutId, exercises } = getPublishedWorkout(app);
-    const [{ id: setId, weight }] = exercises[0].sets;
-    const event = { id: 'event', type: 'log', workoutId, setId, values: { weight, reps: 10 } };
+    const event = buildLogEvent(getPublishedWorkout(app), 0, 0, { reps: 10 });
 
     await act(() =>
       app.services.companionBridge.receiveEvents({ ...event, timestamp: app.services.clock.now() }),

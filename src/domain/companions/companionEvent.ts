@@ -1,9 +1,10 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../record/storedRecord';
-import { setLogSchema } from '../session/session';
+import { sessionSchema, setLogSchema } from '../session/session';
 import type { ActiveWorkout } from '../workout/activeWorkout';
 import { skipRest } from '../workout/timers';
+import { sessionHeaderSchema } from './sessionHeader';
 
 // Swift omits a nil property.
 const setValuesSchema = z.object({
@@ -12,20 +13,38 @@ const setValuesSchema = z.object({
   seconds: setLogSchema.shape.seconds.default(null),
 });
 
+const jsonSchema = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue(`text must be JSON; received "${text}"`);
+    return z.NEVER;
+  }
+});
+
 const baseSchema = z.object({ id: idSchema, workoutId: idSchema, timestamp: timestampSchema });
+const sessionEventSchema = baseSchema.extend({
+  sessionHeader: jsonSchema.pipe(sessionHeaderSchema),
+});
 const restSchema = baseSchema.extend({ restStartedAt: timestampSchema });
 
 const companionEventSchema = z.discriminatedUnion('type', [
-  baseSchema.extend({ type: z.literal('log'), setId: idSchema, values: setValuesSchema }),
-  baseSchema.extend({ type: z.literal('undo'), setId: idSchema }),
+  sessionEventSchema.extend({
+    type: z.literal('log'),
+    setId: idSchema,
+    values: setValuesSchema,
+    sessionExercise: jsonSchema.pipe(sessionSchema.shape.exercises.element),
+  }),
+  sessionEventSchema.extend({ type: z.literal('undo'), setId: idSchema }),
   restSchema.extend({ type: z.literal('extendRest'), restEndsAt: timestampSchema }),
   restSchema.extend({ type: z.literal('skipRest') }),
-  baseSchema.extend({ type: z.literal('finish') }),
+  sessionEventSchema.extend({ type: z.literal('finish') }),
 ]);
 
 /** An action on the watch or in the Live Activity. */
 export type CompanionEvent = z.infer<typeof companionEventSchema>;
 type RestEvent = Extract<CompanionEvent, { restStartedAt: number }>;
+export type SessionEvent = Exclude<CompanionEvent, RestEvent>;
 
 /** Parses the inbox, oldest first. An unreadable event is left out, so it stays unacknowledged. */
 export function parseCompanionEvents(inboxJson: string): CompanionEvent[] {

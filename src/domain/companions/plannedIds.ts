@@ -1,14 +1,7 @@
-// The watch can log sets before the phone has created their session. It then names the workout
-// and its sets by these ids, which the phone can derive from any session of that day.
-import type { LocalDate } from '../calendar/localDate';
-import type { Session } from '../session/session';
-import { listSets, type WorkoutSet } from '../workout/activeWorkout';
-import { getSetNumber } from '../workout/describeWorkout';
-
-interface PlannedDay {
-  date: LocalDate;
-  programDayId: string;
-}
+// The watch can log sets before the phone has created their session, so the ids of a planned
+// workout, its exercises and its sets derive from the plan and are the same on every device.
+import type { Session, SessionExercise } from '../session/session';
+import { createActiveWorkout, mapExercises, type ActiveWorkout } from '../workout/activeWorkout';
 
 export function getPlannedWorkoutId({
   date,
@@ -17,22 +10,18 @@ export function getPlannedWorkoutId({
   return programDayId && `${date}/${programDayId}`;
 }
 
-/** Returns null for the id of a session. */
-export function parsePlannedWorkoutId(workoutId: string): PlannedDay | null {
-  const [, date, programDayId] = /^(\d{4}-\d{2}-\d{2})\/(.+)$/.exec(workoutId) ?? [];
-  return date && programDayId ? { date, programDayId } : null;
+export function getPlannedSetId(exerciseId: string, setIndex: number): string {
+  return `${exerciseId}/${setIndex + 1}`;
 }
 
-export function getPlannedSetId(entry: WorkoutSet): string | null {
-  const { exerciseId } = entry.exercise;
-  return exerciseId && entry.set.kind === 'working' ? `${exerciseId}/${getSetNumber(entry)}` : null;
+/** Derives the ids of a new exercise and of its sets from its plan entry, if it has one. */
+export function assignPlannedIds(exercise: SessionExercise): SessionExercise {
+  const id = exercise.exerciseId ?? exercise.id;
+  const sets = exercise.sets.map((set, index) => ({ ...set, id: getPlannedSetId(id, index) }));
+  return { ...exercise, id, sets };
 }
 
-export function hasWorkoutId(session: Session, workoutId: string): boolean {
-  return session.id === workoutId || getPlannedWorkoutId(session) === workoutId;
-}
-
-/** Maps a planned set id to the id of that set in `session`. Returns any other id unchanged. */
-export function resolveSetId(session: Session, setId: string): string {
-  return listSets(session).find(entry => getPlannedSetId(entry) === setId)?.set.id ?? setId;
+export function createWorkoutWithPlannedIds(session: Session): ActiveWorkout {
+  const exercises = mapExercises(session.exercises, assignPlannedIds);
+  return createActiveWorkout({ ...session, exercises });
 }

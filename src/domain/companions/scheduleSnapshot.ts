@@ -9,7 +9,7 @@ import { findNextWorkout, type PlannedWorkout, type Schedule } from '../schedule
 import { listDayTargets } from '../schedule/workoutTargets';
 import { createPlannedSession } from '../session/createSession';
 import type { TrainingContext } from '../session/plannedExercise';
-import { createActiveWorkout } from '../workout/activeWorkout';
+import { createWorkoutWithPlannedIds } from './plannedIds';
 import type { ScheduleSnapshot, WidgetDay, WorkoutSnapshot } from './snapshots';
 import { buildExerciseSnapshot, buildWorkoutSnapshot } from './workoutSnapshot';
 
@@ -44,14 +44,14 @@ function buildPlannedSnapshot(
   context: TrainingContext,
   { date, day }: PlannedWorkout,
 ): WorkoutSnapshot {
-  // These ids only link the parts of this snapshot. Events name a set by its `plannedId`.
+  // Planned ids replace these temporary ones.
   let idCount = 0;
   const session = createPlannedSession(context, day, {
     now: toTimestamp(date, '12:00'),
     scheduledFor: date,
     createId: () => String(++idCount),
   });
-  const snapshot = buildWorkoutSnapshot(createActiveWorkout(session), exercise =>
+  const snapshot = buildWorkoutSnapshot(createWorkoutWithPlannedIds(session), exercise =>
     buildExerciseSnapshot(exercise, context.movements, context.preferences.units),
   );
   return { ...snapshot, id: snapshot.plannedId ?? snapshot.id, startedAt: null };

@@ -8,8 +8,6 @@ import type { Rest } from '../workout/activeWorkout';
 const SNAPSHOT_VERSION = 1;
 
 export interface SetSnapshot extends SetLog {
-  /** The id of this set in the snapshot of the planned workout. */
-  plannedId: string | null;
   /** `Set 2 of 3` or `Warm-up 1 of 2`. */
   title: string;
   number: number;
@@ -34,6 +32,8 @@ export interface ExerciseSnapshot extends ExerciseSummary {
   /** The most reps, or seconds, that a set can have. */
   maxAmount: number;
   sets: SetSnapshot[];
+  /** A `SessionExercise` as JSON, which the watch returns unread with each set that it logs. */
+  sessionExercise: string;
 }
 
 export interface WorkoutSnapshot {
@@ -48,6 +48,8 @@ export interface WorkoutSnapshot {
   queue: Array<{ setId: string; restSec: number }>;
   setTimestamps: Record<string, number>;
   rest: Rest | null;
+  /** A `SessionHeader` as JSON, which the watch returns unread with each event. */
+  sessionHeader: string;
 }
 
 /** What a widget shows on `date`: the workout of that date, or else the next one. */

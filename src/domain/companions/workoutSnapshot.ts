@@ -12,7 +12,8 @@ import {
   getSetNumber,
 } from '../workout/describeWorkout';
 import { listRemainingSets } from '../workout/setOrder';
-import { getPlannedSetId, getPlannedWorkoutId } from './plannedIds';
+import { getPlannedWorkoutId } from './plannedIds';
+import { getSessionHeader } from './sessionHeader';
 import type { ExerciseSnapshot, SetSnapshot, WorkoutSnapshot } from './snapshots';
 
 function buildSetSnapshot(entry: WorkoutSet, unit: WeightUnit): SetSnapshot {
@@ -20,7 +21,6 @@ function buildSetSnapshot(entry: WorkoutSet, unit: WeightUnit): SetSnapshot {
   const name = formatSetName(entry);
   return {
     ...set,
-    plannedId: getPlannedSetId(entry),
     title: isMainSet(set) ? `${name} of ${exercise.sets.filter(isMainSet).length}` : name,
     number: getSetNumber(entry),
     load: formatLoad(set.weight, exercise.loadType, unit),
@@ -45,6 +45,7 @@ export function buildExerciseSnapshot(
     restSec,
     maxAmount: getMaxAmount(exercise.loadType),
     sets: exercise.sets.map(set => buildSetSnapshot({ exercise, set }, unit)),
+    sessionExercise: JSON.stringify({ ...exercise, note: '' }),
   };
 }
 
@@ -64,5 +65,6 @@ export function buildWorkoutSnapshot(
     queue: listRemainingSets(workout).map(({ set, restSec }) => ({ setId: set.id, restSec })),
     setTimestamps,
     rest,
+    sessionHeader: JSON.stringify(getSessionHeader(session)),
   };
 }

@@ -15,7 +15,7 @@ export const activeWorkoutSchema = z.object({
   /** The `id` of the session exercise on screen; null when the session has none. */
   currentExerciseId: idSchema.nullable(),
   skippedExerciseIds: z.array(idSchema),
-  /** When each set was last logged or undone, by set id. */
+  /** When each set was last logged or undone, by set id. A removed set keeps its entry. */
   setTimestamps: z.record(idSchema, timestampSchema),
   /** Not cleared when `endsAt` passes. */
   rest: restSchema.nullable(),
@@ -67,4 +67,16 @@ export function updateSets(
     exercise.id === id ? { ...exercise, sets: getSets(exercise) } : exercise,
   );
   return updateSession(workout, { exercises });
+}
+
+/** Maps `exercises` with a function that can change their ids, and keeps their pairings. */
+export function mapExercises(
+  exercises: SessionExercise[],
+  mapExercise: (exercise: SessionExercise) => SessionExercise,
+): SessionExercise[] {
+  const entries = exercises.map(source => ({ source, result: mapExercise(source) }));
+  return entries.map(({ source, result }) => ({
+    ...result,
+    pairId: entries.find(partner => partner.source.id === source.pairId)?.result.id ?? null,
+  }));
 }

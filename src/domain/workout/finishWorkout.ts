@@ -39,7 +39,7 @@ export function removeUnloggedSets(exercises: SessionExercise[]): SessionExercis
   }));
 }
 
-/** Marks the session completed. It keeps its unlogged sets, which a watch may still log. */
+/** Marks the session completed. It keeps its unlogged sets. */
 export function endSession(session: Session, endedAt: number): Session {
   return { ...session, status: 'completed', endedAt: Math.max(session.startedAt, endedAt) };
 }

@@ -3,6 +3,7 @@ import { createSessionExercise } from '../session/createSession';
 import { planExercise, type TrainingContext } from '../session/plannedExercise';
 import type { SessionExercise } from '../session/session';
 import type { ExerciseResult } from '../statistics/trainingSummary';
+import { mapExercises } from './activeWorkout';
 import { createUnplannedExercise } from './unplannedExercise';
 
 interface RepeatOptions {
@@ -28,7 +29,7 @@ function repeatExercise(
   const copy = { ...performed, exerciseId: null, plan: null, isJustToday: false, note: '', sets };
   const movement = context.movements.get(movementId);
   if (!movement) {
-    return copy;
+    return { ...copy, id: createId() };
   }
   return createUnplannedExercise(context, movement, {
     date,
@@ -48,9 +49,5 @@ export function repeatExercises(
   exercises: SessionExercise[],
   options: RepeatOptions,
 ): SessionExercise[] {
-  return exercises.map(performed => ({
-    ...repeatExercise(context, performed, options),
-    id: performed.id,
-    pairId: performed.pairId,
-  }));
+  return mapExercises(exercises, performed => repeatExercise(context, performed, options));
 }

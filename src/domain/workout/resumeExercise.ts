@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+import { getPlannedSetId } from '../companions/plannedIds';
 import type { SessionExercise, SetLog } from '../session/session';
 import { createWorkingSet } from '../session/createSession';
 
@@ -16,7 +18,6 @@ function isInterrupted(exercise: SessionExercise): boolean {
 export function resumeExercise(
   exercises: SessionExercise[],
   movementId: string,
-  createId: () => string,
 ): SessionExercise | null {
   const exercise = exercises.find(other => other.movementId === movementId && isInterrupted(other));
   if (!exercise?.plan) {
@@ -25,12 +26,11 @@ export function resumeExercise(
   const { plan, sets } = exercise;
   const workingSets = listWorkingSets(exercise);
   const weight = workingSets.at(-1)?.weight ?? plan.target.weight;
-  const missingSets = Array.from(
-    { length: plan.prescription.setCount - workingSets.length },
-    () => ({
-      ...createWorkingSet(plan, createId()),
-      weight,
-    }),
-  );
+  const unusedIds = range(plan.prescription.setCount + sets.length)
+    .map(index => getPlannedSetId(exercise.id, index))
+    .filter(id => !sets.some(set => set.id === id));
+  const missingSets = unusedIds
+    .slice(0, plan.prescription.setCount - workingSets.length)
+    .map(id => ({ ...createWorkingSet(plan, id), weight }));
   return { ...exercise, sets: [...sets, ...missingSets] };
 }

@@ -2,7 +2,6 @@ import { omit, uniq } from 'es-toolkit';
 import { getKeyGroup } from '../database/document';
 import type { Transaction } from '../database/transaction';
 import { collections } from '../records/collections';
-import { eraseDeletedWorkout } from '../workout/deletedWorkout';
 import { applySessionChanges } from './applySessionChanges';
 import { trainingSummaryDocument } from './derivedDocuments';
 import { readActiveExerciseResults } from './exerciseResults';
@@ -29,5 +28,4 @@ export async function updateDerivedData(transaction: Transaction): Promise<void>
 
   transaction.write(trainingSummaryDocument, { ...summary, exerciseResults });
   await countFreeWorkouts(transaction, changes.added);
-  await eraseDeletedWorkout(transaction, changes);
 }

@@ -1,12 +1,26 @@
-import { hasDoneSet } from '../../domain/statistics/movementHistory';
-import type { ActiveWorkout } from '../../domain/workout/activeWorkout';
+import { createSessionFromHeader } from '../../domain/companions/sessionHeader';
+import type { Session } from '../../domain/session/session';
+import { createActiveWorkout, type ActiveWorkout } from '../../domain/workout/activeWorkout';
 import { endSession, removeUnloggedSets } from '../../domain/workout/finishWorkout';
-import { applySetEvent, mergeSet, type SetEvent } from '../../domain/workout/setEvents';
+import { applySetEvent, type SetEvent } from '../../domain/workout/setEvents';
 import type { Transaction } from '../database/transaction';
 import { collections } from '../records/collections';
 import { readSession } from '../records/sessionRepository';
 import { deleteRecords, saveRecords } from '../records/writeRecords';
-import { activeSessionDocument, finishedWorkoutDocument } from './workoutDocuments';
+import { findEndedWorkout, saveEndedWorkout } from './endedWorkouts';
+import { activeSessionDocument } from './workoutDocuments';
+
+/** Ends the workout in progress without saving its session, which it returns. */
+export async function endWorkout(
+  transaction: Transaction,
+  workout: ActiveWorkout,
+  endedAt: number,
+): Promise<Session> {
+  const session = endSession(workout.session, endedAt);
+  transaction.write(activeSessionDocument, null);
+  await saveEndedWorkout(transaction, { ...session, setTimestamps: workout.setTimestamps });
+  return session;
+}
 
 /** Moves `workout` into the log. Without a logged set it saves no session. */
 export async function saveFinishedWorkout(
@@ -14,32 +28,31 @@ export async function saveFinishedWorkout(
   workout: ActiveWorkout,
   endedAt: number,
 ): Promise<void> {
-  const session = endSession(workout.session, endedAt);
+  const session = await endWorkout(transaction, workout, endedAt);
   const exercises = removeUnloggedSets(session.exercises);
   if (exercises.length > 0) {
     await saveRecords(transaction, collections.sessions, [{ ...session, exercises }]);
   }
-  transaction.write(activeSessionDocument, null);
-  transaction.write(finishedWorkoutDocument, { ...workout, session });
 }
 
-/** Applies `event` to the last finished workout, unless the lifter has deleted its session. */
+/** Applies `event` to a session that is not in progress. A new set creates a missing session. */
 export async function saveLateSetEvent(transaction: Transaction, event: SetEvent): Promise<void> {
-  const workout = await transaction.read(finishedWorkoutDocument);
-  if (workout?.session.id !== event.sessionId) {
-    return;
-  }
-  const savedSession = await readSession(transaction, event.sessionId);
-  const isDeleted = !savedSession && workout.session.exercises.some(hasDoneSet);
+  const { sessionId, sessionHeader, timestamp } = event;
+  const { setTimestamps, ...emptySession } = {
+    ...createSessionFromHeader(sessionHeader, sessionId, timestamp),
+    status: 'completed' as const,
+    setTimestamps: {},
+    ...(await findEndedWorkout(transaction, sessionHeader.date, ({ id }) => id === sessionId)),
+  };
+  const session = (await readSession(transaction, sessionId)) ?? emptySession;
+  const workout = { ...createActiveWorkout(session), setTimestamps };
   const result = applySetEvent(workout, event);
-  if (isDeleted || result === workout) {
-    return;
+  if (result !== workout) {
+    await saveEndedWorkout(transaction, { ...emptySession, setTimestamps: result.setTimestamps });
   }
-  transaction.write(finishedWorkoutDocument, result);
-  if (result.session !== workout.session) {
-    const baseSession = savedSession ?? { ...workout.session, exercises: [] };
-    const session = mergeSet(baseSession, result.session, event.setId);
-    const writeRecords = session.exercises.length > 0 ? saveRecords : deleteRecords;
-    await writeRecords(transaction, collections.sessions, [session]);
+  if (result.session !== session) {
+    const exercises = removeUnloggedSets(result.session.exercises);
+    const writeRecords = exercises.length > 0 ? saveRecords : deleteRecords;
+    await writeRecords(transaction, collections.sessions, [{ ...session, exercises }]);
   }
 }

@@ -30,7 +30,7 @@ import {
 import { importsDocument } from '../../storage/transfer/importRepository';
 import {
   activeSessionDocument,
-  finishedWorkoutDocument,
+  getEndedWorkoutsDocument,
 } from '../../storage/workout/workoutDocuments';
 import { selectIsLaunched } from '../persistence/storageSlice';
 import { selectActiveWorkout } from '../workout/workoutSlice';
@@ -43,11 +43,11 @@ function findDocument(key) {
   const suffix = key.split(':')[1];
   return [
     ...Object.values(collections).map(collection => collection.getDocument(suffix)),
+    getEndedWorkoutsDocument(suffix),
     getImprovementsDocument(suffix),
     getMovementHistoryDocument(suffix),
     getPhotoSetsDocument(suffix),
     activeSessionDocument,
-    finishedWorkoutDocument,
     freeWorkoutsDocument,
     importsDocument,
     logSyncStateDocument,

@@ -3,8 +3,6 @@ import {
   parseCompanionEvents,
   type CompanionEvent,
 } from '../../domain/companions/companionEvent';
-import { resolveSetId } from '../../domain/companions/plannedIds';
-import type { Session } from '../../domain/session/session';
 import { getIdleEndTime } from '../../domain/workout/finishWorkout';
 import type { AppThunk } from '../types';
 import { selectActiveWorkout } from '../workout/workoutSlice';
@@ -21,21 +19,23 @@ function finishWatchWorkout(sessionId: string, timestamp: number): AppThunk {
   };
 }
 
-function applyEvent(session: Session, event: CompanionEvent): AppThunk {
-  switch (event.type) {
-    case 'log':
-    case 'undo':
-      return receiveSetEvent({
-        ...event,
-        sessionId: session.id,
-        setId: resolveSetId(session, event.setId),
-      });
-    case 'extendRest':
-    case 'skipRest':
-      return updateWorkout(workout => applyRestEvent(workout, event));
-    case 'finish':
-      return finishWatchWorkout(session.id, event.timestamp);
-  }
+function applyEvent(event: CompanionEvent): AppThunk<Promise<'applied' | 'deferred'>> {
+  return async dispatch => {
+    if ('restStartedAt' in event) {
+      await dispatch(updateWorkout(workout => applyRestEvent(workout, event)));
+      return 'applied';
+    }
+    const sessionId = await dispatch(resolveEventSession(event));
+    if (!sessionId) {
+      return 'deferred';
+    }
+    await dispatch(
+      event.type === 'finish'
+        ? finishWatchWorkout(sessionId, event.timestamp)
+        : receiveSetEvent({ ...event, sessionId }),
+    );
+    return 'applied';
+  };
 }
 
 /**
@@ -46,11 +46,7 @@ export function processInbox(): AppThunk {
   return async (dispatch, _getState, { services: { companionBridge } }) => {
     const processedEvents: CompanionEvent[] = [];
     for (const event of parseCompanionEvents(await companionBridge.readInbox())) {
-      const resolution = await dispatch(resolveEventSession(event));
-      if (resolution.status === 'found') {
-        await dispatch(applyEvent(resolution.session, event));
-      }
-      if (resolution.status !== 'deferred') {
+      if ((await dispatch(applyEvent(event))) === 'applied') {
         processedEvents.push(event);
       }
     }

@@ -1,81 +1,87 @@
-import type { CompanionEvent } from '../../domain/companions/companionEvent';
+import { getMonth } from '../../domain/calendar/localDate';
+import type { SessionEvent } from '../../domain/companions/companionEvent';
 import {
+  createWorkoutWithPlannedIds,
   getPlannedWorkoutId,
-  hasWorkoutId,
-  parsePlannedWorkoutId,
 } from '../../domain/companions/plannedIds';
+import { createSessionFromHeader } from '../../domain/companions/sessionHeader';
 import { createPlannedSession } from '../../domain/session/createSession';
 import type { Session } from '../../domain/session/session';
-import { hasDoneSet } from '../../domain/statistics/movementHistory';
-import { createActiveWorkout } from '../../domain/workout/activeWorkout';
-import {
-  activeSessionDocument,
-  finishedWorkoutDocument,
-} from '../../storage/workout/workoutDocuments';
+import type { DocumentReader } from '../../storage/database/document';
+import { collections } from '../../storage/records/collections';
+import { readRecords } from '../../storage/records/readRecords';
+import { findEndedWorkout } from '../../storage/workout/endedWorkouts';
+import { activeSessionDocument, type EndedWorkout } from '../../storage/workout/workoutDocuments';
 import { selectPrograms, selectTrainingContext } from '../log/logSelectors';
-import { selectSchedule } from '../schedule/scheduleSelectors';
 import type { AppThunk, RootState } from '../types';
 import { selectActiveWorkout } from '../workout/workoutSlice';
 
-type SessionResolution =
-  | { status: 'found'; session: Session }
-  /** The event would start a workout, and another one is in progress. */
-  | { status: 'deferred' }
-  /** The workout was discarded, is no longer planned or was not the last to finish. */
-  | { status: 'obsolete' };
-
-/** A day that ended without a saved set is still planned, so a later event starts it again. */
-function isLateEvent(session: Session, { workoutId, timestamp }: CompanionEvent): boolean {
-  const isRestart =
-    workoutId !== session.id &&
-    !session.exercises.some(hasDoneSet) &&
-    timestamp > Math.max(session.updatedAt, session.endedAt ?? 0);
-  return hasWorkoutId(session, workoutId) && !isRestart;
+function getLastEventTime({ endedAt, setTimestamps }: EndedWorkout): number {
+  return Math.max(endedAt ?? 0, ...Object.values(setTimestamps));
 }
 
+/**
+ * A planned workout can have several sessions. `event` belongs to the first that had not ended at
+ * its time, or else to a saved one. A day that ended without a saved set is still planned.
+ */
+async function findPlannedSessionId(
+  reader: DocumentReader,
+  activeSession: Session | undefined,
+  { workoutId, timestamp, sessionHeader: { date } }: SessionEvent,
+): Promise<string | undefined> {
+  const endedWorkout = await findEndedWorkout(
+    reader,
+    date,
+    workout => getPlannedWorkoutId(workout) === workoutId && timestamp <= getLastEventTime(workout),
+  );
+  if (endedWorkout) {
+    return endedWorkout.id;
+  }
+  if (activeSession && getPlannedWorkoutId(activeSession) === workoutId) {
+    return activeSession.id;
+  }
+  const savedSessions = await readRecords(reader, collections.sessions, getMonth(date));
+  return savedSessions.find(
+    session => session.status === 'completed' && getPlannedWorkoutId(session) === workoutId,
+  )?.id;
+}
+
+/** A day that is no longer in a program starts empty, and each set restores its own exercise. */
 function createEventSession(
   state: RootState,
-  { workoutId, timestamp }: CompanionEvent,
+  { sessionHeader, timestamp }: SessionEvent,
   createId: () => string,
-): Session | null {
-  const planned = parsePlannedWorkoutId(workoutId);
+): Session {
+  const session = createSessionFromHeader(sessionHeader, createId(), timestamp);
   const day = selectPrograms(state)
     .flatMap(({ days }) => days)
-    .find(({ id }) => id === planned?.programDayId);
-  const isCompleted = selectSchedule(state).sessions.some(
-    session => session.status === 'completed' && getPlannedWorkoutId(session) === workoutId,
-  );
-  if (!planned || !day || isCompleted) {
-    return null;
+    .find(({ id }) => id === session.programDayId);
+  if (!day) {
+    return session;
   }
-  const options = { now: timestamp, scheduledFor: planned.date, createId };
-  // The watch's date holds even if the phone has changed time zone since.
-  return {
-    ...createPlannedSession(selectTrainingContext(state), day, options),
-    date: planned.date,
-  };
+  const options = { now: timestamp, scheduledFor: session.scheduledFor, createId };
+  const { exercises } = createPlannedSession(selectTrainingContext(state), day, options);
+  return { ...session, exercises };
 }
 
-/** Finds the session that `event` names, and starts it if the watch began a planned workout. */
-export function resolveEventSession(event: CompanionEvent): AppThunk<Promise<SessionResolution>> {
-  return (_dispatch, getState, { database, services }) =>
-    database.transact<SessionResolution>(async transaction => {
-      const activeWorkout = selectActiveWorkout(getState());
-      if (activeWorkout && hasWorkoutId(activeWorkout.session, event.workoutId)) {
-        return { status: 'found', session: activeWorkout.session };
-      }
-      const finishedSession = (await transaction.read(finishedWorkoutDocument))?.session;
-      if (finishedSession && isLateEvent(finishedSession, event)) {
-        return { status: 'found', session: finishedSession };
+/**
+ * Resolves the id of the session that `event` belongs to, and starts that session if the watch
+ * began a planned workout. Resolves null while another workout in progress prevents the start.
+ */
+export function resolveEventSession(event: SessionEvent): AppThunk<Promise<string | null>> {
+  return async (_dispatch, getState, { database, services }) => {
+    if (event.workoutId !== getPlannedWorkoutId(event.sessionHeader)) {
+      return event.workoutId;
+    }
+    return database.transact(async transaction => {
+      const activeSession = selectActiveWorkout(getState())?.session;
+      const sessionId = await findPlannedSessionId(transaction, activeSession, event);
+      if (sessionId || activeSession) {
+        return sessionId ?? null;
       }
       const session = createEventSession(getState(), event, services.createId);
-      if (!session || 'restStartedAt' in event) {
-        return { status: 'obsolete' };
-      }
-      if (activeWorkout) {
-        return { status: 'deferred' };
-      }
-      transaction.write(activeSessionDocument, createActiveWorkout(session));
-      return { status: 'found', session };
+      transaction.write(activeSessionDocument, createWorkoutWithPlannedIds(session));
+      return session.id;
     });
+  };
 }

@@ -1,3 +1,4 @@
+import { assignPlannedIds } from '../../domain/companions/plannedIds';
 import type { Movement } from '../../domain/movement/movement';
 import { createReplacementExercise } from '../../domain/program/editing/createExercise';
 import { createSessionExercise } from '../../domain/session/createSession';
@@ -44,9 +45,8 @@ export function addMovement(movement: Movement, replacedId: string | null = null
           resumeExercise(
             session.exercises.filter(({ id }) => id !== replacedId),
             movement.id,
-            createId,
           ) ??
-          (planned && createSessionExercise(planned, createId)) ??
+          (planned && assignPlannedIds(createSessionExercise(planned, createId))) ??
           createUnplannedExercise(selectTrainingContext(getState()), movement, {
             date: session.date,
             lastResult: await readLatestMovementResult(transaction, movement.id),
@@ -85,7 +85,7 @@ export function swapPlannedMovement(movement: Movement, replacedId: string): App
           throw new Error(`movement must be in the library; received "${movement.id}"`);
         }
         await replaceDayExercise(transaction, programDayId, planEntry.id, replacement);
-        const exercise = createSessionExercise(planned, createId);
+        const exercise = assignPlannedIds(createSessionExercise(planned, createId));
         transaction.write(activeSessionDocument, replaceExercise(workout, replacedId, exercise));
       }),
     );

@@ -1,11 +1,11 @@
 import { toLocalDate } from '../../domain/calendar/localDate';
+import { createWorkoutWithPlannedIds } from '../../domain/companions/plannedIds';
 import type { ProgramDay } from '../../domain/program/program';
 import { getScheduledFor } from '../../domain/schedule/plannedWorkouts';
 import { createEmptySession, createPlannedSession } from '../../domain/session/createSession';
 import type { TrainingContext } from '../../domain/session/plannedExercise';
 import type { Session } from '../../domain/session/session';
 import type { ExerciseResult } from '../../domain/statistics/trainingSummary';
-import { createActiveWorkout } from '../../domain/workout/activeWorkout';
 import { repeatExercises } from '../../domain/workout/repeatExercises';
 import type { Transaction } from '../../storage/database/transaction';
 import {
@@ -114,7 +114,8 @@ export function startWorkout(source: WorkoutSource): AppThunk<Promise<StartResul
         return { status: 'alreadyActive', session: workout.session };
       }
       const session = await createSession({ transaction, state, createId }, source);
-      transaction.write(activeSessionDocument, createActiveWorkout(session));
-      return { status: 'started', session };
+      const newWorkout = createWorkoutWithPlannedIds(session);
+      transaction.write(activeSessionDocument, newWorkout);
+      return { status: 'started', session: newWorkout.session };
     });
 }

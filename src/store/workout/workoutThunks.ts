@@ -4,8 +4,11 @@ import { logSet, type SetEdit } from '../../domain/workout/logSet';
 import { applySetEvent, type SetEvent } from '../../domain/workout/setEvents';
 import { findSetRecord } from '../../domain/workout/setRecords';
 import type { Transaction } from '../../storage/database/transaction';
-import { writeWorkoutTombstone } from '../../storage/workout/deletedWorkout';
-import { saveFinishedWorkout, saveLateSetEvent } from '../../storage/workout/finishedWorkout';
+import {
+  endWorkout,
+  saveFinishedWorkout,
+  saveLateSetEvent,
+} from '../../storage/workout/finishedWorkout';
 import { activeSessionDocument } from '../../storage/workout/workoutDocuments';
 import { selectTrainingSummary } from '../log/logSelectors';
 import type { AppThunk } from '../types';
@@ -53,7 +56,7 @@ export function logWorkoutSet(
   };
 }
 
-/** Applies `event` to its workout, whether that is in progress or was the last to finish. */
+/** Applies `event` to its workout, whether that is in progress or has ended. */
 export function receiveSetEvent(event: SetEvent): AppThunk {
   return runWorkoutTransaction((transaction, workout) =>
     workout?.session.id === event.sessionId
@@ -72,10 +75,9 @@ export function finishWorkout(sessionId: string, endedAt?: number): AppThunk {
 }
 
 export function discardWorkout(): AppThunk {
-  return runWorkoutTransaction((transaction, workout) => {
+  return runWorkoutTransaction(async (transaction, workout) => {
     if (workout) {
-      transaction.write(activeSessionDocument, null);
-      writeWorkoutTombstone(transaction, workout.session);
+      await endWorkout(transaction, workout, transaction.now);
     }
   });
 }

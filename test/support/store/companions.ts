@@ -1,3 +1,6 @@
+import { pick } from 'es-toolkit';
+import { getSessionHeader } from '../../../src/domain/companions/sessionHeader';
+import { findSet, listSets } from '../../../src/domain/workout/activeWorkout';
 import { collections } from '../../../src/storage/records/collections';
 import { saveRecords } from '../../../src/storage/records/writeRecords';
 import {
@@ -42,4 +45,34 @@ export function getPublishedWorkout({ services }) {
 
 export function getPublishedSchedule({ services }) {
   return JSON.parse(services.companionBridge.scheduleJson).data;
+}
+
+export async function deliverEvents({ services }, ...events) {
+  services.companionBridge.receiveEvents(...events);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** Builds an event as the watch does from the snapshot `workout`, `offsetSec` after the launch. */
+export function buildWatchEvent(workout, type, offsetSec) {
+  const { id: workoutId, sessionHeader } = workout;
+  const timestamp = START_TIME + offsetSec * 1000;
+  return { id: `event-${offsetSec}`, type, workoutId, sessionHeader, timestamp };
+}
+
+/** Builds the event that logs the set at `setIndex` of `workout`, with `values` over its target. */
+export function buildLogEvent(workout, setIndex, offsetSec, values = {}) {
+  const { exercise, set } = listSets(workout)[setIndex];
+  return {
+    ...buildWatchEvent(workout, 'log', offsetSec),
+    setId: set.id,
+    sessionExercise: exercise.sessionExercise,
+    values: { ...pick(set, ['weight', 'reps', 'seconds']), ...values },
+  };
+}
+
+/** Builds the parsed event that `receiveSetEvent` takes. */
+export function buildSetEvent(session, setId, type, timestamp) {
+  const sessionHeader = getSessionHeader(session);
+  const sessionExercise = findSet(session, setId).exercise;
+  return { type, sessionId: session.id, setId, timestamp, sessionHeader, sessionExercise };
 }

@@ -1,4 +1,5 @@
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
+import { buildSetEvent } from '../../../../test/support/store/companions';
 import { createStoreWithPlan } from '../../../../test/support/store/workoutActions';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { editSet, undoSet } from '../../../domain/workout/logSet';
@@ -27,12 +28,7 @@ function getFirstDayId() {
 }
 
 function receiveWatchSet(setId) {
-  return receiveSetEvent({
-    type: 'log',
-    sessionId: session.id,
-    setId,
-    timestamp: session.startedAt,
-  });
+  return receiveSetEvent(buildSetEvent(session, setId, 'log', session.startedAt));
 }
 
 /** Each write of one workout, in order, as the function that creates its thunk. */
