@@ -88,6 +88,9 @@ test('past workout', async ({ page }) => {
 test('loading', async ({ page }) => {
   const progress = await ProgressPage.open(page, 'History', { storage: 'slow' });
   await captureScreen(page, 'progress-history-loading');
+  await progress.selectOption('Overview');
+  await progress.scrollToHeading('Body');
+  await captureScreen(page, 'progress-overview-loading');
   await progress.selectOption('Exercises');
   await progress.pressButton('Body weight');
   await captureScreen(page, 'body-weight-loading');

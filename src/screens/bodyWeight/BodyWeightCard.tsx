@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { ChartSurface } from '../../components/charts/ChartSurface';
 import { Sparkline } from '../../components/charts/Sparkline';
-import { Skeleton } from '../../components/states/Skeleton';
+import { SkeletonChart } from '../../components/states/SkeletonChart';
 import { SkeletonGroup } from '../../components/states/SkeletonGroup';
 import { TrendLabel } from '../../components/text/TrendLabel';
 import { buildBodyWeightTrend, getBodyWeightChange } from '../../domain/bodyWeight/bodyWeightTrend';
@@ -13,7 +13,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { selectUnits } from '../../store/log/logSelectors';
 import { useGetRecentBodyWeightsQuery } from '../../store/progress/bodyWeightApi';
-import { radii, sizes } from '../../theme';
+import { sizes } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
 import { TrendCard } from '../progress/components/TrendCard';
 
@@ -41,7 +41,7 @@ export function BodyWeightCard(): ReactElement {
   if (isLoading) {
     return (
       <SkeletonGroup label="Loading body weight">
-        <Skeleton height={sizes.bodyMapLarge} radius={radii.card} />
+        <SkeletonChart variant="sparkline" />
       </SkeletonGroup>
     );
   }

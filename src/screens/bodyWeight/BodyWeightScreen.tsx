@@ -18,7 +18,7 @@ import { TIME_RANGE_LABELS } from '../../domain/statistics/timeRange';
 import { formatWeight } from '../../domain/weight/formatWeight';
 import { useSheet } from '../../hooks/useSheet';
 import { formatNumber } from '../../utils/formatNumber';
-import { ChartSkeleton } from '../progress/components/ChartSkeleton';
+import { ChartPageSkeleton } from '../progress/components/ChartPageSkeleton';
 import { GroupedList } from '../progress/components/GroupedList';
 import { ReadFailureBanner } from '../recovery/ReadFailureBanner';
 import { TrendChartCard } from '../progress/components/TrendChartCard';
@@ -89,7 +89,7 @@ export function BodyWeightScreen(): ReactElement {
       }
       onBack={navigation.goBack}
     >
-      {isLoading && <ChartSkeleton label="Loading body weight" />}
+      {isLoading && <ChartPageSkeleton label="Loading body weight" />}
       {latest ? (
         <GroupedList items={entries} header={header} renderRow={renderRow} />
       ) : (

@@ -2,11 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { PushedScreen } from '../../../components/layout/PushedScreen';
-import { Skeleton } from '../../../components/states/Skeleton';
+import { SkeletonChart } from '../../../components/states/SkeletonChart';
 import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
+import { SkeletonStatStrip } from '../../../components/states/SkeletonStatStrip';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import type { LocalDate } from '../../../domain/calendar/localDate';
-import { radii, sizes } from '../../../theme';
 import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { PeriodSwitcher } from '../components/PeriodSwitcher';
 import { TrendCharts } from './TrendCharts';
@@ -42,9 +42,9 @@ export function FoodTrendsScreen({ route }: FoodTrendsScreenProps): ReactElement
       )}
       {!days && !trends.failure && (
         <SkeletonGroup label="Loading the charts">
-          <Skeleton height={sizes.tileLarge} radius={radii.card} />
-          <Skeleton height={sizes.chartLarge} radius={radii.card} />
-          <Skeleton height={sizes.chartLarge} radius={radii.card} />
+          <SkeletonStatStrip />
+          <SkeletonChart variant="bars" />
+          <SkeletonChart variant="bars" />
         </SkeletonGroup>
       )}
       {days && (

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
 import { useGetMovementHistoryQuery } from '../../../store/progress/movementHistoryApi';
 import { progressSizes } from '../../../theme';
-import { ChartSkeleton } from '../components/ChartSkeleton';
+import { ChartPageSkeleton } from '../components/ChartPageSkeleton';
 import { DetailScreen } from '../components/DetailScreen';
 import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { ExerciseActions } from './ExerciseActions';
@@ -54,7 +54,7 @@ export function ExerciseProgress({ movementId, onBack }: ExerciseProgressProps):
         hasTwoColumns={isExpanded}
       />
     ) : (
-      <ChartSkeleton label="Loading history" />
+      <ChartPageSkeleton hasMetricPicker label="Loading history" />
     );
   }
 
