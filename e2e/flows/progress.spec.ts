@@ -54,6 +54,31 @@ test('a body weight is logged with the keyboard alone', async ({ page }) => {
   await expect(progress.getButton(/^Mon 11 Jan\s*78\.4 kg/)).toBeVisible();
 });
 
+test('scrolling the weigh-ins loads months before the range', async ({ page }) => {
+  const progress = await ProgressPage.open(page, 'Overview');
+  await progress.pressButton('Body weight');
+  await page.getByRole('heading', { name: 'Weigh-ins' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(progress.getButton(/Jul.*kg/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('a weigh-in backdated to before the range names the one it replaces', async ({ page }) => {
+  const progress = await ProgressPage.open(page, 'Overview');
+  await progress.pressButton('Body weight');
+  await progress.pressButton('Log weight');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('90');
+  await page.getByLabel('Date', { exact: true }).fill('2025-03-01');
+  await progress.pressSheetButton('Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await progress.pressButton('Log weight');
+  await page.getByLabel('Date', { exact: true }).fill('2025-03-01');
+
+  await expect(page.getByText('Replaces the 90 kg logged on this date.')).toBeVisible();
+});
+
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });

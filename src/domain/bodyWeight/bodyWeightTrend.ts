@@ -35,11 +35,16 @@ export function findNearestBodyWeight(
   return minBy(candidates, entry => Math.abs(countDaysBetween(entry.date, date))) ?? null;
 }
 
+/** Returns the first date that counts in the average of `date`. */
+export function getAverageStartDate(date: LocalDate): LocalDate {
+  return addDays(date, 1 - AVERAGE_DAY_COUNT);
+}
+
 /** Builds one point for each date of `sortedEntries`, from the last entry of that date. */
 export function buildBodyWeightTrend(sortedEntries: readonly BodyWeight[]): BodyWeightTrendPoint[] {
   const entries = uniqBy([...sortedEntries].reverse(), entry => entry.date).reverse();
   return entries.map((entry, index) => {
-    const windowStart = addDays(entry.date, 1 - AVERAGE_DAY_COUNT);
+    const windowStart = getAverageStartDate(entry.date);
     const window = entries
       .slice(Math.max(0, index + 1 - AVERAGE_DAY_COUNT), index + 1)
       .filter(({ date }) => date >= windowStart);

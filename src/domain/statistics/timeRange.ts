@@ -13,6 +13,10 @@ export const TIME_RANGE_LABELS: Record<TimeRange, string> = {
 
 const DAY_COUNTS = { '1M': 31, '3M': 92, '6M': 183, '1Y': 365 };
 
+export function getRangeStartDate(range: Exclude<TimeRange, 'All'>, today: LocalDate): LocalDate {
+  return addDays(today, -DAY_COUNTS[range]);
+}
+
 export function filterByTimeRange<T extends { date: LocalDate }>(
   items: readonly T[],
   range: TimeRange,
@@ -21,7 +25,7 @@ export function filterByTimeRange<T extends { date: LocalDate }>(
   if (range === 'All') {
     return items;
   }
-  const startDate = addDays(today, -DAY_COUNTS[range]);
+  const startDate = getRangeStartDate(range, today);
   return items.filter(item => item.date >= startDate);
 }
 

@@ -27,8 +27,8 @@ import { useBodyWeightLog } from './useBodyWeightLog';
 
 export function BodyWeightScreen(): ReactElement {
   const navigation = useNavigation();
-  const { isLoading, error, unit, today, entries, latest, points, range, setRange } =
-    useBodyWeightLog();
+  const log = useBodyWeightLog();
+  const { isLoading, error, unit, today, entries, latest, points, range } = log;
   const sheet = useSheet<BodyWeight | undefined>();
   const change = getBodyWeightChange(points, unit);
   const failureBanner = error && (
@@ -59,9 +59,12 @@ export function BodyWeightScreen(): ReactElement {
           detail: formatAverage(average, unit),
           caption: '7-day average',
         })}
-        onChangeRange={setRange}
+        onChangeRange={log.setRange}
       />
-      <SectionHeader title="Weigh-ins" caption={formatNumber(entries.length)} />
+      <SectionHeader
+        title="Weigh-ins"
+        caption={log.hasOlderMonths ? undefined : formatNumber(entries.length)}
+      />
     </>
   );
 
@@ -91,7 +94,12 @@ export function BodyWeightScreen(): ReactElement {
     >
       {isLoading && <ChartPageSkeleton label="Loading body weight" />}
       {latest ? (
-        <GroupedList items={entries} header={header} renderRow={renderRow} />
+        <GroupedList
+          items={entries}
+          header={header}
+          renderRow={renderRow}
+          onEndReached={log.loadOlderEntries}
+        />
       ) : (
         failureBanner
       )}
@@ -102,7 +110,12 @@ export function BodyWeightScreen(): ReactElement {
           message="Weigh in a few mornings a week. The 7-day average smooths out the daily swings."
         />
       )}
-      <BodyWeightSheet key={sheet.key} entry={sheet.value} entries={entries} {...sheet.props} />
+      <BodyWeightSheet
+        key={sheet.key}
+        entry={sheet.value}
+        latestEntry={latest?.entry}
+        {...sheet.props}
+      />
     </PushedScreen>
   );
 }

@@ -10,11 +10,13 @@ import { FormSheet } from '../../components/sheets/FormSheet';
 import { showToast } from '../../components/states/showToast';
 import type { BodyWeight } from '../../domain/bodyWeight/bodyWeight';
 import { createBodyWeightFormSchema } from '../../domain/bodyWeight/bodyWeightForm';
+import { getMonth } from '../../domain/calendar/localDate';
 import { formatWeight, formatWeightValue } from '../../domain/weight/formatWeight';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCurrentDate } from '../../hooks/useClockValue';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { selectUnits } from '../../store/log/logSelectors';
+import { useGetMonthBodyWeightsQuery } from '../../store/progress/bodyWeightApi';
 import {
   deleteBodyWeight,
   restoreBodyWeight,
@@ -27,14 +29,13 @@ interface BodyWeightSheetProps {
   isVisible: boolean;
   /** The entry to edit; undefined logs a new one. */
   entry: BodyWeight | undefined;
-  /** Newest first. */
-  entries: readonly BodyWeight[];
+  latestEntry: BodyWeight | undefined;
   onClose: () => void;
 }
 
 export function BodyWeightSheet({
   entry,
-  entries,
+  latestEntry,
   ...sheetProps
 }: BodyWeightSheetProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -48,9 +49,12 @@ export function BodyWeightSheet({
     resolver: zodResolver(createBodyWeightFormSchema(unit, today, entry?.date)),
   });
   const date = useController({ control, name: 'date' });
-  const replacedEntry = entries.find(
-    other => other.date === date.field.value && other.id !== entry?.id,
-  );
+  const { data: monthLog } = useGetMonthBodyWeightsQuery(getMonth(date.field.value), {
+    skip: !sheetProps.isVisible,
+  });
+  const replacedEntry = monthLog?.entries
+    .filter(other => other.date === date.field.value && other.id !== entry?.id)
+    .at(-1);
 
   const submitForm = handleSubmit(values =>
     runSave(async () => {
@@ -92,7 +96,7 @@ export function BodyWeightSheet({
           replacedEntry &&
           `Replaces the ${formatWeight(replacedEntry.weight, unit)} logged on this date.`
         }
-        placeholder={entries[0] && formatWeightValue(entries[0].weight, unit)}
+        placeholder={latestEntry && formatWeightValue(latestEntry.weight, unit)}
         autoFocus={!entry}
         inputMode="decimal"
         enterKeyHint="done"

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildWeight } from '../../../../test/builders/recordBuilders';
 import { openSegment } from '../../../../test/support/screens/progressActions';
 import { pressControl } from '../../../../test/support/renderApp';
+import { listDates } from '../../../domain/calendar/localDate';
 import { saveBodyWeight } from '../../../store/progress/bodyWeightThunks';
 
 async function logWeight(text) {
@@ -54,13 +55,26 @@ describe('the exercise page', () => {
 
 describe('Body weight', () => {
   let store;
+  let services;
 
   function saveWeight(date, weightKg) {
     return act(() => store.dispatch(saveBodyWeight({ date, weight: buildWeight(weightKg) })));
   }
 
   beforeEach(async () => {
-    ({ store } = await openSegment('Overview', 'no-plan'));
+    ({ store, services } = await openSegment('Overview', 'no-plan'));
+  });
+
+  it('reads only the keys of the last three months when it opens', async () => {
+    await saveWeight('2026-09-30', 82);
+    for (const date of listDates('2026-12-20', 20)) {
+      await saveWeight(date, 80);
+    }
+    await screen.findByRole('button', { name: /^Body weight 80/ });
+    services.keyValueStore.readKeys = [];
+    await pressControl('Body weight');
+    await screen.findByText('7-day avg');
+    expect(services.keyValueStore.readKeys).toEqual(['bodyWeights:2026-12', 'bodyWeights:2027-01']);
   });
 
   it('shows an out-of-range weight as an error at the field', async () => {

@@ -10,6 +10,7 @@ interface GroupedListProps<Item> extends Partial<TabScrollProps> {
   /** Cards above the rows. */
   header: ReactNode;
   renderRow: (item: Item) => ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A virtualised list group that scrolls with the cards above it. */

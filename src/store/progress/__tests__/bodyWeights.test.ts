@@ -7,8 +7,9 @@ let store;
 let services;
 
 function readLog() {
+  const request = { today: '2027-01-11' };
   return store
-    .dispatch(bodyWeightApi.endpoints.getBodyWeights.initiate(undefined, { forceRefetch: true }))
+    .dispatch(bodyWeightApi.endpoints.getBodyWeights.initiate(request, { forceRefetch: true }))
     .unwrap();
 }
 
