@@ -52,7 +52,7 @@ export function SavedSession({ session, onBack, onDeleted }: SavedSessionProps):
         notice && (
           <Banner
             isAnnounced
-            message={notice.message}
+            message={notice.message.replace(/ → /g, '\u00a0→\u00a0')}
             action={{ label: 'Undo', onPress: notice.onUndo }}
             onDismiss={dismissNotice}
           />

@@ -27,7 +27,7 @@ export function QuickAddSheet({ slot, onLogged, ...sheetProps }: QuickAddSheetPr
   return (
     <FoodFormSheet
       title="Quick add"
-      caption="Calories are enough. Macros are optional."
+      caption="Only calories are needed."
       submitLabel={`Add to ${meal}`}
       initialFood={{ name: 'Quick add' }}
       isSaving={isSaving}

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { StatStrip } from '../../../components/cards/StatStrip';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { StateMessage } from '../../../components/states/StateMessage';
 import { AppText } from '../../../components/text/AppText';
 import type { LocalDate } from '../../../domain/calendar/localDate';
@@ -23,6 +24,7 @@ interface TrendChartsProps {
 
 export function TrendCharts({ goals, ...chartProps }: TrendChartsProps): ReactElement {
   const { days, today } = chartProps;
+  const isNarrow = useIsNarrowLayout();
   const loggedDayCount = days.filter(day => day.isLogged).length;
   if (loggedDayCount === 0) {
     return (
@@ -41,7 +43,11 @@ export function TrendCharts({ goals, ...chartProps }: TrendChartsProps): ReactEl
       <StatStrip
         stats={[
           { label: 'Avg kcal', value: formatAverage('kcal') },
-          { label: 'Avg protein', value: formatAverage('protein'), unit: 'g' },
+          {
+            label: isNarrow ? 'Protein' : 'Avg protein',
+            value: formatAverage('protein'),
+            unit: isNarrow ? 'g avg' : 'g',
+          },
           { label: 'Logged', value: loggedDayCount, unit: `/ ${days.length}` },
         ]}
       />

@@ -71,7 +71,7 @@ export function SessionDetailsSheet({
         <DateRow value={date.field.value} onChange={date.field.onChange} />
         <TimeRow
           icon={Clock}
-          label="Start time"
+          label="Start"
           value={startTime.field.value}
           onChange={startTime.field.onChange}
         />

@@ -33,7 +33,7 @@ export function SessionExerciseMenu({ exercise, onEdit }: SessionExerciseMenuPro
   const progressionAction = {
     icon: Target,
     label: isJustToday ? 'Count towards targets' : 'Don’t count towards targets',
-    caption: 'Charts and records keep it either way',
+    caption: 'Charts and records still show it',
     onPress: (): Promise<boolean> =>
       runSave(() => applyChanges(`${name} saved`, { isJustToday: !isJustToday })),
   };

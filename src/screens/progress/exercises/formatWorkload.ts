@@ -11,5 +11,6 @@ export function formatWorkload(
   unit: WeightUnit,
 ): string {
   const metric = WORKLOAD_METRICS[loadType];
-  return `${formatCount(entry.setCount, 'set')} · ${formatMetricValue(entry[metric.field] ?? 0, metric, unit)}`;
+  const amountText = formatMetricValue(entry[metric.field] ?? 0, metric, unit);
+  return `${formatCount(entry.setCount, 'set')} · ${amountText.replace(' ', '\u00a0')}`;
 }

@@ -9,6 +9,7 @@ import { formatRecordValue, RECORD_LABELS } from '../../../domain/statistics/per
 import type { RecordResult } from '../../../domain/statistics/recordResults';
 import type { WeightUnit } from '../../../domain/weight/weight';
 import { colors } from '../../../theme';
+import { useIsListNarrow } from '../useIsListNarrow';
 
 interface RecentRecordsProps {
   /** Oldest first. */
@@ -26,6 +27,7 @@ export function RecentRecords({
   unit,
   onSelectMovement,
 }: RecentRecordsProps): ReactElement | null {
+  const isNarrow = useIsListNarrow();
   if (results.length === 0) {
     return null;
   }
@@ -37,7 +39,7 @@ export function RecentRecords({
         .map(({ movement, record }) => (
           <ListRow
             key={record.entry.id + movement.id}
-            icon={Trophy}
+            icon={isNarrow ? undefined : Trophy}
             iconColor={colors.personalRecord}
             label={movement.name}
             caption={`${formatPastDate(record.entry.date, today)} · ${RECORD_LABELS[record.kind]}`}
