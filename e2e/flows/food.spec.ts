@@ -27,6 +27,19 @@ test('the nutrition card opens today after another day was viewed', async ({ pag
   await expect(food.getButton(/^Today ·/)).toBeVisible();
 });
 
+test('a day is copied forward to tomorrow', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'no-plan' });
+  await food.pressButton('Add food to breakfast');
+  await food.pressButton('Add Egg');
+  await food.pressButton(/^Done/);
+
+  await food.pressButton('Copy a day');
+  await food.pressButton('Copy 1 food');
+  await food.pressButton('Next day');
+
+  await expect(food.getButton(/^72 kcal planned/)).toBeVisible();
+});
+
 test('a double tap on the add button logs one portion', async ({ page }) => {
   const food = await FoodPage.open(page, { scenario: 'no-plan' });
   await food.pressButton('Add food to breakfast');

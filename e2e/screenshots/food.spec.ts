@@ -18,6 +18,18 @@ test('food day and its sheets', async ({ page }) => {
   await captureScreen(page, 'food-day-scrolled');
 });
 
+test('food planned for tomorrow', async ({ page }) => {
+  const food = await FoodPage.open(page, { scenario: 'trained' });
+  await food.pressButton('Next day');
+  await food.pressButton('Copy a day');
+  await captureScreen(page, 'food-copy-day');
+  await food.pressButton(/^Copy \d+ foods/);
+  await food.getButton('Next day').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food-day-tomorrow');
+  await food.pressButton('Add food');
+  await captureScreen(page, 'food-add-tomorrow');
+});
+
 for (const scenario of ['trained', 'first-workout']) {
   test(`nutrition card for scenario=${scenario}`, async ({ page }) => {
     await openApp(page, { scenario });

@@ -1,5 +1,6 @@
-import { countBy, orderBy, sortBy, uniqBy } from 'es-toolkit';
+import { countBy, orderBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import { COMMON_FOODS } from '../../data/foods/commonFoods';
+import type { LocalDate } from '../calendar/localDate';
 import type { CustomFood, Food, FoodEntry, Meal, Portion, SavedMeal } from './food';
 import { getFoodKey } from './foodId';
 import { convertCustomFood, createPortion, extractPortion, repeatAmount } from './portion';
@@ -7,7 +8,7 @@ import { searchFoods } from './searchFoods';
 
 /** The last portion of each food that was eaten lately. */
 export interface FoodHistory {
-  /** Newest first. */
+  /** Newest first, followed by the foods that are only planned. */
   recents: Portion[];
   /** The foods eaten more than once at one meal, most often first. */
   frequents: Portion[];
@@ -25,14 +26,23 @@ export interface FoodLibrary extends FoodHistory {
   savedMeals: SavedMeal[];
 }
 
-/** Quick adds are one-offs, so they are left out. */
-export function buildFoodHistory(entries: readonly FoodEntry[], meal: Meal): FoodHistory {
+/**
+ * Quick adds are one-offs, so they are left out. An entry after `today` is planned: it changes
+ * neither the rank nor the portion of a food that was eaten.
+ */
+export function buildFoodHistory(
+  entries: readonly FoodEntry[],
+  meal: Meal,
+  today: LocalDate,
+): FoodHistory {
   const foodEntries = entries.filter(entry => getFoodKey('quick', entry.foodId) === null);
   const newestEntries = orderBy(foodEntries, ['loggedAt', 'id'], ['desc']);
-  const mealEntries = newestEntries.filter(entry => entry.meal === meal);
+  const [eatenEntries, plannedEntries] = partition(newestEntries, entry => entry.date <= today);
+  const mealEntries = eatenEntries.filter(entry => entry.meal === meal);
   const useCounts = countBy(mealEntries, entry => entry.foodId);
   const getUseCount = (portion: Portion): number => useCounts[portion.foodId] ?? 0;
-  const recents = uniqBy(newestEntries, entry => entry.foodId).map(extractPortion);
+  const rankedEntries = [...eatenEntries, ...plannedEntries];
+  const recents = uniqBy(rankedEntries, entry => entry.foodId).map(extractPortion);
   const repeatedPortions = recents.filter(portion => getUseCount(portion) > 1);
   return { recents, frequents: orderBy(repeatedPortions, [getUseCount], ['desc']) };
 }

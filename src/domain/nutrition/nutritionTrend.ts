@@ -17,6 +17,11 @@ export interface DailyTotals extends NutrientTotals {
 
 const RANGE_DAY_COUNTS: Record<TrendRange, number> = { week: 7, month: 30 };
 
+/** Limits `date` to `today`, because later entries are planned and belong in no trend. */
+export function getTrendEndDate(date: LocalDate, today: LocalDate): LocalDate {
+  return date > today ? today : date;
+}
+
 /** Periods roll instead of following the calendar, so that a Monday's chart is not empty. */
 export function getTrendPeriod(range: TrendRange, endDate: LocalDate): TrendPeriod {
   const dayCount = RANGE_DAY_COUNTS[range];

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { partition, sortBy, uniq } from 'es-toolkit';
 import {
   getMonth,
   listDates,
@@ -57,10 +57,19 @@ export async function readFoodDay(reader: DocumentReader, date: LocalDate): Prom
   return { entries, waterEntries };
 }
 
-/** Reads the latest months that have entries, so that recents survive a break from logging. */
-export async function readFoodHistory(reader: DocumentReader, meal: Meal): Promise<FoodHistory> {
-  const months = await listMonths(reader, collections.food);
-  return buildFoodHistory(await readMonthEntries(reader, months.slice(-HISTORY_MONTH_COUNT)), meal);
+/**
+ * Reads the latest months that have entries, so that recents survive a break from logging.
+ * A month after `today` is read in addition to them.
+ */
+export async function readFoodHistory(
+  reader: DocumentReader,
+  meal: Meal,
+  today: LocalDate,
+): Promise<FoodHistory> {
+  const storedMonths = await listMonths(reader, collections.food);
+  const [futureMonths, startedMonths] = partition(storedMonths, month => month > getMonth(today));
+  const months = [...startedMonths.slice(-HISTORY_MONTH_COUNT), ...futureMonths];
+  return buildFoodHistory(await readMonthEntries(reader, months), meal, today);
 }
 
 export async function readSavedFoods(reader: DocumentReader): Promise<SavedFoods> {

@@ -22,8 +22,11 @@ export const foodApi = storageApi.injectEndpoints({
         getKeyTags(food.getDocument(getMonth(date)).key, water.getDocument(getMonth(date)).key),
     }),
     // Read once per visit, not after writes, so that logging a food does not reorder the list.
-    getFoodHistory: build.query<FoodHistory, Meal>({
-      query: meal => reader => readFoodHistory(reader, meal),
+    getFoodHistory: build.query<FoodHistory, { meal: Meal; today: LocalDate }>({
+      query:
+        ({ meal, today }) =>
+        reader =>
+          readFoodHistory(reader, meal, today),
       providesTags: ['Key'],
       keepUnusedDataFor: 0,
     }),

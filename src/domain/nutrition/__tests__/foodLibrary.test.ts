@@ -3,7 +3,7 @@ import { parseBarcode } from '../foodId';
 import { buildFoodHistory, buildFoodLibrary, searchFoodLibrary } from '../foodLibrary';
 
 function createLibrary(entries, customFoods = []) {
-  const history = buildFoodHistory(entries.map(buildFoodEntry), 'dinner');
+  const history = buildFoodHistory(entries.map(buildFoodEntry), 'dinner', '2027-01-11');
   return buildFoodLibrary(history, { customFoods, savedMeals: [] });
 }
 
@@ -25,6 +25,24 @@ test('counts a food as frequent only at the meal where it repeats', () => {
   const breakfast = { foodId: 'common:egg', meal: 'breakfast' };
   const { frequents } = createLibrary([dinner, dinner, breakfast, breakfast]);
   expect(frequents).toMatchObject([{ foodId: 'common:rice' }]);
+});
+
+test('lists planned foods after the eaten ones, which keep their order and portion', () => {
+  const { recents } = createLibrary([
+    { foodId: 'common:rice', servings: 1, loggedAt: 1 },
+    { foodId: 'common:egg', loggedAt: 2 },
+    { foodId: 'common:rice', servings: 4, loggedAt: 3, date: '2027-01-12' },
+    { foodId: 'common:tofu', loggedAt: 4, date: '2027-01-12' },
+  ]);
+  expect(recents).toMatchObject([
+    { foodId: 'common:egg' },
+    { foodId: 'common:rice', servings: 1 },
+    { foodId: 'common:tofu' },
+  ]);
+});
+
+test('does not count planned entries as frequent', () => {
+  expect(createLibrary([{ date: '2027-01-11' }, { date: '2027-01-12' }]).frequents).toEqual([]);
 });
 
 test('gives a recent custom food its edited values', () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { formatDate } from '../../../domain/calendar/formatDate';
 import type { CustomFood, FoodEntry, SavedMeal } from '../../../domain/nutrition/food';
 import type { LibraryItem } from '../../../domain/nutrition/foodLibrary';
 import type { MealSlot } from '../../../domain/nutrition/meals';
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../../hooks/storeHooks';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useSheet, type SheetController } from '../../../hooks/useSheet';
 import { selectIsOnline } from '../../../store/device/deviceStatusSlice';
+import { formatNonBreakingDate } from '../components/formatNonBreakingDate';
 import { useLogItem } from '../hooks/useLogItem';
 import type { PortionSelection } from '../portion/AddPortionSheet';
 import type { LibraryCategory } from './libraryCategories';
@@ -40,7 +40,7 @@ export interface AddFoodState extends FoodLibraryState {
 export function useAddFoodScreen(slot: MealSlot): AddFoodState {
   const navigation = useNavigation();
   const today = useCurrentDate();
-  const dateText = slot.date === today ? '' : ` on ${formatDate(slot.date, 'medium')}`;
+  const dateText = slot.date === today ? '' : ` on\u00a0${formatNonBreakingDate(slot.date)}`;
   const isOnline = useAppSelector(selectIsOnline);
   const libraryState = useFoodLibrary(slot.meal);
   const { logItem } = useLogItem('toast');

@@ -6,6 +6,7 @@ import {
   type FoodLibrary,
   type SavedFoods,
 } from '../../../domain/nutrition/foodLibrary';
+import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useGetFoodHistoryQuery, useGetSavedFoodsQuery } from '../../../store/food/foodApi';
 import type { QueryFailure } from '../hooks/useFoodDay';
 
@@ -20,7 +21,8 @@ const EMPTY_HISTORY: FoodHistory = { recents: [], frequents: [] };
 const EMPTY_SAVED_FOODS: SavedFoods = { customFoods: [], savedMeals: [] };
 
 export function useFoodLibrary(meal: Meal): FoodLibraryState {
-  const historyQuery = useGetFoodHistoryQuery(meal);
+  const today = useCurrentDate();
+  const historyQuery = useGetFoodHistoryQuery({ meal, today });
   const savedQuery = useGetSavedFoodsQuery();
   const isLoading = historyQuery.isLoading || savedQuery.isLoading;
   const history = historyQuery.data ?? EMPTY_HISTORY;

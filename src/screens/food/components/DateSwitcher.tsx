@@ -5,6 +5,8 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { formatDate } from '../../../domain/calendar/formatDate';
 import { addDays, countDaysBetween, type LocalDate } from '../../../domain/calendar/localDate';
+import { getMaxFoodDate } from '../../../domain/nutrition/foodDates';
+import { formatRelativeDate } from '../../../domain/schedule/formatSchedule';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
@@ -17,9 +19,6 @@ interface DateSwitcherProps {
   onChange: (date: LocalDate) => void;
 }
 
-/** Indexed by the number of days before today. */
-const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
-
 export function DateSwitcher({
   date,
   periodName = 'day',
@@ -28,10 +27,12 @@ export function DateSwitcher({
   const { DateTimePicker } = useServices();
   const today = useCurrentDate();
   const dateSheet = useSheet();
-  const relativeName = RELATIVE_DAY_NAMES[countDaysBetween(date, today)];
+  const tomorrow = addDays(today, 1);
+  const maxDate = getMaxFoodDate(today);
+  const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
 
-  function showToday(): void {
-    onChange(today);
+  function selectDate(selectedDate: LocalDate): void {
+    onChange(selectedDate);
     dateSheet.props.onClose();
   }
 
@@ -39,9 +40,9 @@ export function DateSwitcher({
     <>
       <PeriodSwitcher
         periodName={periodName}
-        title={relativeName ?? formatDate(date, 'weekday')}
-        detail={formatDate(date, relativeName ? 'medium' : 'withYear')}
-        hasNext={date < today}
+        title={hasRelativeName ? formatRelativeDate(date, today) : formatDate(date, 'weekday')}
+        detail={formatDate(date, hasRelativeName ? 'medium' : 'withYear')}
+        hasNext={date < maxDate}
         onPrevious={() => onChange(addDays(date, -1))}
         onNext={() => onChange(addDays(date, 1))}
         onPressTitle={() => dateSheet.open()}
@@ -59,12 +60,21 @@ export function DateSwitcher({
                 label="Date"
                 mode="date"
                 value={date}
-                maximumDate={today}
+                maximumDate={maxDate}
                 onChange={onChange}
               />
             }
           />
-          <ListRow label="Go to today" isDisabled={date === today} onPress={showToday} />
+          <ListRow
+            label="Go to today"
+            isDisabled={date === today}
+            onPress={() => selectDate(today)}
+          />
+          <ListRow
+            label="Go to tomorrow"
+            isDisabled={date === tomorrow}
+            onPress={() => selectDate(tomorrow)}
+          />
         </ListGroup>
       </Sheet>
     </>

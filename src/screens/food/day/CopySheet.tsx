@@ -6,9 +6,9 @@ import { FieldError } from '../../../components/forms/FieldError';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { AppText } from '../../../components/text/AppText';
 import { SectionHeader } from '../../../components/text/SectionHeader';
-import { formatDate } from '../../../domain/calendar/formatDate';
-import { addDays, type LocalDate } from '../../../domain/calendar/localDate';
+import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { Meal } from '../../../domain/nutrition/food';
+import { getDefaultCopyDates } from '../../../domain/nutrition/foodDates';
 import { formatPortionsSummary } from '../../../domain/nutrition/portion';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import type { SheetVisibility } from '../../../hooks/useSheet';
@@ -17,6 +17,7 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { DateSwitcher } from '../components/DateSwitcher';
+import { formatNonBreakingDate } from '../components/formatNonBreakingDate';
 import { MealPicker } from '../components/MealPicker';
 import { useFoodDay } from '../hooks/useFoodDay';
 import { useUndoableAction } from '../hooks/useUndoableAction';
@@ -32,12 +33,11 @@ export interface CopyRequest {
 
 type CopySheetProps = SheetVisibility & CopyRequest;
 
-/** Starts by copying a logged past day to today, and otherwise the day before into the open one. */
 export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetProps): ReactElement {
   const today = useCurrentDate();
-  const isOpenDaySource = hasEntries && date !== today;
-  const [sourceDate, setSourceDate] = useState(isOpenDaySource ? date : addDays(date, -1));
-  const [targetDate, setTargetDate] = useState(isOpenDaySource ? today : date);
+  const defaultDates = getDefaultCopyDates(date, hasEntries, today);
+  const [sourceDate, setSourceDate] = useState(defaultDates.sourceDate);
+  const [targetDate, setTargetDate] = useState(defaultDates.targetDate);
   const [sourceMeal, setSourceMeal] = useState(meal);
   const [targetMeal, setTargetMeal] = useState(meal);
   const { day, failure } = useFoodDay(sourceDate);
@@ -53,7 +53,7 @@ export function CopySheet({ date, meal, hasEntries, ...sheetProps }: CopySheetPr
       date: targetDate,
       meal: targetMeal ?? entry.meal,
     }));
-    const message = `Copied ${countText} to ${formatDate(targetDate, 'medium')}`;
+    const message = `Copied ${countText} to ${formatNonBreakingDate(targetDate)}`;
     void runThunk(addFoodEntries(copies), message, sheetProps.onClose);
   }
 

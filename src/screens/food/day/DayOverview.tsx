@@ -4,6 +4,7 @@ import { Skeleton } from '../../../components/states/Skeleton';
 import { SkeletonGroup } from '../../../components/states/SkeletonGroup';
 import type { LocalDate } from '../../../domain/calendar/localDate';
 import type { NutritionGoals } from '../../../domain/nutrition/nutrients';
+import { useCurrentDate } from '../../../hooks/useClockValue';
 import { foodSizes, radii, spacing } from '../../../theme';
 import { ReadFailureBanner } from '../../recovery/ReadFailureBanner';
 import { DateSwitcher } from '../components/DateSwitcher';
@@ -26,6 +27,8 @@ export function DayOverview({
   onChangeDate,
   onEditGoals,
 }: DayOverviewProps): ReactElement {
+  const today = useCurrentDate();
+  const isFuture = date > today;
   return (
     <View style={styles.overview}>
       <DateSwitcher date={date} onChange={onChangeDate} />
@@ -38,8 +41,16 @@ export function DayOverview({
       )}
       {day && (
         <>
-          <DaySummaryCard entries={day.entries} goals={goals} onEditGoals={onEditGoals} />
-          <WaterCard date={date} entries={day.waterEntries} />
+          <DaySummaryCard
+            entries={day.entries}
+            goals={goals}
+            isFuture={isFuture}
+            onEditGoals={onEditGoals}
+          />
+          {/* Water logged in a time zone further east can be dated tomorrow. */}
+          {(!isFuture || day.waterEntries.length > 0) && (
+            <WaterCard date={date} entries={day.waterEntries} />
+          )}
         </>
       )}
     </View>

@@ -27,10 +27,16 @@ import { NUTRIENT_COLORS } from '../components/nutrientColors';
 interface DaySummaryCardProps {
   entries: readonly FoodEntry[];
   goals: NutritionGoals;
+  isFuture: boolean;
   onEditGoals: () => void;
 }
 
-export function DaySummaryCard({ entries, goals, onEditGoals }: DaySummaryCardProps): ReactElement {
+export function DaySummaryCard({
+  entries,
+  goals,
+  isFuture,
+  onEditGoals,
+}: DaySummaryCardProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const totals = sumNutrients(entries);
   const remainder = goals.kcal === null ? undefined : getGoalRemainder(totals.kcal, goals.kcal);
@@ -56,7 +62,7 @@ export function DaySummaryCard({ entries, goals, onEditGoals }: DaySummaryCardPr
             color={colors.textData}
             maxFontSizeMultiplier={maxFontScales.fixed}
           >
-            {`kcal ${remainder?.direction ?? 'eaten'}`}
+            {`kcal ${remainder?.direction ?? (isFuture ? 'planned' : 'eaten')}`}
           </AppText>
         </ProgressRing>
         <View style={[styles.details, isNarrow ? styles.stackedDetails : styles.sideDetails]}>

@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
-import { formatDate } from '../../../domain/calendar/formatDate';
 import type { FoodEntry } from '../../../domain/nutrition/food';
 import type { FoodDetails } from '../../../domain/nutrition/foodForm';
 import { extractPortion } from '../../../domain/nutrition/portion';
@@ -11,6 +10,7 @@ import { useSheet, type SheetVisibility } from '../../../hooks/useSheet';
 import { deleteFoodEntries, updateFoodEntry } from '../../../store/food/foodThunks';
 import { colors } from '../../../theme';
 import { DateSwitcher } from '../components/DateSwitcher';
+import { formatNonBreakingDate } from '../components/formatNonBreakingDate';
 import { FieldRow } from '../forms/FieldRow';
 import { FoodFormSheet } from '../forms/FoodFormSheet';
 import { useUndoableAction } from '../hooks/useUndoableAction';
@@ -31,7 +31,7 @@ export function EditEntrySheet({ entry, ...sheetProps }: EditEntrySheetProps): R
     const message =
       changes.date === entry.date
         ? `Updated ${changes.name}`
-        : `Moved ${changes.name} to ${formatDate(changes.date, 'medium')}`;
+        : `Moved ${changes.name} to ${formatNonBreakingDate(changes.date)}`;
     void runThunk(updateFoodEntry(entry, changes), message, sheetProps.onClose);
   }
 

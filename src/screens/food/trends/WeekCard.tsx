@@ -8,7 +8,11 @@ import { AppText } from '../../../components/text/AppText';
 import { Figure } from '../../../components/text/Figure';
 import { Overline } from '../../../components/text/Overline';
 import type { LocalDate } from '../../../domain/calendar/localDate';
-import { calculateDailyAverage, getTrendPeriod } from '../../../domain/nutrition/nutritionTrend';
+import {
+  calculateDailyAverage,
+  getTrendEndDate,
+  getTrendPeriod,
+} from '../../../domain/nutrition/nutritionTrend';
 import { formatKcal } from '../../../domain/nutrition/portion';
 import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useGetDailyTotalsQuery } from '../../../store/food/foodApi';
@@ -18,11 +22,12 @@ interface WeekCardProps {
   date: LocalDate;
 }
 
-/** The calories of the seven days up to `date`. Opens the trends. */
+/** The calories of the seven days up to `date`, or up to today if that is earlier. Opens the trends. */
 export function WeekCard({ date }: WeekCardProps): ReactElement {
   const navigation = useNavigation();
   const today = useCurrentDate();
-  const { data, error } = useGetDailyTotalsQuery(getTrendPeriod('week', date));
+  const endDate = getTrendEndDate(date, today);
+  const { data, error } = useGetDailyTotalsQuery(getTrendPeriod('week', endDate));
   // After an error, `data` still holds the previous period.
   const days = data && !error ? data : [];
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { addDays, type LocalDate } from '../../../domain/calendar/localDate';
 import type { NutritionGoals } from '../../../domain/nutrition/nutrients';
 import {
+  getTrendEndDate,
   getTrendPeriod,
   type DailyTotals,
   type TrendRange,
@@ -31,7 +32,8 @@ export function useFoodTrends(initialEndDate: LocalDate): FoodTrendsState {
   const navigation = useNavigation();
   const today = useCurrentDate();
   const [range, setRange] = useState<TrendRange>('week');
-  const [endDate, setEndDate] = useState(initialEndDate);
+  const [selectedDate, setSelectedDate] = useState(initialEndDate);
+  const endDate = getTrendEndDate(selectedDate, today);
   const period = getTrendPeriod(range, endDate);
   const { currentData, error } = useGetDailyTotalsQuery(period);
   return {
@@ -43,10 +45,7 @@ export function useFoodTrends(initialEndDate: LocalDate): FoodTrendsState {
     days: error ? undefined : currentData,
     failure: error,
     setRange,
-    shiftPeriod(direction) {
-      const shiftedDate = addDays(endDate, direction * period.dayCount);
-      setEndDate(shiftedDate > today ? today : shiftedDate);
-    },
+    shiftPeriod: direction => setSelectedDate(addDays(endDate, direction * period.dayCount)),
     goBack: () => navigation.goBack(),
   };
 }

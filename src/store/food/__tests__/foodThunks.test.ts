@@ -64,6 +64,13 @@ test('recents read only the last three months that have entries', async () => {
     '2025-03-01',
     '2026-06-01',
   ]);
-  await readFoodHistory(database, 'dinner');
+  await readFoodHistory(database, 'dinner', '2027-01-11');
   expect(services.keyValueStore.readKeys).toEqual(['food:2025-02', 'food:2025-03', 'food:2026-06']);
+});
+
+test('recents read a future month in addition to the last three', async () => {
+  const months = ['2026-11', '2026-12', '2027-01', '2027-02'];
+  const { database, services } = await createFoodLog(months.map(month => `${month}-01`));
+  await readFoodHistory(database, 'dinner', '2027-01-31');
+  expect(services.keyValueStore.readKeys).toEqual(months.map(month => `food:${month}`));
 });
