@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { getButton, openPlanner } from '../support/plannerPages';
-import { test } from '../support/test';
+import { openApp, test } from '../support/test';
 
 const FREE_LIFTER = { scenario: 'two-workouts', planner: 'draft' };
 const REQUEST_TEXT =
@@ -64,6 +64,13 @@ for (const planner of ['unavailable', 'limit', 'unusable', '402']) {
     await captureScreen(page, `planner-${planner}`);
   });
 }
+
+test('hosted provider with Pro', async ({ page }) => {
+  await openApp(page, { ...FREE_LIFTER, billing: 'active' });
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^AI provider/).click();
+  await captureScreen(page, 'planner-provider-pro');
+});
 
 test('own provider', async ({ page }) => {
   await openPlanner(page, { ...FREE_LIFTER, planner: 'rejected-key' });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { DiscardChangesSheet } from '../../components/sheets/DiscardChangesSheet';
 import { Banner } from '../../components/states/Banner';
-import { StateMessage } from '../../components/states/StateMessage';
+import { HostedDetails } from './components/HostedDetails';
 import { ProviderControl } from './components/ProviderControl';
 import { ProviderFields } from './components/ProviderFields';
 import { useProviderForm } from './useProviderForm';
@@ -24,16 +23,7 @@ export function AiProviderScreen(): ReactElement {
   return (
     <PushedScreen title="AI provider" onBack={() => navigation.goBack()} footer={footer}>
       <ProviderControl />
-      {form.isOwnSelected ? (
-        <ProviderFields form={form} />
-      ) : (
-        <StateMessage
-          variant="hero"
-          icon={Sparkles}
-          title="Nothing to set up"
-          message="The hosted planner needs no key and no account. You see what will be sent before every request."
-        />
-      )}
+      {form.isOwnSelected ? <ProviderFields form={form} /> : <HostedDetails />}
       <DiscardChangesSheet {...form.guard.sheetProps} />
     </PushedScreen>
   );

@@ -33,7 +33,7 @@ export function SyncFailureRow({ failure }: SyncFailureRowProps): ReactElement {
       onPress: () => accountSheet.open(),
     },
     failed: {
-      label: 'Try again now',
+      label: 'Retry',
       caption: 'Nothing was lost. Ironsage also keeps trying.',
       onPress: () => dispatch(syncRequested()),
     },

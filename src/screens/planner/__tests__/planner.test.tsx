@@ -131,6 +131,33 @@ describe('draft', () => {
   });
 });
 
+describe('hosted provider settings', () => {
+  async function openProviderSettings(scenario) {
+    await renderApp({ scenario });
+    await pressControl('Settings');
+    await pressControl(/^AI provider/);
+    await screen.findByText('Never sent');
+  }
+
+  it.each([
+    ['first-workout', /Free for 3 more workouts\./],
+    ['two-workouts', /Free for 1 more workout\./],
+  ])('counts the free workouts and omits Pro in the %s scenario', async (scenario, expected) => {
+    await openProviderSettings(scenario);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText(/\bPro\b/)).toBeNull();
+  });
+
+  it('leads to the Pro page after the third workout', async () => {
+    await openProviderSettings('trained');
+
+    await pressControl(/^Ironsage Pro/);
+
+    expect(await screen.findByText('Hosted planning needs Pro')).toBeOnTheScreen();
+  });
+});
+
 describe('own provider', () => {
   it('offers the provider settings when the key is rejected', async () => {
     await renderWithOwnKey('rejected-key');

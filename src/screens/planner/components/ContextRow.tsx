@@ -2,7 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { ListItem, type ListItemProps } from '../../../components/lists/ListItem';
 import { AppText } from '../../../components/text/AppText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/storeHooks';
@@ -13,6 +14,7 @@ import type { RequestRow } from '../describeRequest';
 export function ContextRow({ label, icon: Icon, value, part }: RequestRow): ReactElement {
   const dispatch = useAppDispatch();
   const excludedParts = useAppSelector(selectExcludedParts);
+  const isNarrow = useIsNarrowLayout();
   const isIncluded = !part || !excludedParts.includes(part);
   const CheckboxIcon = isIncluded ? SquareCheck : Square;
   const checkboxProps: Partial<ListItemProps> | undefined = part && {
@@ -23,14 +25,16 @@ export function ContextRow({ label, icon: Icon, value, part }: RequestRow): Reac
   return (
     <ListItem style={styles.row} {...checkboxProps}>
       <Icon size={iconSizes.row} color={colors.textChart} />
-      <AppText variant="caption">{label}</AppText>
-      <AppText
-        variant={isIncluded ? 'captionStrong' : 'caption'}
-        align="right"
-        style={styles.value}
-      >
-        {isIncluded ? value : 'Left out'}
-      </AppText>
+      <View style={isNarrow ? styles.stackedText : styles.inlineText}>
+        <AppText variant="caption">{label}</AppText>
+        <AppText
+          variant={isIncluded ? 'captionStrong' : 'caption'}
+          align={isNarrow ? 'left' : 'right'}
+          style={!isNarrow && styles.value}
+        >
+          {isIncluded ? value : 'Left out'}
+        </AppText>
+      </View>
       {part ? (
         <CheckboxIcon
           size={iconSizes.row}
@@ -45,5 +49,7 @@ export function ContextRow({ label, icon: Icon, value, part }: RequestRow): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, gap: spacing.cardGap },
+  stackedText: { flex: 1 },
+  inlineText: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap },
   value: { flex: 1 },
 });

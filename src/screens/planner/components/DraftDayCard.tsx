@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { BodyThumbnail } from '../../../components/graphics/BodyThumbnail';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow, type ListRowProps } from '../../../components/lists/ListRow';
 import { formatWeekday } from '../../../domain/calendar/formatDate';
@@ -22,6 +23,7 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
   const { day, kind, notes, exercises } = change;
   const isCollapsible = isAdjustment && kind === 'unchanged';
   const [isExpanded, setIsExpanded] = useState(false);
+  const separator = useIsNarrowLayout() && isAdjustment ? '\n' : ' · ';
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const headerProps: Partial<ListRowProps> = isCollapsible
     ? {
@@ -42,7 +44,7 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
           <BodyThumbnail {...getTrainedMuscles(day.exercises.map(({ movement }) => movement))} />
         }
         label={day.name}
-        caption={[...facts, ...notes].join(' · ')}
+        caption={[...facts, ...notes].join(separator)}
         hasChevron={false}
         {...headerProps}
       />

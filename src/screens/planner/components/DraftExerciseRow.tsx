@@ -9,7 +9,7 @@ import type { ExerciseChange } from '../../../domain/planner/planChanges';
 import { formatSetScheme } from '../../../domain/program/formatExercise';
 import type { ProgramDay } from '../../../domain/program/program';
 import { formatLoad } from '../../../domain/session/formatSet';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { ChangeTag } from './ChangeTag';
 
 interface DraftExerciseRowProps {
@@ -34,9 +34,13 @@ export function DraftExerciseRow({
     <ListItem>
       <MuscleStripe muscleGroup={movement.muscleGroup} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" style={isRemoved && styles.removed}>
-          {movement.name}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" style={[styles.text, isRemoved && styles.removed]}>
+            {movement.name}
+          </AppText>
+          {pair && <SupersetTag letter={pair[0] === exercise.id ? 'A' : 'B'} />}
+          <ChangeTag kind={change.kind} />
+        </View>
         <AppText variant="caption">{facts.join(' · ')}</AppText>
         {change.notes.map(note => (
           <AppText key={note} variant="captionStrong" color={colors.textChart}>
@@ -44,13 +48,12 @@ export function DraftExerciseRow({
           </AppText>
         ))}
       </View>
-      {pair && <SupersetTag letter={pair[0] === exercise.id ? 'A' : 'B'} />}
-      <ChangeTag kind={change.kind} />
     </ListItem>
   );
 }
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   removed: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 });

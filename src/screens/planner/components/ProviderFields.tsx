@@ -43,7 +43,7 @@ export function ProviderFields({ form }: ProviderFieldsProps): ReactElement {
             role="radio"
             aria-checked={presetId === form.presetId}
             label={PROVIDER_PRESETS[presetId].label}
-            caption={PROVIDER_PRESETS[presetId].baseUrl || 'Any OpenAI-compatible HTTPS endpoint'}
+            caption={PROVIDER_PRESETS[presetId].baseUrl || 'OpenAI-compatible, over HTTPS'}
             trailing={<CheckDisc isChecked={presetId === form.presetId} />}
             hasChevron={false}
             onPress={() => form.selectPreset(presetId)}

@@ -18,14 +18,14 @@ const BENEFITS = [
   {
     icon: Sparkles,
     title: 'Any program you ask for',
-    caption: 'Built around your days and equipment',
+    caption: 'Fits your days and equipment',
   },
   {
     icon: RefreshCw,
     title: 'Adapts as you train',
-    caption: 'Each draft starts from your latest lifts',
+    caption: 'Starts from your latest lifts',
   },
-  { icon: KeyRound, title: 'No key needed', caption: 'Nothing to set up, still no account' },
+  { icon: KeyRound, title: 'No key needed', caption: 'No setup, still no account' },
 ];
 
 export function ProBenefits({ variant }: ProBenefitsProps): ReactElement {

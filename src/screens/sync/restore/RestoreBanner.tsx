@@ -26,11 +26,9 @@ export function RestoreBanner(): ReactElement | null {
         isAnnounced={!log.isEnabled}
         tone="success"
         icon={icon}
-        title={title}
+        title={log.isEnabled ? title : undefined}
         message={
-          log.isEnabled
-            ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far`
-            : 'Bring it to this phone.'
+          log.isEnabled ? `${formatCount(log.pulledRecordCount, 'entry', 'entries')} so far` : title
         }
         action={{
           label: log.isEnabled ? 'View' : 'Restore',

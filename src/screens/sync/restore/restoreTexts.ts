@@ -46,7 +46,7 @@ export const RESTORE_TEXTS: Record<RestorePhase, RestoreText> = {
   restoring: {
     icon: CloudDownload,
     title: 'Restoring your log',
-    message: 'You can leave this screen. If you close the app, it carries on next time.',
+    message: 'You can leave this screen. Closing the app only pauses it.',
     actionLabel: 'Restoring',
   },
   completed: {
