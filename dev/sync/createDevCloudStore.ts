@@ -5,7 +5,11 @@ import { decodeHex, encodeHex } from '../../src/storage/photos/photoKeys';
 import { createStore } from '../../src/store/createStore';
 import { launchApp } from '../../src/store/persistence/storageThunks';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { createFakeCloudStore, type FakeCloud } from '../../test/fakes/sync/fakeCloudStore';
+import {
+  createFakeCloudStore,
+  resetEncryptionKeys,
+  type FakeCloud,
+} from '../../test/fakes/sync/fakeCloudStore';
 import type { DevContext } from '../DevContext';
 import { seedScenario } from '../scenarios/seedScenario';
 import { syncWholeLog } from './syncWholeLog';
@@ -42,6 +46,11 @@ export function createDevCloudStore({ base, parameters, standInStore }: DevConte
       store.cloud = parseCloud(text);
     } else if (mode === 'found' || mode === 'slow') {
       store.cloud = await createPreviousPhoneCloud();
+    }
+    if (mode === 'key-reset') {
+      resetEncryptionKeys(store.cloud);
+    } else if (mode === 'deleted') {
+      store.cloud = {};
     }
   });
 

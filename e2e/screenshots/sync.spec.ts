@@ -78,6 +78,22 @@ test('photo sync', async ({ page }) => {
   await captureScreen(page, 'sync-photos-turn-off');
 });
 
+for (const cloud of ['key-reset', 'deleted']) {
+  test(`photo sync after cloud=${cloud}`, async ({ page }) => {
+    await unlockPhotos(page, { scenario: 'no-plan' });
+    await pressButton(page, 'Photo settings');
+    await page.getByRole('switch', { name: /^Photo sync/ }).click();
+    await page.getByText(/^Synced at/).waitFor();
+    await openApp(page, { scenario: 'no-plan', cloud, now: '2027-03-01T17:42:00Z' });
+    await scrollToText(page, /^Photo sync (paused|is off)/);
+    await captureScreen(page, `sync-photos-${cloud}-today`);
+    await pressButton(page, 'Fix');
+    await pressButton(page, 'Unlock');
+    await page.getByRole('switch', { name: /^Photo sync/ }).waitFor();
+    await captureScreen(page, `sync-photos-${cloud}`);
+  });
+}
+
 test('health context', async ({ page }) => {
   await openSettings(page);
   await page.getByRole('switch', { name: 'Health sync' }).click();

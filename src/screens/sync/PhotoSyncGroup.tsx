@@ -17,6 +17,7 @@ import {
   setShowOnTV,
 } from '../../store/sync/syncSettingsThunks';
 import { colors } from '../../theme';
+import { PhotoSyncNotice } from './PhotoSyncNotice';
 import { SyncFailureRow } from './SyncFailureRow';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -29,6 +30,7 @@ export function PhotoSyncGroup(): ReactElement {
   const { runSave } = useSaveAction();
   return (
     <>
+      <PhotoSyncNotice />
       <ListGroup title="iCloud">
         <SwitchRow
           icon={Cloud}
@@ -45,7 +47,7 @@ export function PhotoSyncGroup(): ReactElement {
           icon={Tv}
           iconColor={colors.textChart}
           label="Show on TV"
-          caption={photoSync ? 'On an Apple TV with your account' : 'Needs photo sync'}
+          caption={photoSync ? 'On your Apple TV' : 'Needs photo sync'}
           isDisabled={!photoSync}
           value={showOnTV}
           onChange={isEnabled => runSave(() => dispatch(setShowOnTV(isEnabled)))}

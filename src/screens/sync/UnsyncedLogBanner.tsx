@@ -10,9 +10,10 @@ import { useServices } from '../../hooks/useServices';
 import { selectBlockingFailure, selectHasSyncOffer } from '../../store/sync/syncSelectors';
 import { setLogSync } from '../../store/sync/syncSettingsThunks';
 import { syncOfferDismissed } from '../../store/sync/syncSlice';
+import { UnsyncedPhotosBanner } from './UnsyncedPhotosBanner';
 
-/** Warns that workouts are not reaching iCloud, because sync is off or blocked. */
-export function UnsyncedLogBanner(): ReactElement | null {
+/** Warns that workouts are not reaching iCloud, or else that photos are not. */
+export function UnsyncedLogBanner(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { cloudStore } = useServices();
@@ -31,7 +32,7 @@ export function UnsyncedLogBanner(): ReactElement | null {
     );
   }
   if (!hasSyncOffer || !cloudStore.isSupported) {
-    return null;
+    return <UnsyncedPhotosBanner />;
   }
   return (
     <Banner

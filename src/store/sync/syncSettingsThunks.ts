@@ -3,10 +3,11 @@ import { setLogSyncEnabled } from '../../storage/sync/log/logQueue';
 import {
   isPhotoSyncEnabled,
   queueShowOnTV,
-  restartPhotoSync,
+  startPhotoSync,
   stopPhotoSync,
   type CloudCopiesAction,
 } from '../../storage/sync/photos/photoSyncSettings';
+import { photoSyncStateDocument, updateDocument } from '../../storage/sync/syncDocuments';
 import { readSyncState, unbindAccount, type StoredSyncState } from '../../storage/sync/syncState';
 import { deviceSettingsChanged } from '../device/deviceSettingsSlice';
 import type { AppThunk } from '../types';
@@ -43,7 +44,13 @@ export function setLogSync(isEnabled: boolean): AppThunk {
 }
 
 export function enablePhotoSync(): AppThunk {
-  return changeSyncSettings(transaction => restartPhotoSync(transaction, true));
+  return changeSyncSettings(startPhotoSync);
+}
+
+export function dismissPhotoZoneDeletion(): AppThunk {
+  return changeSyncSettings(transaction =>
+    updateDocument(transaction, photoSyncStateDocument, { wasZoneDeleted: false }),
+  );
 }
 
 export function disablePhotoSync(cloudCopiesAction: CloudCopiesAction): AppThunk {

@@ -29,6 +29,13 @@ export interface FakeCloudStore extends CloudStore {
   setAccountId(accountId: string | null): void;
 }
 
+/** Resets the iCloud Keychain, which destroys the records of every existing zone. */
+export function resetEncryptionKeys(cloud: FakeCloud): void {
+  for (const zone of Object.values(cloud)) {
+    Object.assign(zone, { isKeyReset: true, changeLog: [], records: {} });
+  }
+}
+
 export function createFakeCloudStore(connectivity: Connectivity): FakeCloudStore {
   const accountChanges = createEmitter<void>();
   let accountId: string | null = 'account-1';
@@ -49,8 +56,8 @@ export function createFakeCloudStore(connectivity: Connectivity): FakeCloudStore
 
   function getZone(name: CloudZone): FakeZone {
     const zone = store.cloud[`${accountId}/${name}`];
-    if (!zone) {
-      throw new CloudError('zoneNotFound');
+    if (!zone || zone.isKeyReset) {
+      throw new CloudError(zone ? 'encryptionKeyReset' : 'zoneNotFound');
     }
     return zone;
   }
@@ -80,7 +87,9 @@ export function createFakeCloudStore(connectivity: Connectivity): FakeCloudStore
       }),
     deleteZone: zone =>
       sendRequest('deleteZone', () => {
-        getZone(zone);
+        if (!store.cloud[`${accountId}/${zone}`]) {
+          throw new CloudError('zoneNotFound');
+        }
         delete store.cloud[`${accountId}/${zone}`];
       }),
     fetchChanges: (zone, token) =>

@@ -13,6 +13,8 @@ export interface FakeZone {
   id: string;
   /** The record name of each write. A record's `sequence` is the index of its latest write. */
   changeLog: string[];
+  /** Set by a key reset. The zone rejects each record request until it is deleted. */
+  isKeyReset?: boolean;
   records: Record<string, { payload: string; assets: CloudAssets; sequence: number }>;
 }
 

@@ -1,11 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { syncWholeLog } from '../../../../dev/sync/syncWholeLog';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { resetEncryptionKeys } from '../../../../test/fakes/sync/fakeCloudStore';
 import { createTestStore, stopStore } from '../../../../test/support/createTestStore';
 import { acceptDefaultAnswers } from '../../../../test/support/screens/onboardingActions';
 import { openUnlockedVault } from '../../../../test/support/screens/photoActions';
 import { pressControl, relaunchApp, renderApp } from '../../../../test/support/renderApp';
-import { getCloudRecords, interceptRequest } from '../../../../test/support/storage/syncDevice';
+import { createDeviceWithSets } from '../../../../test/support/storage/photoSupport';
+import {
+  createSyncDevice,
+  getCloudRecords,
+  interceptRequest,
+  listCloudSetIds,
+  syncInOrder,
+} from '../../../../test/support/storage/syncDevice';
 import { CloudError } from '../../../services/sync/CloudError';
 import { unsupportedSyncServices } from '../../../services/sync/SyncServices';
 import { searchFoodDatabase } from '../../../store/food/searchFoodDatabase';
@@ -188,6 +196,45 @@ describe('Today', () => {
   });
 });
 
+describe('photo sync that stopped by itself', () => {
+  function deletePhotoZone(cloud) {
+    delete cloud['account-1/photos'];
+  }
+
+  async function renderAfterCloudChange(changeCloud) {
+    const phone = createSyncDevice({}, await createDeviceWithSets(1));
+    const tablet = createSyncDevice(phone.cloud);
+    await phone.enablePhotoSync();
+    await tablet.enablePhotoSync();
+    await syncInOrder(tablet, phone);
+    changeCloud(phone.cloud);
+    await renderApp({ services: phone.services });
+    return phone;
+  }
+
+  test.each([
+    ['Upload now', resetEncryptionKeys],
+    ['Turn on photo sync', deletePhotoZone],
+  ])('leads from Today to "%s", which uploads the photos', async (label, changeCloud) => {
+    const phone = await renderAfterCloudChange(changeCloud);
+    await pressControl('Fix');
+    await pressControl('Unlock');
+
+    await pressControl(label);
+
+    expect(await screen.findByText('Synced at 17:42')).toBeOnTheScreen();
+    expect(listCloudSetIds(phone)).toHaveLength(1);
+  });
+
+  test('hides the warning about a deleted zone when it is dismissed', async () => {
+    await renderAfterCloudChange(deletePhotoZone);
+
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText(/^Photo sync is off/)).toBeNull();
+  });
+});
+
 describe('photo settings', () => {
   test('Show on TV is disabled without photo sync', async () => {
     await openUnlockedVault();
@@ -198,8 +245,8 @@ describe('photo settings', () => {
   });
 
   test.each([
-    [/^Keep the iCloud copies/, ['account-1/photos']],
-    [/^Delete the iCloud copies/, []],
+    [/^Keep the iCloud copies/, ['account-1/photoTombstones', 'account-1/photos']],
+    [/^Delete the iCloud copies/, ['account-1/photoTombstones']],
   ])('turning photo sync off with %s leaves the zones %j', async (choice, expected) => {
     const { services } = await openUnlockedVault();
     await pressControl('Photo settings');
