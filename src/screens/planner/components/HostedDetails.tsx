@@ -31,7 +31,7 @@ export function HostedDetails(): ReactElement {
           <ListRow
             icon={Sparkles}
             label="Ready to plan"
-            caption={`No key or account needed. Free for ${formatCount(remainingWorkoutCount, 'more workout')}.`}
+            caption={`No key or account needed.\nFree for ${formatCount(remainingWorkoutCount, 'more workout')}.`}
           />
         ) : (
           <ProRow />
