@@ -2,10 +2,16 @@ import { readFile, stat } from 'node:fs/promises';
 import type { ImportOptions, ImportQuestion } from '../src/domain/import/importedHistory';
 import { checkFileSize, parseLogFile } from '../src/domain/import/parseLogFile';
 import { getErrorMessage } from '../src/utils/getErrorMessage';
+import { applyMarkerOption, type KindsByMarker } from './markerOption';
 import { buildBackupLog, buildCsvLog, type TrainingLog } from './TrainingLog';
 import { UsageError } from './UsageError';
 
 export type LoadLog = () => Promise<TrainingLog>;
+
+interface LoadOptions extends ImportOptions {
+  kindsByMarker?: KindsByMarker;
+  onWarning(message: string): void;
+}
 
 function describeQuestion({ option, lineNumber, example }: ImportQuestion): string {
   return option === 'unit'
@@ -16,7 +22,7 @@ function describeQuestion({ option, lineNumber, example }: ImportQuestion): stri
 async function parseLog(
   text: string,
   modifiedAt: number,
-  options: ImportOptions,
+  options: LoadOptions,
 ): Promise<TrainingLog> {
   const result = await parseLogFile(text, options);
   switch (result.status) {
@@ -27,12 +33,15 @@ async function parseLog(
     case 'backup':
       return buildBackupLog(result.backup.records, Date.parse(result.backup.exportedAt));
     case 'history':
-      return buildCsvLog(result.history, modifiedAt);
+      return buildCsvLog(
+        applyMarkerOption(result.history, options.kindsByMarker, options.onWarning),
+        modifiedAt,
+      );
   }
 }
 
 /** Creates a loader that parses the file at `path` again only after it changes. */
-export function createLogLoader(path: string, options: ImportOptions): LoadLog {
+export function createLogLoader(path: string, options: LoadOptions): LoadLog {
   let cache: { version: string; log: TrainingLog } | undefined;
 
   function throwReadError(error: unknown): never {

@@ -7,6 +7,7 @@ import type { ImportOptions } from '../src/domain/import/importedHistory';
 import { weightUnitSchema } from '../src/domain/weight/weight';
 import { escapeControlCharacters } from './formatTable';
 import { createLogLoader, type LoadLog } from './loadLog';
+import { parseMarkerOption, type KindsByMarker } from './markerOption';
 import { ALL_QUERIES } from './queries/allQueries';
 import type { Query } from './queries/Query';
 import { UsageError } from './UsageError';
@@ -18,17 +19,22 @@ interface Output {
 
 interface GlobalOptions extends ImportOptions {
   logFile?: string;
+  setMarker?: KindsByMarker;
   json?: boolean;
 }
 
-function openLog(program: Command): LoadLog {
+function openLog(program: Command, { writeErr }: Output): LoadLog {
   const options = program.opts<GlobalOptions>();
   // Commander's `requiredOption` would report this in place of a mistyped command.
   if (!options.logFile) {
     throw new UsageError('Pass --log-file with the path of a backup or a CSV.');
   }
   // `npm run` moves to the package's directory and keeps the caller's in INIT_CWD.
-  return createLogLoader(resolve(process.env.INIT_CWD ?? '.', options.logFile), options);
+  return createLogLoader(resolve(process.env.INIT_CWD ?? '.', options.logFile), {
+    ...options,
+    kindsByMarker: options.setMarker,
+    onWarning: message => writeErr(`warning: ${escapeControlCharacters(message)}\n`),
+  });
 }
 
 function parseValue(schema: z.core.$ZodType, text: string): unknown {
@@ -39,7 +45,7 @@ function parseValue(schema: z.core.$ZodType, text: string): unknown {
   return result.data;
 }
 
-function addQueryCommand(program: Command, query: Query, { writeOut }: Output): void {
+function addQueryCommand(program: Command, query: Query, output: Output): void {
   const command = program
     .command(query.command)
     .summary(query.description.replace(/\. .*/, '.'))
@@ -63,10 +69,10 @@ function addQueryCommand(program: Command, query: Query, { writeOut }: Output): 
     command.registeredArguments.forEach((argument, index) => {
       input[argument.name()] = command.processedArgs[index];
     });
-    const loadLog = openLog(program);
+    const loadLog = openLog(program, output);
     const { data, formatText } = query.run(await loadLog(), input, toLocalDate(Date.now()));
     const text = program.opts<GlobalOptions>().json ? JSON.stringify(data, null, 2) : formatText();
-    writeOut(`${text}\n`);
+    output.writeOut(`${text}\n`);
   });
 }
 
@@ -86,6 +92,11 @@ function createProgram(output: Output): Command {
         'mdy',
       ]),
     )
+    .option(
+      '--set-marker <marker=kind>',
+      'Meaning of an unknown set marker: warmup, drop or working (repeatable)',
+      parseMarkerOption,
+    )
     .option('--json', 'Print JSON instead of a table')
     .configureHelp({ showGlobalOptions: true })
     .configureOutput(output)
@@ -97,7 +108,7 @@ function createProgram(output: Output): Command {
     .action(async () => {
       // Loaded on demand, so that the other commands start without the SDK.
       const { serveMcp } = await import('./mcpServer');
-      await serveMcp(openLog(program));
+      await serveMcp(openLog(program, output));
     });
   return program;
 }

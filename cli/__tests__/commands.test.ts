@@ -54,6 +54,26 @@ it('prints no control character from the file', async () => {
   expect((await runCommand('sessions', '--log-file', path)).stdout).toContain('A [2JB');
 });
 
+describe('an unknown set marker', () => {
+  const path = writeLogFile('marker.csv', buildStrongCsv({ order: 'R', weight: 20 }, {}));
+
+  it('prints the guess on stderr', async () => {
+    expect(await runCommand('summary', '--log-file', path)).toEqual({
+      stdout: expect.stringMatching(/Of which warm-up +1/),
+      stderr: expect.stringMatching(/^warning: .*“R”: guessed 1 warm-up .*--set-marker/),
+      exitCode: 0,
+    });
+  });
+
+  it('takes the kind from --set-marker without a warning', async () => {
+    expect(await runCommand('summary', '--log-file', path, '--set-marker', 'r=working')).toEqual({
+      stdout: expect.stringMatching(/Of which warm-up +0/),
+      stderr: '',
+      exitCode: 0,
+    });
+  });
+});
+
 describe('errors', () => {
   const largePath = writeLogFile('large.csv', '');
   truncateSync(largePath, 50_000_001);
@@ -77,6 +97,7 @@ describe('errors', () => {
     ['must not be after', HEVY_PATH, ['volume', '--from', '2026-07-01', '--to', '2026-06-01']],
     ['an integer of at least 1', HEVY_PATH, ['records', '--limit', 'ten']],
     ['an integer of at least 0', HEVY_PATH, ['records', '--offset', '-1']],
+    ['MARKER=KIND', HEVY_PATH, ['summary', '--set-marker', 'R=heavy']],
     ['Pass --log-file', '', ['summary']],
     ['No logged exercise', HEVY_PATH, ['exercise', 'snatch']],
     ['Viking Pull; Viking Push', rowsPath, ['exercise', 'viking']],

@@ -56,6 +56,17 @@ test('refused, ambiguous and slow files', async ({ page }) => {
   await captureScreen(page, 'import-progress');
 });
 
+test('import with an unknown set marker', async ({ page }) => {
+  await openSettingsRow(page, 'Import or restore');
+  await chooseFile(page, 'test/fixtures/imports/strong-ios-french.csv');
+  await page.getByRole('radio', { name: 'Kilograms' }).click();
+  await clickButton(page, 'Continue');
+  await page.getByRole('button', { name: 'Check sets marked' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-marker');
+  await clickButton(page, 'Check sets marked');
+  await captureScreen(page, 'import-marker-sheet');
+});
+
 test('import while its plan loads', async ({ page }) => {
   await openSettingsRow(page, 'Import or restore');
   await chooseFile(page, 'test/fixtures/imports/hevy-english.csv');

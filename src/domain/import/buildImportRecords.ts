@@ -42,7 +42,15 @@ function buildExercises(workout: ImportedWorkout, movements: MovementsByLift): S
       pairId: null,
       isJustToday: false,
       note: [...notes].join('\n'),
-      sets: sets.map(set => ({ id: `s${setCount++}`, ...set, done: true })),
+      sets: sets.map(({ kind, weight, reps, seconds, rpe }) => ({
+        id: `s${setCount++}`,
+        kind,
+        weight,
+        reps,
+        seconds,
+        rpe,
+        done: true,
+      })),
     };
     const partner = unpairedBySuperset.get(supersetId);
     if (partner) {

@@ -1,7 +1,7 @@
 import { groupBy, memoize } from 'es-toolkit';
 import type { Session } from '../session/session';
 import { getRepsOrSeconds, getSetWeight } from '../statistics/setMeasures';
-import type { ImportedWorkout } from './importedHistory';
+import type { ImportedSet, ImportedWorkout } from './importedHistory';
 
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
@@ -27,7 +27,7 @@ function isZoneShifted(workout: ImportedWorkout, session: Session): boolean {
 /** Omits the lifts' names, which the lifter may have matched differently in an earlier import. */
 function buildSetFingerprint({ exercises }: ImportedWorkout | Session): string {
   return exercises
-    .flatMap(({ sets }) => sets)
+    .flatMap<ImportedSet>(({ sets }) => sets)
     .filter(set => getRepsOrSeconds(set) > 0)
     .map(
       set => `${Math.round(getSetWeight(set) / WEIGHT_STEP_MILLIGRAMS)}x${getRepsOrSeconds(set)}`,

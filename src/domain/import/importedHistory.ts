@@ -13,7 +13,10 @@ export interface ImportOptions {
   dateOrder?: DateOrder;
 }
 
-export type ImportedSet = Omit<SetLog, 'id' | 'done'>;
+export interface ImportedSet extends Omit<SetLog, 'id' | 'done'> {
+  /** Present when the file marks the set with unknown text, which makes `kind` a guess. */
+  marker?: string;
+}
 
 /** The sets of one lift in one workout. They are either all timed or all counted in reps. */
 export interface ImportedExercise {

@@ -13,8 +13,8 @@ const UNTYPED_SAMPLES = [
   'strong-android-mixed-units',
   'fitnotes-unquoted-comma',
 ];
-const SPANISH_HEADER =
-  'Fecha,Entreno,Duración,Ejercicio,Serie,Peso,Rep.,Distancia,Segundos,Notas,Notas del entreno,RPE';
+const ITALIAN_HEADER =
+  'Data,Allenamento,Durata,Esercizio,Serie,Peso,Rip.,Distanza,Secondi,Note,Note allenamento,RPE';
 
 async function parseHistory(text, options = { unit: 'kg' }) {
   const { history } = await parseLogFile(text, options);
@@ -92,7 +92,7 @@ describe('a file saved by a spreadsheet', () => {
     ['an added column', text => text.replace(/^(?=.)/gm, 'x,')],
     ['units in the weight cells', text => text.replaceAll('62.5', '62.5 kg')],
     ['a retyped workout name', text => text.replace(/"Upper"(?=.*Pull Up)/, 'upper.')],
-    ['a header in an unknown language', text => text.replace(/.*/, SPANISH_HEADER)],
+    ['a header in an unknown language', text => text.replace(/.*/, ITALIAN_HEADER)],
     ['dotted dates', replaceDates('$3.$2.$1')],
     ['slashed ISO dates', replaceDates('$1/$2/$3')],
   ])('gives the same workouts with %s', async (_name, transform) => {

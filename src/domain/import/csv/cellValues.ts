@@ -1,4 +1,3 @@
-import type { SetKind } from '../../session/session';
 import type { WeightUnit } from '../../weight/weight';
 
 const NUMBER_PATTERN = /^[+-]?(\d{1,20}(\.\d{0,30})?|\.\d{1,30})(e[+-]?\d{1,2})?$/i;
@@ -13,18 +12,6 @@ const DURATION_UNITS: Array<[pattern: RegExp, seconds: number]> = [
 ];
 
 const UNIT_SUFFIX_PATTERN = /^([\d.,-]{1,30})\s?((?:kg|lb)s?)$/i;
-
-const SET_KINDS = new Map<string, SetKind>([
-  ['w', 'warmup'],
-  ['warmup', 'warmup'],
-  ['d', 'drop'],
-  ['drop', 'drop'],
-  ['dropset', 'drop'],
-  ['failure', 'working'],
-  ['normal', 'working'],
-  ['working', 'working'],
-  ['added', 'added'],
-]);
 
 /** Returns whether the comma in `cell` is a decimal separator. No weight reaches 10,000. */
 export function hasDecimalComma(cell: string): boolean {
@@ -78,10 +65,4 @@ export function parseDuration(cell: string, usesDecimalComma = false): number | 
     seconds += Number(count) * unit[1];
   }
   return seconds;
-}
-
-/** Returns null for a word that names no kind of set, as on a rest or note row in any language. */
-export function parseSetKind(marker: string): SetKind | null {
-  const word = marker.toLowerCase().replace(/[\d\s_.,\-\u0300-\u036f]/g, '');
-  return SET_KINDS.get(word) ?? (word.length <= 1 ? 'working' : null);
 }

@@ -1,26 +1,28 @@
 import type { ImportSource } from '../importedHistory';
 
-/** The normalized headers of each field, in English and in Strong's German and French. */
+/** The normalized headers of each field, in English, German, French, Spanish and Portuguese. */
 const FIELD_PATTERNS = {
   workoutNumber: /^workout$/,
-  date: /^(date|starttime|datum)$/,
+  date: /^(date|starttime|datum|fecha|data)$/,
   endDate: /^endtime$/,
-  workoutName: /^(workoutname|title|nomdelentraînement)$/,
-  duration: /^((workout)?duration(sec)?|dauer|durée)$/,
-  exercise: /^(exercise(name|title)?|namederübung|nomdelexercice)$/,
+  workoutName: /^(workoutname|title|nomdelentraînement|nombredeentrenamiento|nomedotreino)$/,
+  duration: /^((workout)?duration(sec)?|dauer|durée|duración|duração)$/,
+  exercise:
+    /^(exercise(name|title)?|namederübung|nomdelexercice|nombredelejercicio|nomedoexercício)$/,
   category: /^category$/,
   supersetId: /^superset(id)?$/,
-  setOrder: /^(setorder|reihenfolgefestlegen|ordredelasérie)$/,
+  setOrder: /^(setorder|reihenfolgefestlegen|ordredelasérie|ordendelaserie|ordemdasérie)$/,
   setType: /^settype$/,
-  weight: /^(weight|gewicht|poids|(weight|gewicht|poids)?(kg|lb)s?)$/,
+  weight: /^(weight|gewicht|poids|peso|(weight|gewicht|poids|peso)?(kg|lb)s?)$/,
   weightUnit: /^weightunit$/,
-  reps: /^(reps|wiederh|réps)$/,
-  seconds: /^(seconds|durationseconds|time|sekunden|secondes)$/,
-  distance: /^(distance(km|m|meters|mi|miles)?|km|mi|entfernung)$/,
+  reps: /^(reps?|wiederh|réps)$/,
+  seconds: /^(seconds|durationseconds|time|sekunden|secondes|segundos)$/,
+  distance: /^(distance(km|m|meters|mi|miles)?|km|mi|entfernung|dist[aâ]ncia)$/,
   distanceUnit: /^distanceunit$/,
   rpe: /^rpe$/,
-  note: /^(notes?|exercisenotes|comment|notizen)$/,
-  workoutNote: /^(workoutnotes?|description|workoutnotizen|notesdentraînement)$/,
+  note: /^(notes?|exercisenotes|comment|notizen|notas)$/,
+  workoutNote:
+    /^(workoutnotes?|description|workoutnotizen|notesdentraînement|notasdelentrenamiento|notasdotreino)$/,
 };
 
 export type Field = keyof typeof FIELD_PATTERNS;

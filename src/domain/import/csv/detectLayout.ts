@@ -10,6 +10,7 @@ import {
   type Field,
 } from './columns';
 import { parseDateTime } from './parseDateTime';
+import { findWarmupMarker } from './parseSetMarker';
 import { splitCells } from './splitRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -27,6 +28,8 @@ export interface Layout {
   fields: Array<Field | undefined>;
   /** Each weight column, with the unit that its header states. FitNotes for iOS has one per unit. */
   weightColumns: Array<{ index: number; unit: WeightUnit | undefined }>;
+  /** The translated letter of a warm-up, when the header's language is known. */
+  warmupMarker: string | undefined;
 }
 
 interface HeaderMatch extends Pick<Layout, 'source' | 'fields'> {
@@ -100,9 +103,15 @@ export function detectLayout(text: string): Layout | ImportRefusal {
         matchHeadersByPosition(headers, rows.slice(index + 1)) ?? matchHeadersByName(headers);
       const { source, fields, missingHeaders } = match;
       if (missingHeaders.length === 0) {
-        const weightColumns = listWeightColumns(headers, fields);
-        const headerLineNumber = index + 1;
-        return { status: 'detected', source, delimiter, headerLineNumber, fields, weightColumns };
+        return {
+          status: 'detected',
+          source,
+          delimiter,
+          headerLineNumber: index + 1,
+          fields,
+          weightColumns: listWeightColumns(headers, fields),
+          warmupMarker: findWarmupMarker(headers[fields.indexOf('setOrder')]),
+        };
       }
       partialMatches.push(match);
     }

@@ -7,13 +7,14 @@ import {
   type ImportOptions,
   type ImportQuestion,
   type ImportRefusal,
-  type ImportSource,
   type ProgressListener,
   type SkippedRow,
 } from '../importedHistory';
+import { listUnknownMarkers } from '../setMarkers';
 import { hasDecimalComma, parseDuration } from './cellValues';
 import { detectDateOrder, findShortYearFirstCell } from './dateOrder';
 import { detectLayout, type Layout } from './detectLayout';
+import { inferMarkerKinds } from './inferMarkerKinds';
 import { detectMonthLanguage } from './monthNames';
 import { parseDateTime, type DateTime } from './parseDateTime';
 import { createSetRowParser, quoteCell } from './parseSetRow';
@@ -22,6 +23,8 @@ import { splitRows } from './splitRows';
 import { createWorkoutCollector } from './workoutCollector';
 
 const ROWS_PER_PROGRESS_REPORT = 2000;
+/** An app has about three markers. Many more mean that the column holds other text. */
+const MAX_UNKNOWN_MARKER_COUNT = 10;
 
 export type CsvResult =
   { status: 'history'; history: ImportedHistory } | ImportQuestion | ImportRefusal;
@@ -67,12 +70,12 @@ function describeUnreadableRow(row: NamedRow): string {
 
 function parseRows(
   rows: NamedRow[],
-  source: ImportSource,
+  { source, warmupMarker }: Layout,
   readDateTime: (cell?: string) => DateTime | null,
   defaultUnit: WeightUnit | undefined,
 ): CsvResult {
   const usesDecimalComma = uniq(rows.map(row => row.weight ?? '')).some(hasDecimalComma);
-  const parseSetRow = createSetRowParser(defaultUnit, usesDecimalComma);
+  const parseSetRow = createSetRowParser(defaultUnit, usesDecimalComma, warmupMarker);
   const collector = createWorkoutCollector((row, start) => {
     const end = readDateTime(row.endDate);
     return end
@@ -106,6 +109,13 @@ function parseRows(
     const detail = firstRow ? ` Line ${firstRow.lineNumber}: ${firstRow.cause}.` : '';
     return refuseFile(`This ${source} file has no sets to import.${detail}`);
   }
+  const excessMarker = listUnknownMarkers(workouts)[MAX_UNKNOWN_MARKER_COUNT]?.marker;
+  if (excessMarker) {
+    return refuseFile(
+      `The column of set numbers or types holds other text, such as ${quoteCell(excessMarker)}. Choose the original export.`,
+    );
+  }
+  inferMarkerKinds(workouts);
   return { status: 'history', history: { source, workouts, skippedRows } };
 }
 
@@ -145,5 +155,5 @@ export async function parseHistoryCsv(
     return { status: 'ambiguous', option: 'dateOrder', lineNumber, example };
   }
   const readDateTime = memoize((cell?: string) => parseDateTime(cell ?? '', dateOrder, language));
-  return parseRows(rows, layout.source, readDateTime, options.unit);
+  return parseRows(rows, layout, readDateTime, options.unit);
 }

@@ -3,7 +3,8 @@ import { memoize } from 'es-toolkit';
 import { formatNumber } from '../../../utils/formatNumber';
 import { MAX_WEIGHT, type WeightUnit } from '../../weight/weight';
 import type { ImportedSet } from '../importedHistory';
-import { parseDuration, parseNumber, parseSetKind, parseUnit } from './cellValues';
+import { parseDuration, parseNumber, parseUnit } from './cellValues';
+import { parseSetMarker } from './parseSetMarker';
 import type { NamedRow } from './rowReader';
 
 const MAX_REPS = 1000;
@@ -36,22 +37,24 @@ function toRpe(value: number): number | null {
 export function createSetRowParser(
   defaultUnit: WeightUnit | undefined,
   usesDecimalComma: boolean,
+  warmupMarker: string | undefined,
 ): (row: NamedRow) => SetRow {
   const readNumber = memoize((cell?: string) => parseNumber(cell ?? '', usesDecimalComma));
   const readSeconds = memoize((cell?: string) => parseDuration(cell ?? '', usesDecimalComma));
-  const readKind = memoize((cell?: string) => parseSetKind(cell ?? ''));
+  const readMarker = memoize((cell?: string) => parseSetMarker(cell ?? '', warmupMarker));
   const readUnit = memoize((cell?: string) => (cell ? parseUnit(cell) : defaultUnit));
   const roundWeight = memoize((value: number) => new Decimal(value).toDecimalPlaces(3).toFixed());
 
   return row => {
-    const kind = readKind(row.setType ?? row.setOrder);
+    const { kind, marker } = readMarker(row.setType ?? row.setOrder);
     const reps = readNumber(row.reps);
     const signedWeight = readNumber(row.weight);
     const weightValue = Math.abs(signedWeight);
     const seconds = reps > 0 ? 0 : readSeconds(row.seconds);
     const unit = readUnit(row.weightUnit);
 
-    if (kind === null && reps === 0 && weightValue === 0) {
+    // A single letter marks a set; a word without reps or weight labels a rest or a note.
+    if (marker && marker.length > 1 && reps === 0 && weightValue === 0) {
       return { type: 'annotation', restSec: seconds || null };
     }
     if (!Number.isInteger(reps) || reps < 0) {
@@ -81,7 +84,8 @@ export function createSetRowParser(
       return skipRow(`A weight of ${quoteCell(row.weight)} is over the limit of ${limit} ${unit}`);
     }
     const set: ImportedSet = {
-      kind: kind ?? 'working',
+      kind,
+      marker,
       weight: unit && weightValue > 0 ? { value: roundWeight(weightValue), unit } : null,
       reps,
       seconds: seconds || null,

@@ -61,6 +61,24 @@ it('saves weights in the unit that the lifter answers', async () => {
   });
 });
 
+it('shows how the sets with an unknown marker were read', async () => {
+  await chooseFile(await openImport(), buildStrongCsv({ order: 'É', weight: 20 }, { order: 'É' }));
+  expect(
+    await screen.findByRole('button', { name: /marked “É”.*1 warm-up and 1 working set/ }),
+  ).toBeOnTheScreen();
+});
+
+it('saves the kind that the lifter chooses for an unknown marker', async () => {
+  const app = await openImport();
+  await chooseFile(app, buildStrongCsv({ order: 'R' }, {}));
+  await pressControl(/marked “R”/);
+  await pressControl(/^Warm-up/);
+  await pressControl('Import 1 workout');
+  await screen.findByText('Your history is in');
+  const { sets } = (await readSessions(app))[0].exercises[0];
+  expect(sets.map(set => set.kind)).toEqual(['warmup', 'working']);
+});
+
 it('keeps a corrected match through a failed save and its retry', async () => {
   const app = await openImport();
   await chooseFile(app, buildStrongCsv({ exercise: 'Heavy pull' }));

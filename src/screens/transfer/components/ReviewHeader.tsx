@@ -1,3 +1,4 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -5,7 +6,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
+import { quoteCell } from '../../../domain/import/csv/parseSetRow';
 import type { ImportReview } from '../../../domain/import/importReview';
+import { formatKindCounts, listUnknownMarkers } from '../../../domain/import/setMarkers';
 import { colors, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { formatDateSpan } from '../formatDateSpan';
@@ -16,12 +19,14 @@ interface ReviewHeaderProps {
   fileName: string;
   review: ImportReview;
   onShowSkippedRows: () => void;
+  onPressMarker: (marker: string) => void;
 }
 
 export function ReviewHeader({
   fileName,
   review,
   onShowSkippedRows,
+  onPressMarker,
 }: ReviewHeaderProps): ReactElement {
   const { source, workouts, newWorkouts, skippedRows } = review;
   const hasNewWorkouts = newWorkouts.length > 0;
@@ -61,6 +66,16 @@ export function ReviewHeader({
             onPress={onShowSkippedRows}
           />
         )}
+        {listUnknownMarkers(newWorkouts).map(({ marker, sets }) => (
+          <ListRow
+            key={marker}
+            icon={CircleQuestionMark}
+            iconColor={colors.warmup}
+            label={`Check sets marked ${quoteCell(marker)}`}
+            caption={`Unfamiliar mark, read as ${formatKindCounts(sets)}`}
+            onPress={() => onPressMarker(marker)}
+          />
+        ))}
       </ListGroup>
     </View>
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PushedScreen } from '../../../components/layout/PushedScreen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
-import { correctLift, type ImportReview } from '../../../domain/import/importReview';
+import { correctLift, correctMarker, type ImportReview } from '../../../domain/import/importReview';
 import type { LiftMatch } from '../../../domain/import/matchLifts';
 import { useSheet } from '../../../hooks/useSheet';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { formatCount } from '../../../utils/formatNumber';
 import { LiftList } from '../components/LiftList';
 import { LiftMatchSheet } from '../components/LiftMatchSheet';
+import { MarkerKindSheet } from '../components/MarkerKindSheet';
 import { ReviewHeader } from '../components/ReviewHeader';
 import { SkippedRowsSheet } from '../components/SkippedRowsSheet';
 import { StepFooter } from '../components/StepFooter';
@@ -34,6 +35,8 @@ export function ReviewStep({
   const guard = useUnsavedChangesGuard(review.hasCorrections);
   const matchSheet = useSheet<LiftMatch>();
   const skippedRowsSheet = useSheet();
+  const markerSheet = useSheet<string>();
+  const marker = markerSheet.value;
   const workoutCount = review.newWorkouts.length;
   const action =
     workoutCount > 0
@@ -54,6 +57,7 @@ export function ReviewStep({
             fileName={fileName}
             review={review}
             onShowSkippedRows={() => skippedRowsSheet.open()}
+            onPressMarker={markerSheet.open}
           />
         }
         onPressLift={matchSheet.open}
@@ -65,6 +69,13 @@ export function ReviewStep({
           lift={matchSheet.value}
           onChange={lift => onChange(correctLift(review, lift))}
           {...matchSheet.props}
+        />
+      )}
+      {marker !== undefined && (
+        <MarkerKindSheet
+          marker={marker}
+          onChange={kind => onChange(correctMarker(review, marker, kind))}
+          {...markerSheet.props}
         />
       )}
       <DiscardChangesSheet {...guard.sheetProps} />
