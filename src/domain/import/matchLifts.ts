@@ -62,9 +62,8 @@ function findConflictingMeasure(
   if (!isCompatibleMovement(lift, movement)) {
     return lift.isTimed ? 'Timed' : 'Reps';
   }
-  return movement.loadType === 'bodyweight' && includesBodyWeight(lift.name, occurrences)
-    ? 'Total Weight'
-    : null;
+  const liftsBodyWeight = movement.loadType === 'bodyweight' && movement.equipment !== 'band';
+  return liftsBodyWeight && includesBodyWeight(lift.name, occurrences) ? 'Total Weight' : null;
 }
 
 function matchLift(

@@ -39,7 +39,7 @@ export const TRICEPS_FAMILIES: MovementFamily[] = [
         name: 'Overhead Dumbbell Extension',
         equipment: 'dumbbell',
         cue: 'Point your elbows up and lower the weight behind your head.',
-        aliases: ['Overhead Dumbbell Triceps Extension'],
+        aliases: ['Overhead Dumbbell Triceps Extension', 'Dumbbell Triceps Extension'],
       },
       {
         id: 'ez-bar-skull-crusher',
@@ -121,7 +121,7 @@ export const TRICEPS_FAMILIES: MovementFamily[] = [
         equipment: 'machine',
         loadType: 'assisted',
         cue: 'Use just enough help to reach full depth with your shoulders down.',
-        aliases: ['Assisted Triceps Dip'],
+        aliases: ['Assisted Triceps Dip', 'Assisted Chest Dip'],
       },
       {
         id: 'seated-dip-machine',

@@ -79,6 +79,26 @@ describe('movements', () => {
     );
   });
 
+  it.each([
+    ['Seated Calf Raise (Plate Loaded)', 'seated-calf-raise'],
+    ['Triceps Extension (Dumbbell)', 'overhead-dumbbell-extension'],
+    ['Chest Dip (Assisted)', 'assisted-dip'],
+    ['Puxada Alta na Polia (Máquina)', 'lat-pulldown'],
+    ['Puxada Alta (Máquina)', 'machine-lat-pulldown'],
+    ['Cadeira Flexora (Máquina)', 'seated-leg-curl'],
+    ['Leg Press 45º (Máquina)', 'leg-press'],
+    ['Jalón al Pecho - Agarre Cerrado (Cable)', 'close-grip-lat-pulldown'],
+    ['Bankdrücken (Multipresse)', 'smith-machine-bench-press'],
+  ])('matches %s to %s', async (exercise, expectedId) => {
+    const { lifts } = await reviewCsv(app, buildStrongCsv({ exercise }));
+    expect(lifts[0].movementId).toBe(expectedId);
+  });
+
+  it('does not read the weight of a band lift as body weight', async () => {
+    const text = buildStrongCsv({ exercise: 'Chest Fly (Band)', weight: 50 });
+    expect((await reviewCsv(app, text)).lifts[0].movementId).toBe('band-chest-fly');
+  });
+
   it('creates one custom movement for the spellings of an unknown name', async () => {
     await importCsv(
       app,
