@@ -4,6 +4,7 @@ import {
   readSample,
   SAMPLE_DIRECTORY,
 } from '../../../../test/support/store/transfer';
+import { setTimeZone } from '../../../../test/support/timeZone';
 import { formatWeight } from '../../weight/formatWeight';
 import { checkFileSize, parseLogFile } from '../parseLogFile';
 
@@ -12,6 +13,7 @@ const UNTYPED_SAMPLES = [
   'strong-ios-unit-header',
   'strong-android-mixed-units',
   'fitnotes-unquoted-comma',
+  'fitnotes-ios-workouts',
 ];
 const ITALIAN_HEADER =
   'Data,Allenamento,Durata,Esercizio,Serie,Peso,Rip.,Distanza,Secondi,Note,Note allenamento,RPE';
@@ -73,6 +75,44 @@ describe('samples', () => {
       option: 'unit',
       lineNumber: 2,
     });
+  });
+});
+
+describe('the workouts export of FitNotes for iOS', () => {
+  const text = readSample('fitnotes-ios-workouts');
+
+  it('reads the warm-up flag', async () => {
+    const { sets } = await parseHistory(text.replace('false', 'true'));
+    expect(sets.slice(0, 2)).toMatchObject([{ kind: 'warmup' }, { kind: 'working' }]);
+  });
+
+  it('skips a set that was not started', async () => {
+    const { skippedRows } = await parseHistory(text.replace('Done', 'NotStarted'));
+    expect(skippedRows).toEqual([{ lineNumber: 2, cause: 'Planned, but not done' }]);
+  });
+
+  it('adds the equipment to a name that states none', async () => {
+    expect((await parseHistory(text)).exercises.map(exercise => exercise.name)).toEqual([
+      'Bench Press (Barbell)',
+      'Assisted Pull Up',
+      'Barbell Squat',
+      'Plank',
+    ]);
+  });
+
+  it('takes the first muscle as the category', async () => {
+    expect((await parseHistory(text)).exercises[0].category).toBe('Pectorals');
+  });
+
+  it('keeps a timed set whose flag a spreadsheet translated', async () => {
+    const { sets } = await parseHistory(text.replaceAll('false', 'FALSCH'));
+    expect(sets.at(-1).seconds).toBe(60);
+  });
+
+  it('dates a UTC time in the time zone of the device', async () => {
+    setTimeZone('America/Los_Angeles');
+    const { workouts } = await parseHistory(text.replaceAll('03T1', '03T0'));
+    expect(workouts[0]).toMatchObject({ date: '2026-06-02', durationSec: 3900 });
   });
 });
 

@@ -14,6 +14,7 @@ import { listUnknownMarkers } from '../setMarkers';
 import { hasDecimalComma, parseDuration } from './cellValues';
 import { detectDateOrder, findShortYearFirstCell } from './dateOrder';
 import { detectLayout, type Layout } from './detectLayout';
+import { createFitNotesRowConverter } from './fitNotesRowConverter';
 import { inferMarkerKinds } from './inferMarkerKinds';
 import { detectMonthLanguage } from './monthNames';
 import { parseDateTime, type DateTime } from './parseDateTime';
@@ -43,7 +44,7 @@ async function readRows(
       await onProgress?.(row.lineNumber / lines.length);
     }
   }
-  return rows;
+  return layout.fields.includes('isWarmup') ? rows.map(createFitNotesRowConverter()) : rows;
 }
 
 /**

@@ -53,9 +53,13 @@ export function createSetRowParser(
     const seconds = reps > 0 ? 0 : readSeconds(row.seconds);
     const unit = readUnit(row.weightUnit);
 
-    // A single letter marks a set; a word without reps or weight labels a rest or a note.
-    if (marker && marker.length > 1 && reps === 0 && weightValue === 0) {
+    // In the set order, a single letter marks a set and a word labels a rest or a note.
+    const hasLabel = !row.setType && marker !== undefined && marker.length > 1;
+    if (hasLabel && reps === 0 && weightValue === 0) {
       return { type: 'annotation', restSec: seconds || null };
+    }
+    if (row.status?.toLowerCase() === 'notstarted') {
+      return skipRow('Planned, but not done');
     }
     if (!Number.isInteger(reps) || reps < 0) {
       return skipRow(`${quoteCell(row.reps)} isn’t a number of reps`);
