@@ -88,6 +88,9 @@ describe('movements', () => {
     ['Cadeira Flexora (Máquina)', 'seated-leg-curl'],
     ['Leg Press 45º (Máquina)', 'leg-press'],
     ['Jalón al Pecho - Agarre Cerrado (Cable)', 'close-grip-lat-pulldown'],
+    ['Extension Triceps Poulie Haute', 'triceps-pushdown'],
+    ['Oiseau (Machine)', 'reverse-pec-deck'],
+    ['Liegendes Beinbeugen (Maschine)', 'lying-leg-curl'],
     ['Bankdrücken (Multipresse)', 'smith-machine-bench-press'],
   ])('matches %s to %s', async (exercise, expectedId) => {
     const { lifts } = await reviewCsv(app, buildStrongCsv({ exercise }));
