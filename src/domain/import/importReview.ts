@@ -5,7 +5,7 @@ import { assignMarkerKind, type MarkerKind } from './setMarkers';
 
 /** What an import would save, for the lifter to check first. */
 export interface ImportReview extends ImportedHistory {
-  /** The `workouts` that the log does not hold yet. */
+  /** The `workouts` that the log does not hold yet. Saving compares them by identity. */
   newWorkouts: ImportedWorkout[];
   /** The lifts of `newWorkouts`. */
   lifts: LiftMatch[];
@@ -24,6 +24,9 @@ export function correctMarker(
   marker: string,
   kind: MarkerKind,
 ): ImportReview {
-  const newWorkouts = assignMarkerKind(review.newWorkouts, marker, kind);
-  return { ...review, newWorkouts, hasCorrections: true };
+  const workouts = assignMarkerKind(review.workouts, marker, kind);
+  const uncorrectedNewWorkouts = new Set(review.newWorkouts);
+  const isNewByIndex = review.workouts.map(workout => uncorrectedNewWorkouts.has(workout));
+  const newWorkouts = workouts.filter((_, index) => isNewByIndex[index]);
+  return { ...review, workouts, newWorkouts, hasCorrections: true };
 }
