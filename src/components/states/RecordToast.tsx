@@ -1,7 +1,9 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { iconSizes, maxFontScales, sizes, spacing } from '../../theme';
 import { Card } from '../cards/Card';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { AppText } from '../text/AppText';
 import { useAnnouncement } from '../text/useAnnouncement';
 import { NOTICE_APPEARANCES } from './noticeAppearances';
@@ -13,12 +15,21 @@ interface RecordToastProps {
 /** Sits over the workout clock, between the header's two buttons. */
 export function RecordToast({ message }: RecordToastProps): ReactElement {
   const { icon: Icon, color } = NOTICE_APPEARANCES.record;
+  // With the icon, a narrow toast wraps `message` past the header at large font scales.
+  const hasIcon = !useIsNarrowLayout();
+  const clockScale = clamp(useWindowDimensions().fontScale, 1, maxFontScales.display);
   useAnnouncement(message);
   return (
-    <Card variant="record" isPadded={false} style={styles.toast}>
-      <View>
-        <Icon size={iconSizes.row} color={color} />
-      </View>
+    <Card
+      variant="record"
+      isPadded={false}
+      style={[styles.toast, { minHeight: sizes.listRow * clockScale }]}
+    >
+      {hasIcon && (
+        <View>
+          <Icon size={iconSizes.row} color={color} />
+        </View>
+      )}
       <AppText
         role="alert"
         aria-live="polite"
@@ -35,7 +46,6 @@ export function RecordToast({ message }: RecordToastProps): ReactElement {
 
 const styles = StyleSheet.create({
   toast: {
-    minHeight: sizes.listRow,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
