@@ -22,10 +22,11 @@ interface ShutterPanelProps {
   isDisabled: boolean;
 }
 
+// The non-breaking spaces keep the last phrase on one line beside the countdown ring.
 const INSTRUCTIONS: Record<Pose, string> = {
-  front: 'Stand on your floor mark',
-  side: 'Turn sideways on your mark',
-  back: 'Face away on your mark',
+  front: 'Stand on your floor\u00a0mark',
+  side: 'Turn sideways on\u00a0your\u00a0mark',
+  back: 'Face away on\u00a0your\u00a0mark',
 };
 
 export function ShutterPanel({ pose, shutter, isDisabled }: ShutterPanelProps): ReactElement {
@@ -79,7 +80,7 @@ export function ShutterPanel({ pose, shutter, isDisabled }: ShutterPanelProps): 
         <AppText variant="bodyStrong" aria-live="polite">
           {INSTRUCTIONS[pose]}
         </AppText>
-        <AppText variant="caption">{`${isSteady ? 'Fires by itself' : 'Keep the phone still'} · Tap\u00a0to\u00a0pause`}</AppText>
+        <AppText variant="caption">{`${isSteady ? 'Fires by itself' : 'Keep the phone still'}. Tap\u00a0to\u00a0pause.`}</AppText>
       </View>
     </AppPressable>
   );

@@ -20,7 +20,7 @@ const FACTS = [
   {
     icon: ServerOff,
     label: 'Never sent to our servers',
-    caption: 'Optional sync goes only to your iCloud',
+    caption: 'Optional sync uses your iCloud',
   },
 ];
 
