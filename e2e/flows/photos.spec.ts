@@ -1,4 +1,5 @@
 import { pressButton, captureThreePoses, unlockPhotos } from '../support/photos';
+import { PhotoViewerPage } from '../support/PhotoViewerPage';
 import { expect, test } from '../support/test';
 
 test('a captured set is locked after a relaunch and decrypts to an image', async ({ page }) => {
@@ -30,63 +31,73 @@ test('dragging moves the divider', async ({ page }) => {
 });
 
 test.describe('viewer', () => {
-  const VIEWPORT_WIDTH = 390;
-  const TOUCH_Y = 400;
-  const STEP_COUNT = 10;
+  const FRAME_WIDTH = 390;
+  const ZOOMED_WIDTH = 2.5 * FRAME_WIDTH;
+  const FOCAL_X = 110;
+
+  let viewer;
 
   test.use({ hasTouch: true });
 
-  /** Moves one touch point along each `[startX, endX]`. Returns the function that releases them. */
-  async function dragTouches(page, paths) {
-    const session = await page.context().newCDPSession(page);
-    for (let step = 0; step <= STEP_COUNT; step += 1) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: paths.map(([startX, endX], id) => ({
-          id,
-          x: startX + ((endX - startX) * step) / STEP_COUNT,
-          y: TOUCH_Y,
-        })),
-      });
-    }
-    return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-
-  function getPhotoBox(page) {
-    return page.getByRole('img', { name: 'Side photo, 10 Jan 2027' }).last().boundingBox();
-  }
-
   test.beforeEach(async ({ page }) => {
+    await page.clock.install();
     await unlockPhotos(page, { scenario: 'trained' });
     await pressButton(page, 'Side photo, 10 Jan 2027');
-    await expect.poll(() => getPhotoBox(page)).toMatchObject({ x: 0, width: VIEWPORT_WIDTH });
+    await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+    viewer = new PhotoViewerPage(page);
+    await viewer.expectPhotoBox({ x: 0, width: FRAME_WIDTH });
   });
 
   for (const [direction, path, expectedPose] of [
     ['left', [300, 100], 'Back'],
     ['right', [100, 300], 'Front'],
   ]) {
-    test(`a swipe to the ${direction} selects ${expectedPose}`, async ({ page }) => {
-      const releaseTouches = await dragTouches(page, [path]);
-      await releaseTouches();
+    test(`a swipe to the ${direction} selects ${expectedPose}`, async () => {
+      await viewer.dragTouches(path);
 
-      await expect(page.getByRole('radio', { name: expectedPose })).toBeChecked();
+      await viewer.expectPose(expectedPose);
     });
   }
 
-  test('a pinch magnifies the photo around its focal point until it ends', async ({ page }) => {
-    const focalX = 110;
-    const releaseTouches = await dragTouches(page, [
-      [focalX - 20, focalX - 100],
-      [focalX + 20, focalX + 100],
-    ]);
+  test('a pinch zooms around its focal point, and the zoom stays', async ({ page }) => {
+    await viewer.dragTouches([FOCAL_X - 20, FOCAL_X - 100], [FOCAL_X + 20, FOCAL_X + 100]);
+    await page.clock.runFor(1000);
 
-    await expect
-      .poll(async () => (await getPhotoBox(page)).width)
-      .toBeGreaterThan(2 * VIEWPORT_WIDTH);
-    const { x, width } = await getPhotoBox(page);
-    expect((focalX - x) / width).toBeCloseTo(focalX / VIEWPORT_WIDTH, 1);
-    await releaseTouches();
-    await expect.poll(() => getPhotoBox(page)).toMatchObject({ x: 0, width: VIEWPORT_WIDTH });
+    const { x, width } = await viewer.getPhotoBox();
+    expect(width).toBeGreaterThan(2 * FRAME_WIDTH);
+    expect((FOCAL_X - x) / width).toBeCloseTo(FOCAL_X / FRAME_WIDTH, 1);
+  });
+
+  test('a double tap zooms in at its point', async () => {
+    await viewer.tapTwice(FOCAL_X);
+
+    await viewer.expectPhotoBox({ x: FOCAL_X - 2.5 * FOCAL_X, width: ZOOMED_WIDTH });
+  });
+
+  test.describe('when zoomed', () => {
+    test.beforeEach(async ({ page }) => {
+      await pressButton(page, 'Zoom in');
+      await viewer.expectPhotoBox({ width: ZOOMED_WIDTH });
+    });
+
+    test('a drag pans to the edge of the photo and keeps the pose', async () => {
+      await viewer.dragTouches([385, 5]);
+
+      await viewer.expectPhotoBox({ x: FRAME_WIDTH - ZOOMED_WIDTH, width: ZOOMED_WIDTH });
+      await viewer.expectPose('Side');
+    });
+
+    test('a double tap zooms out', async () => {
+      await viewer.tapTwice(FOCAL_X);
+
+      await viewer.expectPhotoBox({ x: 0, width: FRAME_WIDTH });
+    });
+
+    test('a pinch that moves sideways zooms out and keeps the pose', async () => {
+      await viewer.dragTouches([30, 40], [380, 80]);
+
+      await viewer.expectPhotoBox({ x: 0, width: FRAME_WIDTH });
+      await viewer.expectPose('Side');
+    });
   });
 });

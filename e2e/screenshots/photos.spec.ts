@@ -9,6 +9,8 @@ test('vault, viewer and settings', async ({ page, context }) => {
   await captureScreen(page, 'photos-grid');
   await pressButton(page, 'Side photo, 10 Jan 2027');
   await captureScreen(page, 'photos-viewer');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'photos-viewer-zoomed');
   await pressButton(page, 'Delete this set');
   await captureScreen(page, 'photos-delete');
   await pressButton(page, 'Cancel');

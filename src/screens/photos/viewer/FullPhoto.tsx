@@ -1,14 +1,18 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { StateMessage } from '../../../components/states/StateMessage';
-import { describePhoto } from '../../../domain/photos/photoLabels';
+import type { ImageResult } from '../../../storage/photos/imageSession';
 import { colors } from '../../../theme';
 import { PhotoImage } from '../components/PhotoImage';
-import { useStoredImage } from '../components/useStoredImage';
-import type { ViewedPhoto } from './usePhotoViewer';
 
-export function FullPhoto({ set, pose }: ViewedPhoto): ReactElement {
-  const { result, reloadImage } = useStoredImage(set, pose, 'full');
+interface FullPhotoProps {
+  /** Null while loading. */
+  result: ImageResult | null;
+  label: string;
+  onRetry: () => void;
+}
+
+export function FullPhoto({ result, label, onRetry }: FullPhotoProps): ReactElement {
   if (result?.status === 'damaged') {
     return (
       <StateMessage
@@ -26,9 +30,9 @@ export function FullPhoto({ set, pose }: ViewedPhoto): ReactElement {
         iconColor={colors.textDanger}
         title="Couldn’t open this photo"
         message="The phone couldn’t read it just now. Nothing was changed or deleted."
-        action={{ label: 'Retry', onPress: reloadImage }}
+        action={{ label: 'Retry', onPress: onRetry }}
       />
     );
   }
-  return <PhotoImage result={result} label={describePhoto(set, pose)} resizeMode="contain" />;
+  return <PhotoImage result={result} label={label} resizeMode="contain" />;
 }

@@ -6,10 +6,9 @@ import { PushedScreen } from '../../../components/layout/PushedScreen';
 import { PoseControl } from '../components/PoseControl';
 import { VaultGate } from '../lock/VaultGate';
 import { DeleteSetSheet } from './DeleteSetSheet';
-import { FullPhoto } from './FullPhoto';
 import { SetPager } from './SetPager';
 import { usePhotoViewer, type ViewedPhoto } from './usePhotoViewer';
-import { ZoomableFrame } from './ZoomableFrame';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({ route }: StaticScreenProps<ViewedPhoto>): ReactElement {
   const navigation = useNavigation();
@@ -32,9 +31,9 @@ export function PhotoViewerScreen({ route }: StaticScreenProps<ViewedPhoto>): Re
           </>
         }
       >
-        <ZoomableFrame onSwipe={stepPose}>
-          {!isDeleted && <FullPhoto set={set} pose={pose} />}
-        </ZoomableFrame>
+        {!isDeleted && (
+          <ZoomablePhoto key={`${set.id}/${pose}`} set={set} pose={pose} onSwipe={stepPose} />
+        )}
         <DeleteSetSheet key={deleteSheet.key} {...deleteSheet.props} set={set} />
       </PushedScreen>
     </VaultGate>

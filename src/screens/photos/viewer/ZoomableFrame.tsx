@@ -1,69 +1,66 @@
-import type { ReactElement, ReactNode } from 'react';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  usePinchGesture,
-} from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { durations, spacing } from '../../../theme';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { toggleZoom } from '../../../domain/photos/zoom';
+import { spacing } from '../../../theme';
+import { useViewerGesture } from './useViewerGesture';
+import { useZoom } from './useZoom';
 
 interface ZoomableFrameProps {
+  /** Of the photo that `children` fits into the frame. */
+  aspectRatio: number;
+  /** False leaves only the swipe. */
+  isZoomable: boolean;
   /** `offset` is 1 for a swipe to the left and -1 for a swipe to the right. */
   onSwipe: (offset: number) => void;
   children: ReactNode;
 }
 
-const MAX_SCALE = 5;
-/** Larger than the first finger's drift before the second finger of a pinch lands. */
-const SWIPE_ACTIVATION_DISTANCE = 24;
-const MIN_SWIPE_DISTANCE = 32;
+/** Zooms and pans `children`, and reports a swipe while it is not zoomed. */
+export function ZoomableFrame({
+  aspectRatio,
+  isZoomable,
+  onSwipe,
+  children,
+}: ZoomableFrameProps): ReactElement {
+  const [{ width, height }, setFrameSize] = useState({ width: 0, height: 0 });
+  const layout = { frameWidth: width, frameHeight: height, aspectRatio };
+  const { isZoomed, zoomStyle, controls } = useZoom(layout);
+  const gesture = useViewerGesture({ layout, controls, isZoomable, onSwipe });
 
-/** Magnifies `children` for the duration of a pinch. */
-export function ZoomableFrame({ onSwipe, children }: ZoomableFrameProps): ReactElement {
-  const scale = useSharedValue(1);
-  const focalPoint = useSharedValue<[number, number, number]>([0, 0, 0]);
-
-  const pinchGesture = usePinchGesture({
-    onUpdate: event => {
-      'worklet';
-      if (scale.get() === 1) {
-        focalPoint.set([event.focalX, event.focalY, 0]);
-      }
-      scale.set(Math.min(MAX_SCALE, Math.max(1, event.scale)));
-    },
-    onDeactivate: () => {
-      'worklet';
-      scale.set(withTiming(1, { duration: durations.cardSlide }));
-    },
-  });
-  const swipeGesture = usePanGesture({
-    maxPointers: 1,
-    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    onDeactivate: event => {
-      'worklet';
-      if (!event.canceled && Math.abs(event.translationX) > MIN_SWIPE_DISTANCE) {
-        scheduleOnRN(onSwipe, -Math.sign(event.translationX));
-      }
-    },
-  });
-  const gesture = useCompetingGestures(pinchGesture, swipeGesture);
-  const zoomStyle = useAnimatedStyle(() => ({
-    transformOrigin: focalPoint.value,
-    transform: [{ scale: scale.value }],
-  }));
+  function toggleZoomAtCenter(): void {
+    controls.animateZoom(toggleZoom(controls.getZoom(), { x: width / 2, y: height / 2 }, layout));
+  }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
+    <View style={styles.container}>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          onLayout={event => setFrameSize(event.nativeEvent.layout)}
+          style={styles.frame}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
+        </View>
+      </GestureDetector>
+      {isZoomable && (
+        <IconButton
+          icon={isZoomed ? ZoomOut : ZoomIn}
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          onPress={toggleZoomAtCenter}
+          style={styles.button}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', marginHorizontal: -spacing.gutter },
+  container: { flex: 1, marginHorizontal: -spacing.gutter },
+  frame: { flex: 1, overflow: 'hidden' },
+  button: { position: 'absolute', right: spacing.gutter, bottom: spacing.md },
 });
