@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { buildFood } from '../../../../test/builders/foodBuilders';
 import {
   fillField,
@@ -12,6 +13,17 @@ async function openAddFood(...entryOverrides) {
   const { services } = await openFoodTab(...entryOverrides);
   await pressControl('Add food to breakfast');
   return services;
+}
+
+function delayReadsAfterNextWrite(keyValueStore, delayMs) {
+  const { getItem, writes } = keyValueStore;
+  const initialWriteCount = writes.length;
+  keyValueStore.getItem = async key => {
+    if (writes.length > initialWriteCount) {
+      await delay(delayMs);
+    }
+    return getItem(key);
+  };
 }
 
 describe('foods on the phone', () => {
@@ -43,6 +55,24 @@ describe('foods on the phone', () => {
     await screen.findByLabelText('Egg added');
     await pressControl('Undo');
     expect(await findButton('Add Egg')).toBeOnTheScreen();
+  });
+
+  test('a food can be added again after Undo', async () => {
+    await openAddFood();
+    await pressControl('Add Egg');
+    await screen.findByLabelText('Egg added');
+    await pressControl('Undo');
+    await pressControl('Add Egg');
+    expect(await findButton('Done · 1 food · 72 kcal')).toBeOnTheScreen();
+  });
+
+  test('a second tap before the check mark appears logs nothing more', async () => {
+    const { keyValueStore } = await openAddFood();
+    delayReadsAfterNextWrite(keyValueStore, 1000);
+    await pressControl('Add Egg');
+    await pressControl('Add Egg');
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(await findButton('Done · 1 food · 72 kcal')).toBeOnTheScreen();
   });
 
   test('typing finds a common food without searching the database', async () => {

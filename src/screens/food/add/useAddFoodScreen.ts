@@ -9,10 +9,10 @@ import { useCurrentDate } from '../../../hooks/useClockValue';
 import { useSheet, type SheetController } from '../../../hooks/useSheet';
 import { selectIsOnline } from '../../../store/device/deviceStatusSlice';
 import { formatNonBreakingDate } from '../components/formatNonBreakingDate';
-import { useLogItem } from '../hooks/useLogItem';
 import type { PortionSelection } from '../portion/AddPortionSheet';
 import type { LibraryCategory } from './libraryCategories';
 import { useAddedEntries } from './useAddedEntries';
+import { useAddItem } from './useAddItem';
 import { useDatabaseSearch, type DatabaseSearch } from './useDatabaseSearch';
 import { useFoodLibrary, type FoodLibraryState } from './useFoodLibrary';
 
@@ -43,7 +43,7 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
   const dateText = slot.date === today ? '' : ` on\u00a0${formatNonBreakingDate(slot.date)}`;
   const isOnline = useAppSelector(selectIsOnline);
   const libraryState = useFoodLibrary(slot.meal);
-  const { logItem } = useLogItem('toast');
+  const addedEntries = useAddedEntries(slot.date);
   const [category, selectCategory] = useState<LibraryCategory>('recents');
   const sheets = {
     portion: useSheet<PortionSelection>(),
@@ -59,7 +59,7 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
     isOnline,
     search: useDatabaseSearch(isOnline),
     category,
-    addedEntries: useAddedEntries(slot.date),
+    addedEntries,
     sheets,
     selectCategory,
     openItem(item, isSearchResult) {
@@ -70,11 +70,7 @@ export function useAddFoodScreen(slot: MealSlot): AddFoodState {
         sheets.portion.open({ portion: item, isSearchResult });
       }
     },
-    addItem(item) {
-      // On Android the keyboard would cover the toast.
-      Keyboard.dismiss();
-      logItem(item, slot);
-    },
+    addItem: useAddItem(slot, addedEntries.length),
     goBack: () => navigation.goBack(),
   };
 }
