@@ -65,3 +65,17 @@ export function applyRestEvent(workout: ActiveWorkout, event: RestEvent): Active
   const endsAt = event.restEndsAt;
   return endsAt > rest.endsAt ? { ...workout, rest: { ...rest, endsAt } } : workout;
 }
+
+/** Returns whether `event` logs a set that a later one of `events` undoes. */
+export function isUndoneLog(event: CompanionEvent, events: CompanionEvent[]): boolean {
+  return (
+    event.type === 'log' &&
+    events.some(
+      other =>
+        other.type === 'undo' &&
+        other.workoutId === event.workoutId &&
+        other.setId === event.setId &&
+        other.timestamp > event.timestamp,
+    )
+  );
+}

@@ -1,6 +1,11 @@
+import { isEqual } from 'es-toolkit';
 import { createSessionFromHeader } from '../../domain/companions/sessionHeader';
 import type { Session } from '../../domain/session/session';
-import { createActiveWorkout, type ActiveWorkout } from '../../domain/workout/activeWorkout';
+import {
+  createActiveWorkout,
+  listSets,
+  type ActiveWorkout,
+} from '../../domain/workout/activeWorkout';
 import { endSession, removeUnloggedSets } from '../../domain/workout/finishWorkout';
 import { applySetEvent, type SetEvent } from '../../domain/workout/setEvents';
 import type { Transaction } from '../database/transaction';
@@ -35,6 +40,12 @@ export async function saveFinishedWorkout(
   }
 }
 
+/** Set timestamps do not sync, so a set without one counts as logged when `session` ended. */
+function getDefaultSetTimestamps(session: Session): ActiveWorkout['setTimestamps'] {
+  const timestamp = session.endedAt ?? session.startedAt;
+  return Object.fromEntries(listSets(session).map(({ set }) => [set.id, timestamp]));
+}
+
 /** Applies `event` to a session that is not in progress. A new set creates a missing session. */
 export async function saveLateSetEvent(transaction: Transaction, event: SetEvent): Promise<void> {
   const { sessionId, sessionHeader, timestamp } = event;
@@ -45,9 +56,12 @@ export async function saveLateSetEvent(transaction: Transaction, event: SetEvent
     ...(await findEndedWorkout(transaction, sessionHeader.date, ({ id }) => id === sessionId)),
   };
   const session = (await readSession(transaction, sessionId)) ?? emptySession;
-  const workout = { ...createActiveWorkout(session), setTimestamps };
+  const workout = {
+    ...createActiveWorkout(session),
+    setTimestamps: { ...getDefaultSetTimestamps(session), ...setTimestamps },
+  };
   const result = applySetEvent(workout, event);
-  if (result !== workout) {
+  if (!isEqual(result.setTimestamps, setTimestamps)) {
     await saveEndedWorkout(transaction, { ...emptySession, setTimestamps: result.setTimestamps });
   }
   if (result.session !== session) {

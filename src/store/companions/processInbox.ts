@@ -1,26 +1,34 @@
 import {
   applyRestEvent,
+  isUndoneLog,
   parseCompanionEvents,
   type CompanionEvent,
 } from '../../domain/companions/companionEvent';
-import { getIdleEndTime } from '../../domain/workout/finishWorkout';
+import { getIdleEndTime, getLastSetTime } from '../../domain/workout/finishWorkout';
 import type { AppThunk } from '../types';
 import { selectActiveWorkout } from '../workout/workoutSlice';
 import { finishWorkout, receiveSetEvent, updateWorkout } from '../workout/workoutThunks';
 import { publishSchedule, publishWorkout } from './publishSnapshots';
 import { resolveEventSession } from './resolveEventSession';
 
-/** A workout that was left open for hours ends at its last set, since the watch cannot ask. */
+/**
+ * A workout with a set after `timestamp` stays in progress. One that was left open for hours ends
+ * at its last set, since the watch cannot ask.
+ */
 function finishWatchWorkout(sessionId: string, timestamp: number): AppThunk {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const workout = selectActiveWorkout(getState());
-    const idleEndTime = workout && getIdleEndTime(workout, timestamp);
-    return dispatch(finishWorkout(sessionId, idleEndTime ?? timestamp));
+    if (workout && timestamp >= (getLastSetTime(workout) ?? timestamp)) {
+      await dispatch(finishWorkout(sessionId, getIdleEndTime(workout, timestamp) ?? timestamp));
+    }
   };
 }
 
-function applyEvent(event: CompanionEvent): AppThunk<Promise<'applied' | 'deferred'>> {
-  return async dispatch => {
+function applyEvent(
+  event: CompanionEvent,
+  inboxEvents: CompanionEvent[],
+): AppThunk<Promise<'applied' | 'deferred'>> {
+  return async (dispatch, getState) => {
     if ('restStartedAt' in event) {
       await dispatch(updateWorkout(workout => applyRestEvent(workout, event)));
       return 'applied';
@@ -28,6 +36,11 @@ function applyEvent(event: CompanionEvent): AppThunk<Promise<'applied' | 'deferr
     const sessionId = await dispatch(resolveEventSession(event));
     if (!sessionId) {
       return 'deferred';
+    }
+    const hasEnded = sessionId !== selectActiveWorkout(getState())?.session.id;
+    if (hasEnded && isUndoneLog(event, inboxEvents)) {
+      // Saving the set could use a free workout, which its undo would not return.
+      return 'applied';
     }
     await dispatch(
       event.type === 'finish'
@@ -45,8 +58,9 @@ function applyEvent(event: CompanionEvent): AppThunk<Promise<'applied' | 'deferr
 export function processInbox(): AppThunk {
   return async (dispatch, _getState, { services: { companionBridge } }) => {
     const processedEvents: CompanionEvent[] = [];
-    for (const event of parseCompanionEvents(await companionBridge.readInbox())) {
-      if ((await dispatch(applyEvent(event))) === 'applied') {
+    const events = parseCompanionEvents(await companionBridge.readInbox());
+    for (const event of events) {
+      if ((await dispatch(applyEvent(event, events))) === 'applied') {
         processedEvents.push(event);
       }
     }

@@ -6,7 +6,7 @@ import {
 } from '../../domain/companions/plannedIds';
 import { createSessionFromHeader } from '../../domain/companions/sessionHeader';
 import { createPlannedSession } from '../../domain/session/createSession';
-import type { Session } from '../../domain/session/session';
+import { compareSessions, type Session } from '../../domain/session/session';
 import type { DocumentReader } from '../../storage/database/document';
 import { collections } from '../../storage/records/collections';
 import { readRecords } from '../../storage/records/readRecords';
@@ -22,7 +22,7 @@ function getLastEventTime({ endedAt, setTimestamps }: EndedWorkout): number {
 
 /**
  * A planned workout can have several sessions. `event` belongs to the first that had not ended at
- * its time, or else to a saved one. A day that ended without a saved set is still planned.
+ * its time, or else to the last saved one. A day that ended without a saved set is still planned.
  */
 async function findPlannedSessionId(
   reader: DocumentReader,
@@ -41,9 +41,10 @@ async function findPlannedSessionId(
     return activeSession.id;
   }
   const savedSessions = await readRecords(reader, collections.sessions, getMonth(date));
-  return savedSessions.find(
-    session => session.status === 'completed' && getPlannedWorkoutId(session) === workoutId,
-  )?.id;
+  return savedSessions
+    .filter(session => session.status === 'completed' && getPlannedWorkoutId(session) === workoutId)
+    .sort(compareSessions)
+    .at(-1)?.id;
 }
 
 /** A day that is no longer in a program starts empty, and each set restores its own exercise. */

@@ -16,6 +16,7 @@ import { deleteSet } from '../../../domain/history/editSession';
 import { compareSessions } from '../../../domain/session/session';
 import { listSets } from '../../../domain/workout/activeWorkout';
 import { addSets, removeSet } from '../../../domain/workout/editSets';
+import { freeWorkoutsDocument } from '../../../storage/derived/freeWorkouts';
 import { collections } from '../../../storage/records/collections';
 import { readAllRecords } from '../../../storage/records/readRecords';
 import { deleteRecords, saveRecords } from '../../../storage/records/writeRecords';
@@ -57,6 +58,12 @@ function writeRecord(writeRecords, collection, record) {
 /** Delivers the set at `setIndex` with 9 reps. The same index gives the same event. */
 function deliverSet(setIndex) {
   return deliverEvents(app, buildLogEvent(snapshot, setIndex, 60 + setIndex, { reps: 9 }));
+}
+
+function deliverUndoneSet() {
+  const logEvent = buildLogEvent(snapshot, 0, 1, { reps: 9 });
+  const undoEvent = { ...buildWatchEvent(snapshot, 'undo', 2), setId: logEvent.setId };
+  return deliverEvents(app, logEvent, undoEvent);
 }
 
 async function swapExercise(exerciseIndex, movementId) {
@@ -205,12 +212,26 @@ describe.each([
   it('an undo keeps a set that the phone logged later and saved', async () => {
     await app.store.dispatch(logWorkoutSet(setIds[0]));
     await finishOnPhone();
-    const logEvent = buildLogEvent(snapshot, 0, 1, { reps: 9 });
-    const undoEvent = { ...buildWatchEvent(snapshot, 'undo', 2), setId: logEvent.setId };
 
-    await deliverEvents(app, logEvent, undoEvent);
+    await deliverUndoneSet();
 
     expect(await readLoggedSets()).toEqual([['Bench Press × 8']]);
+  });
+
+  it('an undone set of a discarded workout uses no free workout', async () => {
+    await app.store.dispatch(discardWorkout());
+
+    await deliverUndoneSet();
+
+    expect(await app.database.read(freeWorkoutsDocument)).toEqual([]);
+  });
+
+  it('a Finish does not end a workout that the phone continued', async () => {
+    await app.store.dispatch(logWorkoutSet(setIds[0]));
+
+    await deliverEvents(app, buildWatchEvent(snapshot, 'finish', 60));
+
+    expect(await readSessions()).toMatchObject([{ status: 'active' }]);
   });
 
   describe('a repeated event', () => {
@@ -285,18 +306,56 @@ describe('a workout that the watch started', () => {
     ]);
   });
 
-  it('joins the session of that day that another device saved', async () => {
+  it('joins the later of two saved sessions of that day', async () => {
+    for (const setIndex of [0, 2]) {
+      const { session, setIds } = await startPlannedWorkout(app);
+      await app.store.dispatch(logWorkoutSet(setIds[setIndex]));
+      await app.store.dispatch(finishWorkout(session.id));
+      app.services.clock.advanceTime(1000);
+    }
+
+    await deliverSet(0);
+
+    expect(await readLoggedSets()).toEqual([
+      ['Bench Press × 8'],
+      ['Bench Press × 9', 'Barbell Row × 8'],
+    ]);
+  });
+});
+
+describe('a session that another device saved', () => {
+  let savedSession;
+
+  beforeEach(async () => {
     const otherApp = await createCompanionStore();
     const { session, setIds } = await startPlannedWorkout(otherApp);
+    otherApp.services.clock.advanceTime(millisecondsInHour);
     await otherApp.store.dispatch(logWorkoutSet(setIds[0]));
     await otherApp.store.dispatch(finishWorkout(session.id));
-    const [saved] = await readAllRecords(otherApp.database, collections.sessions);
-    await writeRecord(saveRecords, collections.sessions, saved);
+    [savedSession] = await readAllRecords(otherApp.database, collections.sessions);
+    await writeRecord(saveRecords, collections.sessions, savedSession);
+  });
 
+  it('gains only the sets that it lacks', async () => {
     await deliverSet(0);
     await deliverSet(1);
 
     expect(await readLoggedSets()).toEqual([['Bench Press × 8', 'Bench Press × 9']]);
+  });
+
+  it('keeps a set that the watch undid earlier', async () => {
+    await deliverUndoneSet();
+
+    expect(await readLoggedSets()).toEqual([['Bench Press × 8']]);
+  });
+
+  it('stays deleted when an event is repeated', async () => {
+    await deliverSet(0);
+    await writeRecord(deleteRecords, collections.sessions, savedSession);
+
+    await deliverSet(0);
+
+    expect(await readLoggedSets()).toEqual([]);
   });
 });
 
