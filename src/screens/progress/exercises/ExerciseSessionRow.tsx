@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Figure } from '../../../components/text/Figure';
 import type { LocalDate } from '../../../domain/calendar/localDate';
@@ -31,14 +32,16 @@ export function ExerciseSessionRow({
   unit,
 }: ExerciseSessionRowProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const yearPrefix = isYearNeeded(entry.date, today) ? `${entry.date.slice(0, 4)} · ` : '';
   return (
     <ListRow
       leading={<DateTile date={entry.date} heading="month" />}
       label={formatTopSet(entry, loadType, unit)}
       caption={yearPrefix + formatWorkload(entry, loadType, unit)}
+      hasChevron={!isNarrow}
       trailing={
-        <View style={styles.trailing}>
+        <View style={isNarrow ? styles.stackedTrailing : styles.trailing}>
           {isRecord && (
             <View role="img" aria-label="Record">
               <Trophy size={iconSizes.inline} color={colors.personalRecord} />
@@ -61,4 +64,5 @@ export function ExerciseSessionRow({
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedTrailing: { alignItems: 'flex-end', gap: spacing.xxs },
 });
