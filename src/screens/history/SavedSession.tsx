@@ -13,10 +13,14 @@ import { useSheet } from '../../hooks/useSheet';
 import { useStartWorkout } from '../../hooks/useStartWorkout';
 import { selectMovementLibrary } from '../../store/log/logSelectors';
 import { useGetImprovementsQuery } from '../../store/progress/historyApi';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { HealthCard } from '../health/HealthCard';
 import { DetailScreen } from '../progress/components/DetailScreen';
 import { SessionEditor } from './editor/SessionEditor';
 import { useSavedSession } from './useSavedSession';
+
+/** Matches `65 → 62.5 kg`. */
+const TARGET_CHANGE_PATTERN = /\S+ → \S+( \S+)?/g;
 
 interface SavedSessionProps {
   session: Session;
@@ -52,7 +56,7 @@ export function SavedSession({ session, onBack, onDeleted }: SavedSessionProps):
         notice && (
           <Banner
             isAnnounced
-            message={notice.message.replace(/ → /g, '\u00a0→\u00a0')}
+            message={notice.message.replace(TARGET_CHANGE_PATTERN, preventLineBreaks)}
             action={{ label: 'Undo', onPress: notice.onUndo }}
             onDismiss={dismissNotice}
           />

@@ -3,6 +3,7 @@ import { formatMetricValue, WORKLOAD_METRICS } from '../../../domain/statistics/
 import type { MovementHistoryEntry } from '../../../domain/statistics/movementHistory';
 import type { WeightUnit } from '../../../domain/weight/weight';
 import { formatCount } from '../../../utils/formatNumber';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks';
 
 /** Formats `3 sets · 1,500 kg`, `3 sets · 30 reps` or `3 sets · 135 s`. */
 export function formatWorkload(
@@ -12,5 +13,5 @@ export function formatWorkload(
 ): string {
   const metric = WORKLOAD_METRICS[loadType];
   const amountText = formatMetricValue(entry[metric.field] ?? 0, metric, unit);
-  return `${formatCount(entry.setCount, 'set')} · ${amountText.replace(' ', '\u00a0')}`;
+  return `${formatCount(entry.setCount, 'set')} · ${preventLineBreaks(amountText)}`;
 }
