@@ -32,7 +32,7 @@ function renderLabels(labelCount: number, rowHeight: number): ReactElement {
 export function SkeletonChart({ variant }: SkeletonChartProps): ReactElement {
   return (
     <Card variant="data" style={variant === 'line' && styles.lineCard}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, variant === 'line' && styles.lineHeading]}>
         <Skeleton width="45%" height={spacing.cardGap} />
         <Skeleton width="35%" height={spacing.xxl} />
         {variant === 'sparkline' && <Skeleton width="55%" height={spacing.cardGap} />}
@@ -61,6 +61,7 @@ export function SkeletonChart({ variant }: SkeletonChartProps): ReactElement {
 const styles = StyleSheet.create({
   lineCard: { paddingBottom: spacing.none },
   heading: { gap: spacing.cardGap, paddingVertical: spacing.xs },
+  lineHeading: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   legend: { height: sizes.touchTarget },
   caption: { alignItems: 'flex-end', paddingTop: spacing.xs },
