@@ -1,3 +1,4 @@
+import { addDays } from '../../src/domain/calendar/localDate';
 import { sortByWeekday } from '../../src/domain/program/program';
 import { buildHistoryOutline } from '../../src/domain/import/plan/buildHistoryOutline';
 import { listDailyTotals } from '../../src/domain/nutrition/nutritionTrend';
@@ -26,6 +27,9 @@ beforeAll(async () => {
   context = selectTrainingContext(app.store.getState());
   backupPath = writeLogFile('backup.json', await exportFile(app));
 });
+
+// The CLI reads the system clock.
+beforeEach(() => jest.setSystemTime(app.services.clock.now()));
 
 function listAppTargets({ store }) {
   return sortByWeekday(selectActiveProgram(store.getState()).days)
@@ -84,4 +88,17 @@ it('prints the app’s calories for a day', async () => {
   const { food } = await readLogRecords(app.database);
   const [totals] = listDailyTotals(food, { start: day.date, dayCount: 1 });
   expect(formatNumber(day.kcal)).toBe(formatNumber(totals.kcal));
+});
+
+it('omits planned food, as the app’s trends do', async () => {
+  const backup = JSON.parse(await exportFile(app));
+  const [entry] = backup.records.food;
+  backup.records.food = [TODAY, addDays(TODAY, 1)].map(date => ({ ...entry, id: date, date }));
+  backup.records.water = [];
+  expect(
+    await queryLog(writeLogFile('planned.json', JSON.stringify(backup)), 'food'),
+  ).toMatchObject({
+    totalCount: 1,
+    days: [{ date: TODAY }],
+  });
 });

@@ -10,12 +10,15 @@ export const foodQuery: Query<typeof listSchema> = {
   command: 'food',
   toolName: 'list_food_days',
   description:
-    'List the calories, macros in grams and water of each logged day, newest first. Only a backup holds food.',
+    'List the calories, macros in grams and water of each logged day, newest first. Food planned for after today is omitted. Only a backup holds food.',
   inputSchema: listSchema,
-  run(log, input) {
+  run(log, input, today) {
     const foodByDate = groupBy(filterByDate(log.food, input), entry => entry.date);
     const waterByDate = groupBy(filterByDate(log.water, input), entry => entry.date);
-    const dates = union(Object.keys(foodByDate), Object.keys(waterByDate)).sort().reverse();
+    const dates = union(Object.keys(foodByDate), Object.keys(waterByDate))
+      .filter(date => date <= today)
+      .sort()
+      .reverse();
     const days = selectPage(dates, input).map(date => {
       const entries = foodByDate[date] ?? [];
       return {
