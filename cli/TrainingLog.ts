@@ -22,6 +22,8 @@ export interface TrainingLog extends Pick<LogRecords, 'programs' | 'exercises' |
   /** The completed sessions, oldest first. */
   sessions: Session[];
   skippedRows: SkippedRow[];
+  /** Guesses and ignored options, which can affect the result of any query. */
+  warnings: string[];
 }
 
 /** Returns a generator of ids that are the same on every run and sort in creation order. */
@@ -39,10 +41,15 @@ export function buildBackupLog(records: LogRecords, exportedAt: number): Trainin
     library: buildMovementLibrary(records.movements),
     sessions: records.sessions.filter(({ status }) => status === 'completed').sort(compareSessions),
     skippedRows: [],
+    warnings: [],
   };
 }
 
-export function buildCsvLog(history: ImportedHistory, exportedAt: number): TrainingLog {
+export function buildCsvLog(
+  history: ImportedHistory,
+  exportedAt: number,
+  warnings: string[],
+): TrainingLog {
   const { source, workouts, skippedRows } = history;
   const library = buildMovementLibrary([]);
   const { sessions, movements } = buildImportRecords(workouts, {
@@ -58,6 +65,7 @@ export function buildCsvLog(history: ImportedHistory, exportedAt: number): Train
     library: buildMovementLibrary(movements),
     sessions,
     skippedRows,
+    warnings,
     programs: [],
     exercises: [],
     food: [],

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import type { ImportOptions, ImportQuestion } from '../src/domain/import/importedHistory';
 import { checkFileSize, parseLogFile } from '../src/domain/import/parseLogFile';
 import { getErrorMessage } from '../src/utils/getErrorMessage';
-import { applyMarkerOption, type KindsByMarker } from './markerOption';
+import { applyMarkerOption, listMarkerWarnings, type KindsByMarker } from './markerOption';
 import { buildBackupLog, buildCsvLog, type TrainingLog } from './TrainingLog';
 import { UsageError } from './UsageError';
 
@@ -10,7 +10,6 @@ export type LoadLog = () => Promise<TrainingLog>;
 
 interface LoadOptions extends ImportOptions {
   kindsByMarker?: KindsByMarker;
-  onWarning(message: string): void;
 }
 
 function describeQuestion({ option, lineNumber, example }: ImportQuestion): string {
@@ -22,7 +21,7 @@ function describeQuestion({ option, lineNumber, example }: ImportQuestion): stri
 async function parseLog(
   text: string,
   modifiedAt: number,
-  options: LoadOptions,
+  { kindsByMarker = new Map(), ...options }: LoadOptions,
 ): Promise<TrainingLog> {
   const result = await parseLogFile(text, options);
   switch (result.status) {
@@ -34,8 +33,9 @@ async function parseLog(
       return buildBackupLog(result.backup.records, Date.parse(result.backup.exportedAt));
     case 'history':
       return buildCsvLog(
-        applyMarkerOption(result.history, options.kindsByMarker, options.onWarning),
+        applyMarkerOption(result.history, kindsByMarker),
         modifiedAt,
+        listMarkerWarnings(result.history, kindsByMarker),
       );
   }
 }

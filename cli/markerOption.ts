@@ -1,4 +1,5 @@
 import { InvalidArgumentError } from 'commander';
+import { difference } from 'es-toolkit';
 import { quoteCell } from '../src/domain/import/csv/parseSetRow';
 import type { ImportedHistory } from '../src/domain/import/importedHistory';
 import {
@@ -25,22 +26,36 @@ export function parseMarkerOption(text: string, earlierKinds?: KindsByMarker): K
   return new Map(earlierKinds).set(marker, kind);
 }
 
-/** Applies `kindsByMarker` to the unknown markers of `history`, and warns of each that it omits. */
 export function applyMarkerOption(
   history: ImportedHistory,
-  kindsByMarker: KindsByMarker | undefined,
-  onWarning: (message: string) => void,
+  kindsByMarker: KindsByMarker,
 ): ImportedHistory {
   let { workouts } = history;
-  for (const { marker, sets } of listUnknownMarkers(workouts)) {
-    const kind = kindsByMarker?.get(marker);
-    if (kind) {
-      workouts = assignMarkerKind(workouts, marker, kind);
-    } else {
-      onWarning(
-        `Unknown set marker ${quoteCell(marker)}: guessed ${formatKindCounts(sets)} from order and weight. To state its meaning, pass --set-marker "${marker}=KIND", where KIND is one of ${KIND_CHOICES}.`,
-      );
-    }
+  for (const [marker, kind] of kindsByMarker) {
+    workouts = assignMarkerKind(workouts, marker, kind);
   }
   return { ...history, workouts };
+}
+
+/** Describes each unknown marker that `kindsByMarker` omits, and each entry that has no effect. */
+export function listMarkerWarnings(
+  { workouts }: ImportedHistory,
+  kindsByMarker: KindsByMarker,
+): string[] {
+  const unknownMarkers = listUnknownMarkers(workouts);
+  const guessedMarkers = unknownMarkers.filter(({ marker }) => !kindsByMarker.has(marker));
+  const unusedMarkers = difference(
+    [...kindsByMarker.keys()],
+    unknownMarkers.map(({ marker }) => marker),
+  );
+  return [
+    ...guessedMarkers.map(
+      ({ marker, sets }) =>
+        `Unknown set marker ${quoteCell(marker)}: guessed ${formatKindCounts(sets)}. To state its meaning, pass --set-marker "${marker}=KIND", where KIND is one of ${KIND_CHOICES}.`,
+    ),
+    ...unusedMarkers.map(
+      marker =>
+        `--set-marker ignored ${quoteCell(marker)}, which is not an unknown marker of this file.`,
+    ),
+  ];
 }

@@ -23,7 +23,7 @@ interface GlobalOptions extends ImportOptions {
   json?: boolean;
 }
 
-function openLog(program: Command, { writeErr }: Output): LoadLog {
+function openLog(program: Command): LoadLog {
   const options = program.opts<GlobalOptions>();
   // Commander's `requiredOption` would report this in place of a mistyped command.
   if (!options.logFile) {
@@ -33,7 +33,6 @@ function openLog(program: Command, { writeErr }: Output): LoadLog {
   return createLogLoader(resolve(process.env.INIT_CWD ?? '.', options.logFile), {
     ...options,
     kindsByMarker: options.setMarker,
-    onWarning: message => writeErr(`warning: ${escapeControlCharacters(message)}\n`),
   });
 }
 
@@ -69,9 +68,16 @@ function addQueryCommand(program: Command, query: Query, output: Output): void {
     command.registeredArguments.forEach((argument, index) => {
       input[argument.name()] = command.processedArgs[index];
     });
-    const loadLog = openLog(program, output);
-    const { data, formatText } = query.run(await loadLog(), input, toLocalDate(Date.now()));
-    const text = program.opts<GlobalOptions>().json ? JSON.stringify(data, null, 2) : formatText();
+    const loadLog = openLog(program);
+    const log = await loadLog();
+    const { warnings } = log;
+    for (const warning of warnings) {
+      output.writeErr(`warning: ${escapeControlCharacters(warning)}\n`);
+    }
+    const { data, formatText } = query.run(log, input, toLocalDate(Date.now()));
+    const text = program.opts<GlobalOptions>().json
+      ? JSON.stringify({ ...data, warnings }, null, 2)
+      : formatText();
     output.writeOut(`${text}\n`);
   });
 }
@@ -108,7 +114,7 @@ function createProgram(output: Output): Command {
     .action(async () => {
       // Loaded on demand, so that the other commands start without the SDK.
       const { serveMcp } = await import('./mcpServer');
-      await serveMcp(openLog(program, output));
+      await serveMcp(openLog(program));
     });
   return program;
 }

@@ -60,9 +60,20 @@ describe('an unknown set marker', () => {
   it('prints the guess on stderr', async () => {
     expect(await runCommand('summary', '--log-file', path)).toEqual({
       stdout: expect.stringMatching(/Of which warm-up +1/),
-      stderr: expect.stringMatching(/^warning: .*“R”: guessed 1 warm-up .*--set-marker/),
+      stderr: expect.stringMatching(/^warning: .*“R”: guessed 1 warm-up\. .*--set-marker/),
       exitCode: 0,
     });
+  });
+
+  it('includes the guess in the JSON', async () => {
+    expect((await queryLog(path, 'records')).warnings).toEqual([
+      expect.stringContaining('“R”: guessed 1 warm-up'),
+    ]);
+  });
+
+  it('warns when --set-marker names another marker', async () => {
+    const { stderr } = await runCommand('summary', '--log-file', path, '--set-marker', 'W=drop');
+    expect(stderr).toContain('--set-marker ignored “W”');
   });
 
   it('takes the kind from --set-marker without a warning', async () => {

@@ -68,6 +68,13 @@ it('reports the age of the export to a call without arguments', async () => {
   });
 });
 
+it('includes a guessed set marker in the result', async () => {
+  writeLogFile(LOG_NAME, buildStrongCsv({ order: 'R', weight: 20 }, {}));
+  expect((await callTool('list_weekly_volume')).structuredContent.warnings).toEqual([
+    expect.stringContaining('“R”: guessed 1 warm-up'),
+  ]);
+});
+
 it('returns 20 results by default from a replaced file', async () => {
   writeLogFile(LOG_NAME, buildStrongCsv(...listDates('2026-01-01', 30).map(date => ({ date }))));
   const { totalCount, sessions } = (await callTool('list_sessions')).structuredContent;
