@@ -53,6 +53,8 @@ it.each([
   ['1:60 C:60', 'working working'],
   ['C:60 1:50', 'working working'],
   ['R:20 C:60 S:40', 'warmup working drop'],
+  ['Set1:20 Set2:40 Set3:60', 'working working working'],
+  ['VRAI:20 FAUX:50 FAUX:60', 'warmup working working'],
   ['R:0 1:0', 'working working'],
   ['É:20 É:30 É:40 1:60 É:60', 'warmup warmup warmup working working'],
 ])('infers the kinds of the sets %s as %s', async (sets, expectedKinds) => {

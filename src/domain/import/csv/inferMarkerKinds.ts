@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { countBy, findKey, groupBy } from 'es-toolkit';
 import { getSetWeight } from '../../statistics/setMeasures';
 import type { ImportedExercise, ImportedSet, ImportedWorkout } from '../importedHistory';
 import { isAssistedName } from '../liftNames';
@@ -45,20 +45,38 @@ function findPrevailingKind(evidence: Evidence[]): MarkerKind | undefined {
   );
 }
 
+/** Finds the marker of most `sets` when none is a known working set, as in `Set 1`, `Set 2`. */
+function findWorkingSetMarker(sets: ImportedSet[]): string | undefined {
+  if (sets.some(set => !set.marker && set.kind === 'working')) {
+    return undefined;
+  }
+  const setCounts = countBy(sets, set => set.marker ?? '');
+  return findKey(setCounts, setCount => setCount > sets.length / 2);
+}
+
 /**
  * Updates, in place, the kind of each set with an unknown marker: a lighter set before the working
  * sets suggests a warm-up, and one after a heavier set a drop set. When a marker's sets disagree,
  * those that suggest a warm-up are warm-ups and the rest are working sets.
  */
 export function inferMarkerKinds(workouts: ImportedWorkout[]): void {
-  const evidence = workouts
-    .flatMap(workout => workout.exercises)
+  const exercises = workouts.flatMap(workout => workout.exercises);
+  const workingSetMarker = findWorkingSetMarker(exercises.flatMap(exercise => exercise.sets));
+  const evidence = exercises
     .filter(exercise => exercise.sets.some(set => set.marker))
     .flatMap(listEvidence);
+
+  function findMarkerKind(marker: string, group: Evidence[]): MarkerKind | undefined {
+    if (marker === AMBIGUOUS_MARKER) {
+      return undefined;
+    }
+    return marker === workingSetMarker ? 'working' : findPrevailingKind(group);
+  }
+
   for (const [marker, group] of Object.entries(groupBy(evidence, ({ set }) => set.marker ?? ''))) {
-    const prevailingKind = marker === AMBIGUOUS_MARKER ? undefined : findPrevailingKind(group);
+    const markerKind = findMarkerKind(marker, group);
     for (const { set, kind } of group) {
-      set.kind = prevailingKind ?? (kind === 'warmup' ? 'warmup' : 'working');
+      set.kind = markerKind ?? (kind === 'warmup' ? 'warmup' : 'working');
     }
   }
 }
