@@ -1,3 +1,4 @@
+import { findKey } from 'es-toolkit';
 import { LIFT_VOCABULARY } from '../../data/liftVocabulary';
 import type { Equipment, MuscleGroup } from '../movement/movement';
 import { splitWords, tokenizeWord } from '../movement/nameTokens';
@@ -23,25 +24,23 @@ const NAMED_EQUIPMENT: Equipment[] = [
   'barbell',
 ];
 
-const MUSCLE_GROUPS_BY_CATEGORY = new Map<string, MuscleGroup>([
-  ['abs', 'core'],
-  ['back', 'back'],
-  ['biceps', 'arms'],
-  ['calves', 'legs'],
-  ['chest', 'chest'],
-  ['deltoids', 'shoulders'],
-  ['forearms', 'arms'],
-  ['gluteals', 'legs'],
-  ['hamstrings', 'legs'],
-  ['lat', 'back'],
-  ['lats', 'back'],
-  ['legs', 'legs'],
-  ['pectorals', 'chest'],
-  ['quadriceps', 'legs'],
-  ['shoulders', 'shoulders'],
-  ['trapezius', 'back'],
-  ['triceps', 'arms'],
-]);
+/** FitNotes' default categories, in lowercase. On iOS they name muscles. */
+const CATEGORIES_BY_MUSCLE_GROUP: Record<MuscleGroup, string[]> = {
+  chest: ['chest', 'pectorals'],
+  back: ['back', 'back (lower)', 'lat', 'lats', 'trapezius', 'upper back'],
+  shoulders: ['shoulders', 'deltoids'],
+  arms: ['biceps', 'forearms', 'triceps'],
+  legs: ['legs', 'calves', 'gluteals', 'hamstrings', 'quadriceps'],
+  core: [
+    'abs',
+    'abdominals (lower)',
+    'abdominals (upper)',
+    'core',
+    'obliques',
+    'rectus abdominis',
+    'transverse abdominis',
+  ],
+};
 
 /** Replaces the known foreign words of `name` with English ones, and lowercases the rest. */
 export function translateLiftName(name: string): string {
@@ -65,5 +64,7 @@ export function findNamedEquipment(name: string): Equipment | undefined {
 
 /** Maps one of FitNotes' default categories to a muscle group. */
 export function findCategoryMuscleGroup(category: string): MuscleGroup | null {
-  return MUSCLE_GROUPS_BY_CATEGORY.get(category.toLowerCase()) ?? null;
+  return (
+    findKey(CATEGORIES_BY_MUSCLE_GROUP, names => names.includes(category.toLowerCase())) ?? null
+  );
 }

@@ -121,7 +121,7 @@ export const TRICEPS_FAMILIES: MovementFamily[] = [
         equipment: 'machine',
         loadType: 'assisted',
         cue: 'Use just enough help to reach full depth with your shoulders down.',
-        aliases: ['Assisted Triceps Dip', 'Assisted Chest Dip'],
+        aliases: ['Assisted Triceps Dip'],
       },
       {
         id: 'seated-dip-machine',

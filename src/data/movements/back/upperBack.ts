@@ -44,13 +44,7 @@ export const UPPER_BACK_FAMILIES: MovementFamily[] = [
         name: 'Seated Cable Row',
         equipment: 'cable',
         cue: 'Sit tall, pull to your navel and reach forward on the return.',
-        aliases: [
-          'Cable Row',
-          'Seated Row',
-          'Seated V-Grip Row',
-          'Seated Close-Grip Row',
-          'Seated Bar-Grip Row',
-        ],
+        aliases: ['Cable Row', 'Seated Row', 'Seated V-Grip Row', 'Seated Close-Grip Row'],
       },
       {
         id: 'wide-grip-cable-row',

@@ -18,14 +18,13 @@ export const CALF_FAMILIES: MovementFamily[] = [
         name: 'Seated Calf Raise',
         equipment: 'machine',
         cue: 'Lower your heels fully and do not bounce.',
-        aliases: ['Plate-Loaded Seated Calf Raise'],
       },
       {
         id: 'leg-press-calf-raise',
         name: 'Leg Press Calf Raise',
         equipment: 'machine',
         cue: 'Keep your knees still and push through your big toes.',
-        aliases: ['Calf Press', 'Calf Press on Leg Press', 'Calf Press on Seated Leg Press'],
+        aliases: ['Calf Press', 'Calf Press on Leg Press'],
       },
       {
         id: 'donkey-calf-raise',

@@ -54,7 +54,6 @@ export const GLUTE_FAMILIES: MovementFamily[] = [
         name: 'Cable Glute Kickback',
         equipment: 'cable',
         cue: 'Move only at the hip and keep your back still.',
-        aliases: ['Cable Kickback'],
       },
       {
         id: 'machine-glute-kickback',

@@ -4,6 +4,7 @@ import { findNamedEquipment } from '../liftNames';
 import type { NamedRow } from './rowReader';
 
 const UTC_TIME_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const SPECIALTY_BAR_PATTERN = /\b(ez|hex|safety|trap)\b/i;
 
 /** A spreadsheet can translate these flags, which then become unknown markers. */
 const SET_TYPES_BY_FLAG = new Map([
@@ -17,16 +18,20 @@ function convertToLocalTime(cell?: string): string | undefined {
   return Number.isNaN(timestamp) ? cell : format(timestamp, 'yyyy-MM-dd HH:mm:ss');
 }
 
+function containsEquipment(cell = ''): boolean {
+  return findNamedEquipment(cell) !== undefined || SPECIALTY_BAR_PATTERN.test(cell);
+}
+
 /**
  * Creates the function that converts a row of `FitNotesWorkouts.csv`, an iOS export, to the cells
  * of the other layouts. Its times are in UTC, and its equipment and warm-up flag are columns.
  */
 export function createFitNotesRowConverter(): (row: NamedRow) => NamedRow {
   const readLocalTime = memoize(convertToLocalTime);
-  const readEquipment = memoize((cell?: string) => findNamedEquipment(cell ?? ''));
+  const hasEquipment = memoize(containsEquipment);
   return row => {
     const { exercise, equipment } = row;
-    const needsEquipment = exercise && readEquipment(equipment) && !readEquipment(exercise);
+    const needsEquipment = exercise && hasEquipment(equipment) && !hasEquipment(exercise);
     return {
       ...row,
       date: readLocalTime(row.date),

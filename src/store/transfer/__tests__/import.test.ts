@@ -6,7 +6,7 @@ import {
   readSample,
   reviewCsv,
 } from '../../../../test/support/store/transfer';
-import { correctLift } from '../../../domain/import/importReview';
+import { correctLift, correctMarker } from '../../../domain/import/importReview';
 import { collections } from '../../../storage/records/collections';
 import { saveRecords } from '../../../storage/records/writeRecords';
 import { readLogRecords } from '../../../storage/transfer/backupRepository';
@@ -80,9 +80,7 @@ describe('movements', () => {
   });
 
   it.each([
-    ['Seated Calf Raise (Plate Loaded)', 'seated-calf-raise'],
     ['Triceps Extension (Dumbbell)', 'overhead-dumbbell-extension'],
-    ['Chest Dip (Assisted)', 'assisted-dip'],
     ['Puxada Alta na Polia (Máquina)', 'lat-pulldown'],
     ['Puxada Alta (Máquina)', 'machine-lat-pulldown'],
     ['Cadeira Flexora (Máquina)', 'seated-leg-curl'],
@@ -95,6 +93,35 @@ describe('movements', () => {
   ])('matches %s to %s', async (exercise, expectedId) => {
     const { lifts } = await reviewCsv(app, buildStrongCsv({ exercise }));
     expect(lifts[0].movementId).toBe(expectedId);
+  });
+
+  it.each([
+    // Strong's is a triceps lift.
+    ['Cable Kickback', 'Glute Kickback (Cable)'],
+    ['Chest Dip (Assisted)', 'Triceps Dip (Assisted)'],
+    ['Seated Calf Raise (Plate Loaded)', 'Seated Calf Raise (Machine)'],
+    ['Calf Press on Seated Leg Press', 'Calf Press on Leg Press'],
+    ['Seated Cable Row - Bar Grip', 'Seated Cable Row - V Grip (Cable)'],
+  ])('saves %s and %s as separate movements', async (...names) => {
+    await importCsv(app, buildStrongCsv(...names.map(exercise => ({ exercise }))));
+    const [first, second] = (await readLog()).sessions[0].exercises;
+    expect(first.movementId).not.toBe(second.movementId);
+  });
+
+  it('takes the muscle group of a custom movement from its FitNotes category', async () => {
+    const text = readSample('fitnotes-ios-workouts')
+      .replace('Plank', 'Boat Hold')
+      .replace('Abs', 'Abdominals (Upper)');
+    await importCsv(app, text);
+    expect((await readLog()).movements).toMatchObject([{ definition: { muscleGroup: 'core' } }]);
+  });
+
+  it('keeps a FitNotes lift with a specialty bar apart from the barbell lift', async () => {
+    const text = readSample('fitnotes-ios-workouts').replaceAll(
+      'Bench Press,Barbell',
+      'Deadlift,Trap bar',
+    );
+    expect((await reviewCsv(app, text)).lifts[0].movementId).toBe('trap-bar-deadlift');
   });
 
   it('does not read the weight of a band lift as body weight', async () => {
@@ -162,6 +189,12 @@ describe('importing again', () => {
   ])('counts %s (%j) as %d new', async (_name, row, expectedCount) => {
     await importCsv(app, buildStrongCsv({ date: '2026-06-30 21:00:00' }));
     expect((await reviewCsv(app, buildStrongCsv(row))).newWorkouts).toHaveLength(expectedCount);
+  });
+
+  it('adds no workout after a set marker was corrected', async () => {
+    const text = readSample('strong-ios-french');
+    await app.store.dispatch(saveImport(correctMarker(await reviewCsv(app, text), 'É', 'warmup')));
+    expect((await reviewCsv(app, text)).newWorkouts).toEqual([]);
   });
 
   it('adds the second of two equal workouts on one day', async () => {
