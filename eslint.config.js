@@ -53,6 +53,11 @@ module.exports = [
           property,
           message: 'This call writes an unencrypted image to disk.',
         })),
+        ...['url', 'httpUrl'].map(property => ({
+          object: 'z',
+          property,
+          message: "It relies on the URL constructor to throw, and React Native's does not.",
+        })),
       ],
       'no-restricted-imports': [
         'error',

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 const MAX_FIELD_LENGTH = 500;
+const MAX_PORT = 65_535;
 
 /** No credentials, query or fragment, so that URL parsers cannot disagree about the host. */
-const HTTPS_BASE_URL_PATTERN = /^https:\/\/[a-z\d]([a-z\d.-]*[a-z\d])?(:\d{1,5})?(\/[\w.~%/-]*)?$/i;
+const HTTPS_BASE_URL_PATTERN = /^https:\/\/([a-z\d.-]*[a-z\d])(?::([1-9]\d*))?(?:\/[\w.~%/-]*)?$/i;
+const NUMERIC_LAST_LABEL_PATTERN = /(^|\.)\d+$/;
 
 export const PROVIDER_PRESETS = {
   openai: { label: 'OpenAI', baseUrl: 'https://api.openai.com/v1', model: 'gpt-5-mini' },
@@ -31,14 +33,18 @@ function createFieldSchema(emptyMessage: string): z.ZodString {
     .max(MAX_FIELD_LENGTH, { error: `Use at most ${MAX_FIELD_LENGTH} characters.`, abort: true });
 }
 
-const ADDRESS_MESSAGE = 'Enter an address like https://example.com/v1.';
+/** React Native's `URL` validates neither a host nor a port, so this does not use it. */
+function isHttpsBaseUrl(url: string): boolean {
+  const [, host = '', port = '443'] = HTTPS_BASE_URL_PATTERN.exec(url) ?? [];
+  const hostPattern = NUMERIC_LAST_LABEL_PATTERN.test(host) ? z.regexes.ipv4 : z.regexes.hostname;
+  return hostPattern.test(host) && Number(port) <= MAX_PORT;
+}
 
 export const ownProviderSchema = z.object({
   presetId: presetIdSchema,
   baseUrl: createFieldSchema('Enter your provider’s address.')
     .regex(/^https:/i, 'Use an https:// address. Plain HTTP would expose your key.')
-    .regex(HTTPS_BASE_URL_PATTERN, ADDRESS_MESSAGE)
-    .check(z.url(ADDRESS_MESSAGE))
+    .refine(isHttpsBaseUrl, 'Enter an address like https://example.com/v1.')
     .overwrite(url => url.replace(/(\/chat\/completions)?\/*$/, '').replace(/^https/i, 'https')),
   model: createFieldSchema('Enter a model name.'),
 });

@@ -14,12 +14,24 @@ it.each([
   ['baseUrl', 'https://'],
   ['baseUrl', 'https://user:password@llm.example/v1'],
   ['baseUrl', 'https://llm.example/v1?key=1'],
+  ['baseUrl', 'https://llm..example/v1'],
+  ['baseUrl', 'https://192.0.2.256/v1'],
+  ['baseUrl', 'https://192.0.2/v1'],
+  ['baseUrl', 'https://llm.example:0/v1'],
+  ['baseUrl', 'https://llm.example:65536/v1'],
   ['model', ' '],
   ['apiKey', 'two\nlines'],
   ['apiKey', 'kéy'],
 ])('refuses %s %j at its field', (field, value) => {
   expect(parseForm({ [field]: value }).error.issues[0].path).toEqual([field]);
 });
+
+it.each(['https://llm.example:65535/v1', 'https://192.0.2.7/v1', 'https://server2'])(
+  'accepts the endpoint %s',
+  baseUrl => {
+    expect(parseForm({ baseUrl }).data.baseUrl).toBe(baseUrl);
+  },
+);
 
 it.each([' HTTPS://llm.example/v1/ ', 'https://llm.example/v1/chat/completions'])(
   'normalizes the endpoint %j',
