@@ -6,7 +6,7 @@ import type { SystemServices } from '../../services/device/SystemServices';
 import { deviceConnectivity } from './connectivity';
 import { deviceFileSharing } from './fileSharing';
 import { deviceHaptics } from './haptics';
-import { deviceLifecycle } from './lifecycle';
+import { createDeviceLifecycle } from './lifecycle';
 import { deviceNotifications } from './notifications';
 import { deviceSecureStore } from './secureStore';
 import { deviceSounds } from './sounds';
@@ -19,7 +19,7 @@ export function createSystemServices(): SystemServices {
     fileSharing: deviceFileSharing,
     haptics: deviceHaptics,
     keyValueStore: createAsyncStorage('ironsage'),
-    lifecycle: deviceLifecycle,
+    lifecycle: createDeviceLifecycle(),
     notifications: deviceNotifications,
     secureStore: deviceSecureStore,
     sounds: deviceSounds,
