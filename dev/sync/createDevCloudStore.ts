@@ -49,8 +49,6 @@ export function createDevCloudStore({ base, parameters, standInStore }: DevConte
     }
     if (mode === 'key-reset') {
       resetEncryptionKeys(store.cloud);
-    } else if (mode === 'deleted') {
-      store.cloud = {};
     }
   });
 

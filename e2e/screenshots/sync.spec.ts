@@ -78,21 +78,19 @@ test('photo sync', async ({ page }) => {
   await captureScreen(page, 'sync-photos-turn-off');
 });
 
-for (const cloud of ['key-reset', 'deleted']) {
-  test(`photo sync after cloud=${cloud}`, async ({ page }) => {
-    await unlockPhotos(page, { scenario: 'no-plan' });
-    await pressButton(page, 'Photo settings');
-    await page.getByRole('switch', { name: /^Photo sync/ }).click();
-    await page.getByText(/^Synced at/).waitFor();
-    await openApp(page, { scenario: 'no-plan', cloud, now: '2027-03-01T17:42:00Z' });
-    await scrollToText(page, /^Photo sync (paused|is off)/);
-    await captureScreen(page, `sync-photos-${cloud}-today`);
-    await pressButton(page, 'Fix');
-    await pressButton(page, 'Unlock');
-    await page.getByRole('switch', { name: /^Photo sync/ }).waitFor();
-    await captureScreen(page, `sync-photos-${cloud}`);
-  });
-}
+test('photo sync after a key reset', async ({ page }) => {
+  await unlockPhotos(page, { scenario: 'no-plan' });
+  await pressButton(page, 'Photo settings');
+  await page.getByRole('switch', { name: /^Photo sync/ }).click();
+  await page.getByText(/^Synced at/).waitFor();
+  await openApp(page, { scenario: 'no-plan', cloud: 'key-reset' });
+  await scrollToText(page, /^iCloud no longer has/);
+  await captureScreen(page, 'sync-photos-key-reset-today');
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Unlock');
+  await page.getByRole('button', { name: 'Upload photos again' }).waitFor();
+  await captureScreen(page, 'sync-photos-key-reset');
+});
 
 test('health context', async ({ page }) => {
   await openSettings(page);

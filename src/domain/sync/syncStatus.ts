@@ -31,8 +31,6 @@ export const INITIAL_CHANNEL_STATE: ChannelState = {
 export interface StoredChannelStatus extends ChannelState {
   isEnabled: boolean;
   hasPendingChanges: boolean;
-  /** Photos only. True while sync waits for the other devices after a key reset. */
-  isPaused?: boolean;
 }
 
 export interface ChannelStatus extends StoredChannelStatus {
@@ -64,9 +62,6 @@ export function describeSyncStatus(status: ChannelStatus, today: LocalDate): str
   }
   if (status.failure) {
     return FAILURE_LABELS[status.failure] + (status.hasPendingChanges ? ' · changes waiting' : '');
-  }
-  if (status.isPaused) {
-    return 'Paused · not backing up';
   }
   if (status.isSyncing) {
     return 'Syncing…';

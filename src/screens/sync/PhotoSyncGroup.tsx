@@ -28,9 +28,10 @@ export function PhotoSyncGroup(): ReactElement {
   const status = useSyncStatus('photos');
   const disableSheet = useSheet();
   const { runSave } = useSaveAction();
+  const enableSync = (): Promise<boolean> => runSave(() => dispatch(enablePhotoSync()));
   return (
     <>
-      <PhotoSyncNotice />
+      {status?.wasZoneDeleted && <PhotoSyncNotice onUpload={enableSync} />}
       <ListGroup title="iCloud">
         <SwitchRow
           icon={Cloud}
@@ -38,9 +39,7 @@ export function PhotoSyncGroup(): ReactElement {
           label="Photo sync"
           caption={status && describeSyncStatus(status, today)}
           value={photoSync}
-          onChange={isEnabled =>
-            isEnabled ? runSave(() => dispatch(enablePhotoSync())) : disableSheet.open()
-          }
+          onChange={isEnabled => (isEnabled ? enableSync() : disableSheet.open())}
         />
         <SyncFailureRow failure={status?.failure} />
         <SwitchRow

@@ -10,10 +10,9 @@ import { useServices } from '../../hooks/useServices';
 import { selectBlockingFailure, selectHasSyncOffer } from '../../store/sync/syncSelectors';
 import { setLogSync } from '../../store/sync/syncSettingsThunks';
 import { syncOfferDismissed } from '../../store/sync/syncSlice';
-import { UnsyncedPhotosBanner } from './UnsyncedPhotosBanner';
 
-/** Warns that workouts are not reaching iCloud, or else that photos are not. */
-export function UnsyncedLogBanner(): ReactElement {
+/** Warns that workouts are not reaching iCloud, because sync is off or blocked. */
+export function UnsyncedLogBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { cloudStore } = useServices();
@@ -32,7 +31,7 @@ export function UnsyncedLogBanner(): ReactElement {
     );
   }
   if (!hasSyncOffer || !cloudStore.isSupported) {
-    return <UnsyncedPhotosBanner />;
+    return null;
   }
   return (
     <Banner

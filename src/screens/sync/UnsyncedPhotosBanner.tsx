@@ -4,27 +4,25 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/states/Banner';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { useGetSyncStateQuery } from '../../store/sync/syncApi';
 import { dismissPhotoZoneDeletion } from '../../store/sync/syncSettingsThunks';
-import { usePhotoSyncNotice } from './usePhotoSyncNotice';
 
-/** Warns that photo sync stopped by itself. Only an unlocked vault can start it again. */
+/** Warns that photo sync turned itself off. Only an unlocked vault can turn it on again. */
 export function UnsyncedPhotosBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const notice = usePhotoSyncNotice();
+  const wasZoneDeleted = useGetSyncStateQuery().data?.photos.wasZoneDeleted;
   const { runSave } = useSaveAction();
-  if (!notice) {
+  if (!wasZoneDeleted) {
     return null;
   }
   return (
     <Banner
       tone="warning"
       icon={CloudAlert}
-      message={`${notice.title}. ${notice.summary}`}
-      action={{ label: 'Fix', onPress: () => navigation.navigate('PhotoSettings') }}
-      onDismiss={
-        notice.isDismissible ? () => runSave(() => dispatch(dismissPhotoZoneDeletion())) : undefined
-      }
+      message="iCloud no longer has your photos. Photo sync is off."
+      action={{ label: 'Review', onPress: () => navigation.navigate('PhotoSettings') }}
+      onDismiss={() => runSave(() => dispatch(dismissPhotoZoneDeletion()))}
     />
   );
 }

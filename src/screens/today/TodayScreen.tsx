@@ -11,6 +11,7 @@ import { HealthCard } from '../health/HealthCard';
 import { TrendCards } from '../progress/TrendCards';
 import { RestoreBanner } from '../sync/restore/RestoreBanner';
 import { UnsyncedLogBanner } from '../sync/UnsyncedLogBanner';
+import { UnsyncedPhotosBanner } from '../sync/UnsyncedPhotosBanner';
 import { WeekStrip } from './components/WeekStrip';
 import { WorkoutSection } from './components/WorkoutSection';
 import { useOnboardingDestination } from './useOnboardingDestination';
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactElement {
             <WeekStrip today={today} />
             <WorkoutSection today={today} />
             <UnsyncedLogBanner />
+            <UnsyncedPhotosBanner />
           </>
         }
         right={

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { INITIAL_RECOVERY_STATE, recoveryStateSchema } from '../../domain/sync/recoveryState';
 import { channelStateSchema, INITIAL_CHANNEL_STATE } from '../../domain/sync/syncStatus';
 import { defineDocument, type StoredDocument } from '../database/document';
 import type { Transaction } from '../database/transaction';
@@ -28,8 +27,6 @@ export const photoSyncStateDocument = defineDocument(
     generation: z.string().nullable(),
     showOnTV: z.boolean(),
     isShowOnTVPending: z.boolean(),
-    /** Set while an upload could restore a set whose tombstone was lost. */
-    isPaused: z.boolean().default(false),
   }),
   {
     ...INITIAL_CHANNEL_STATE,
@@ -38,14 +35,7 @@ export const photoSyncStateDocument = defineDocument(
     generation: null,
     showOnTV: false,
     isShowOnTVPending: false,
-    isPaused: false,
   },
-);
-
-export const photoRecoveryDocument = defineDocument(
-  'syncState:photoRecovery',
-  recoveryStateSchema,
-  INITIAL_RECOVERY_STATE,
 );
 
 export async function updateDocument<T extends object>(

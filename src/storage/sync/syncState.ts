@@ -6,7 +6,6 @@ import { setLogSyncEnabled } from './log/logQueue';
 import { pendingOperationsDocument } from './pendingOperations';
 import {
   logSyncStateDocument,
-  photoRecoveryDocument,
   photoSyncStateDocument,
   syncAccountDocument,
   updateDocument,
@@ -37,7 +36,6 @@ export async function readSyncState(reader: DocumentReader): Promise<StoredSyncS
       isEnabled: photoSync.isEnabled,
       hasPendingChanges:
         photos.isShowOnTVPending || operations.some(({ kind }) => kind !== 'logPush'),
-      isPaused: photoSync.isEnabled && photos.isPaused,
       showOnTV: photos.showOnTV,
     },
   };
@@ -60,7 +58,6 @@ export async function unbindAccount(transaction: Transaction): Promise<void> {
   transaction.write(syncAccountDocument, null);
   transaction.write(pendingOperationsDocument, pendingOperationsDocument.defaultValue);
   transaction.write(photoSyncDocument, photoSyncDocument.defaultValue);
-  transaction.write(photoRecoveryDocument, photoRecoveryDocument.defaultValue);
   transaction.write(photoSyncStateDocument, {
     ...photoSyncStateDocument.defaultValue,
     lastSentAt: photos.lastSentAt,

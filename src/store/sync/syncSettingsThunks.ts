@@ -3,7 +3,7 @@ import { setLogSyncEnabled } from '../../storage/sync/log/logQueue';
 import {
   isPhotoSyncEnabled,
   queueShowOnTV,
-  startPhotoSync,
+  restartPhotoSync,
   stopPhotoSync,
   type CloudCopiesAction,
 } from '../../storage/sync/photos/photoSyncSettings';
@@ -44,7 +44,7 @@ export function setLogSync(isEnabled: boolean): AppThunk {
 }
 
 export function enablePhotoSync(): AppThunk {
-  return changeSyncSettings(startPhotoSync);
+  return changeSyncSettings(transaction => restartPhotoSync(transaction, true));
 }
 
 export function dismissPhotoZoneDeletion(): AppThunk {

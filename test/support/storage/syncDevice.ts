@@ -1,11 +1,10 @@
-import { mapValues } from 'es-toolkit';
 import { createDatabase } from '../../../src/storage/database/database';
 import { readPhotoIndex } from '../../../src/storage/photos/photoSetRepository';
 import { createPhotoVault } from '../../../src/storage/photos/photoVault';
 import { readAllRecords } from '../../../src/storage/records/readRecords';
 import { deleteRecords, saveRecords } from '../../../src/storage/records/writeRecords';
 import { setLogSyncEnabled } from '../../../src/storage/sync/log/logQueue';
-import { startPhotoSync } from '../../../src/storage/sync/photos/photoSyncSettings';
+import { restartPhotoSync } from '../../../src/storage/sync/photos/photoSyncSettings';
 import { syncAllChannels } from '../../../src/storage/sync/syncAllChannels';
 import { readSyncState } from '../../../src/storage/sync/syncState';
 import { createFakeServices } from '../../fakes/createFakeServices';
@@ -28,7 +27,7 @@ export function createSyncDevice(cloud = {}, services = createFakeServices()) {
     runSync: () => syncAllChannels({ services, database, photoVault }),
     readState: () => readSyncState(database),
     enableLogSync: () => commitChange(setLogSyncEnabled, true),
-    enablePhotoSync: () => commitChange(startPhotoSync),
+    enablePhotoSync: () => commitChange(restartPhotoSync, true),
     saveRecords: (collection, ...records) => commitChange(saveRecords, collection, records),
     deleteRecords: (collection, ...records) => commitChange(deleteRecords, collection, records),
     readRecords: collection => readAllRecords(database, collection),
@@ -81,39 +80,4 @@ export function listCloudSetIds({ cloud }, accountId) {
 export async function readImageStatus({ photoVault }, set) {
   photoVault.unlock();
   return (await photoVault.loadImage(set, { pose: 'back', size: 'full' })).status;
-}
-
-/** Copies the storage of each of `devices`, and the cloud that they share. */
-export function cloneDevices(devices) {
-  const cloud = mapValues(devices[0].cloud, zone => ({
-    ...zone,
-    changeLog: [...zone.changeLog],
-    records: { ...zone.records },
-  }));
-  return devices.map(({ services }) => {
-    const clone = createSyncDevice(cloud);
-    clone.services.keyValueStore.values = new Map(services.keyValueStore.values);
-    clone.services.photoFileStore.files = new Map(services.photoFileStore.files);
-    clone.services.secureStore.secrets = new Map(services.secureStore.secrets);
-    clone.cloudStore.pageSize = 2;
-    return clone;
-  });
-}
-
-export async function syncInOrder(...devices) {
-  for (const device of devices) {
-    await device.runSync();
-  }
-}
-
-/** Returns `count` devices with photo sync on that know each other and hold the same two sets. */
-export async function createPhotoSyncDevices(count) {
-  const cloud = {};
-  const devices = Array.from({ length: count }, () => createSyncDevice(cloud));
-  const sets = [await devices[0].savePhotoSet(), await devices[0].savePhotoSet()];
-  for (const device of devices) {
-    await device.enablePhotoSync();
-  }
-  await syncInOrder(...devices, ...devices);
-  return { cloud, devices, sets };
 }

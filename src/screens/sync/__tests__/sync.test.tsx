@@ -6,18 +6,18 @@ import { createTestStore, stopStore } from '../../../../test/support/createTestS
 import { acceptDefaultAnswers } from '../../../../test/support/screens/onboardingActions';
 import { openUnlockedVault } from '../../../../test/support/screens/photoActions';
 import { pressControl, relaunchApp, renderApp } from '../../../../test/support/renderApp';
-import { createDeviceWithSets } from '../../../../test/support/storage/photoSupport';
 import {
   createSyncDevice,
   getCloudRecords,
   interceptRequest,
   listCloudSetIds,
-  syncInOrder,
 } from '../../../../test/support/storage/syncDevice';
 import { CloudError } from '../../../services/sync/CloudError';
 import { unsupportedSyncServices } from '../../../services/sync/SyncServices';
 import { searchFoodDatabase } from '../../../store/food/searchFoodDatabase';
 import { selectActiveProgram, selectPreferences } from '../../../store/log/logSelectors';
+
+const SYNC_OFFER = /^Without iCloud sync/;
 
 async function createNewPhone() {
   const oldPhone = await createTestStore({ scenario: 'two-workouts' });
@@ -165,8 +165,6 @@ describe('Settings', () => {
 });
 
 describe('Today', () => {
-  const SYNC_OFFER = /^Without iCloud sync/;
-
   test('accepting the sync offer uploads the log', async () => {
     const { services } = await renderApp({ scenario: 'two-workouts' });
 
@@ -196,42 +194,47 @@ describe('Today', () => {
   });
 });
 
-describe('photo sync that stopped by itself', () => {
-  function deletePhotoZone(cloud) {
-    delete cloud['account-1/photos'];
-  }
+describe('photos after a key reset', () => {
+  const WARNING = /^iCloud no longer has your photos/;
 
-  async function renderAfterCloudChange(changeCloud) {
-    const phone = createSyncDevice({}, await createDeviceWithSets(1));
-    const tablet = createSyncDevice(phone.cloud);
+  async function renderAfterKeyReset() {
+    const { store, services } = await createTestStore({ scenario: 'two-workouts' });
+    stopStore(store);
+    const phone = createSyncDevice({}, services);
+    const set = await phone.savePhotoSet();
     await phone.enablePhotoSync();
-    await tablet.enablePhotoSync();
-    await syncInOrder(tablet, phone);
-    changeCloud(phone.cloud);
-    await renderApp({ services: phone.services });
-    return phone;
+    await phone.runSync();
+    resetEncryptionKeys(phone.cloud);
+    await renderApp({ services });
+    return { phone, set };
   }
 
-  test.each([
-    ['Upload now', resetEncryptionKeys],
-    ['Turn on photo sync', deletePhotoZone],
-  ])('leads from Today to "%s", which uploads the photos', async (label, changeCloud) => {
-    const phone = await renderAfterCloudChange(changeCloud);
-    await pressControl('Fix');
-    await pressControl('Unlock');
+  test('Today shows the warning together with the log sync offer', async () => {
+    await renderAfterKeyReset();
 
-    await pressControl(label);
-
-    expect(await screen.findByText('Synced at 17:42')).toBeOnTheScreen();
-    expect(listCloudSetIds(phone)).toHaveLength(1);
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+    expect(screen.getByText(SYNC_OFFER)).toBeOnTheScreen();
   });
 
-  test('hides the warning about a deleted zone when it is dismissed', async () => {
-    await renderAfterCloudChange(deletePhotoZone);
+  test('the warning leads to a button that uploads the photos', async () => {
+    const { phone, set } = await renderAfterKeyReset();
+    await pressControl('Review');
+    await pressControl('Unlock');
+
+    await pressControl('Upload photos again');
+
+    expect(await screen.findByText('Synced at 17:42')).toBeOnTheScreen();
+    expect(listCloudSetIds(phone)).toEqual([set.id]);
+  });
+
+  test('dismissing the warning hides it', async () => {
+    await renderAfterKeyReset();
+    await pressControl('Turn on');
+    await screen.findByText(WARNING);
 
     await pressControl('Dismiss');
 
-    expect(screen.queryByText(/^Photo sync is off/)).toBeNull();
+    expect(screen.queryByText(WARNING)).toBeNull();
   });
 });
 
@@ -245,8 +248,8 @@ describe('photo settings', () => {
   });
 
   test.each([
-    [/^Keep the iCloud copies/, ['account-1/photoTombstones', 'account-1/photos']],
-    [/^Delete the iCloud copies/, ['account-1/photoTombstones']],
+    [/^Keep the iCloud copies/, ['account-1/photos']],
+    [/^Delete the iCloud copies/, []],
   ])('turning photo sync off with %s leaves the zones %j', async (choice, expected) => {
     const { services } = await openUnlockedVault();
     await pressControl('Photo settings');

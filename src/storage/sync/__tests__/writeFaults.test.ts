@@ -2,7 +2,6 @@ import { mapValues, range } from 'es-toolkit';
 import { buildFoodEntry } from '../../../../test/builders/foodBuilders';
 import { buildProgram, buildSession } from '../../../../test/builders/recordBuilders';
 import {
-  cloneDevices,
   createLogSyncDevices,
   createSyncDevice,
 } from '../../../../test/support/storage/syncDevice';
@@ -64,9 +63,25 @@ async function prepareRestoreOfMissingFiles() {
   return phone;
 }
 
+/** Copies the device's storage and its cloud. */
+function cloneDevice({ cloud, services }) {
+  const clone = createSyncDevice(
+    mapValues(cloud, zone => ({
+      ...zone,
+      changeLog: [...zone.changeLog],
+      records: { ...zone.records },
+    })),
+  );
+  clone.services.keyValueStore.values = new Map(services.keyValueStore.values);
+  clone.services.photoFileStore.files = new Map(services.photoFileStore.files);
+  clone.services.secureStore.secrets = new Map(services.secureStore.secrets);
+  clone.cloudStore.pageSize = 2;
+  return clone;
+}
+
 /** Syncs a clone whose writes reject where `shouldFail(writeIndex)`, and relaunches it. */
 async function syncWithFaults(original, shouldFail) {
-  const [{ cloud, services, runSync }] = cloneDevices([original]);
+  const { cloud, services, runSync } = cloneDevice(original);
   let writeCount = 0;
   const spies = [
     [services.keyValueStore, 'setMany'],

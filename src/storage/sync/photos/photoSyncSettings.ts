@@ -3,7 +3,7 @@ import type { Transaction } from '../../database/transaction';
 import { photoSyncDocument } from '../../photos/photoDocuments';
 import { readAllPhotoSets, writePhotoSet } from '../../photos/photoSetRepository';
 import { queuePhotoDelete, setPhotoSyncEnabled } from '../../photos/photoSyncQueue';
-import { photoRecoveryDocument, photoSyncStateDocument, updateDocument } from '../syncDocuments';
+import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
 
 export type CloudCopiesAction = 'keep' | 'delete';
 
@@ -26,18 +26,8 @@ export async function restartPhotoSync(
     generation: null,
     outdatedFormatVersion: null,
     wasZoneDeleted: false,
-    isPaused: false,
   });
   await setPhotoSyncEnabled(transaction, isEnabled);
-}
-
-/** After sync stopped by itself, this is the lifter's choice to upload without the other devices. */
-export async function startPhotoSync(transaction: Transaction): Promise<void> {
-  const { isPaused, wasZoneDeleted } = await transaction.read(photoSyncStateDocument);
-  if (isPaused || wasZoneDeleted) {
-    await updateDocument(transaction, photoRecoveryDocument, { requiresAllDevices: false });
-  }
-  await restartPhotoSync(transaction, true);
 }
 
 export function queueShowOnTV(transaction: Transaction, showOnTV: boolean): Promise<void> {

@@ -8,8 +8,7 @@ import { hasLocalCopy } from '../../photos/transferPhotos';
 import { assertBulkTransferAllowed } from '../bulkTransfer';
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
-import { photoRecoveryDocument, photoSyncStateDocument, updateDocument } from '../syncDocuments';
-import { applyDeviceRecord, DEVICE_ID_PREFIX, recordDeletions } from './deviceRecords';
+import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
 import { decodePhotoAssets } from './photoRecords';
 import { isPhotoSyncEnabled } from './photoSyncSettings';
 import { VAULT_RECORD_NAME } from './vaultRecord';
@@ -47,21 +46,13 @@ async function pullZone(
   }
 }
 
-async function isSetDeleted({ database, services }: SyncContext, setId: string): Promise<boolean> {
-  if ((await database.read(photoRecoveryDocument)).deletedSetIds.includes(setId)) {
-    return true;
-  }
-  const request = services.cloudStore.fetchRecords('photoTombstones', [setId]);
-  return Boolean((await catchMissingZone(request))?.length);
-}
-
 async function downloadSet(context: SyncContext, { name, payload }: CloudRecord): Promise<void> {
   const { cloudStore } = context.services;
   if (name === VAULT_RECORD_NAME || (await hasLocalCopy(context, name))) {
     return;
   }
-  if (await isSetDeleted(context, name)) {
-    // Its upload raced its deletion, or followed the loss of its tombstone.
+  if ((await catchMissingZone(cloudStore.fetchRecords('photoTombstones', [name])))?.length) {
+    // Its upload raced its deletion.
     await cloudStore.deleteRecord('photos', name);
     return;
   }
@@ -106,19 +97,8 @@ export async function pullPhotoSets(context: SyncContext): Promise<void> {
   await pullZone(context, 'photos', record => downloadSet(context, record));
 }
 
-async function applyTombstone(context: SyncContext, { name }: CloudRecord): Promise<void> {
-  await context.photoVault.deleteSet(name, 'cloud');
-  await context.database.transact(transaction =>
-    recordDeletions(transaction, 'deletedSetIds', [name]),
-  );
-}
-
 export async function pullPhotoDeletions(context: SyncContext): Promise<void> {
   await catchMissingZone(
-    pullZone(context, 'photoTombstones', record =>
-      record.name.startsWith(DEVICE_ID_PREFIX)
-        ? applyDeviceRecord(context, record)
-        : applyTombstone(context, record),
-    ),
+    pullZone(context, 'photoTombstones', ({ name }) => context.photoVault.deleteSet(name, 'cloud')),
   );
 }

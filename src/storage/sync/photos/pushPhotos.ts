@@ -9,7 +9,6 @@ import { pendingOperationsDocument, removeOperations } from '../pendingOperation
 import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
 import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
-import { recordDeletions } from './deviceRecords';
 import { encodePhotoRecord } from './photoRecords';
 import { isPhotoSyncEnabled, restartPhotoSync } from './photoSyncSettings';
 
@@ -55,10 +54,7 @@ export async function pushPhotoDeletions(context: SyncContext): Promise<void> {
     await removeOperations(transaction, operation =>
       deletions.some(deletion => isEqual(operation, deletion)),
     );
-    await recordDeletions(transaction, 'deletedSetIds', tombstoneIds);
     if (deletions.some(({ payload }) => payload.photoSetId === null)) {
-      const { generation } = await transaction.read(photoSyncStateDocument);
-      await recordDeletions(transaction, 'deletedGenerations', [generation]);
       await restartPhotoSync(transaction, await isPhotoSyncEnabled(transaction));
     }
   });

@@ -1,50 +1,25 @@
-import { attemptAsync } from 'es-toolkit';
-import { isCloudError } from '../../../services/sync/CloudError';
 import type { SyncContext } from '../SyncContext';
-import { photoRecoveryDocument, photoSyncStateDocument, updateDocument } from '../syncDocuments';
-import { registerDevice } from './deviceRecords';
-import { joinPhotoZone } from './joinPhotoZone';
+import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
 import { isPhotoSyncEnabled } from './photoSyncSettings';
 import { pullPhotoDeletions, pullPhotoSets } from './pullPhotos';
 import { pushPhotoUploads } from './pushPhotos';
-import { fetchVaultRecord } from './vaultRecord';
-
-async function syncWhileDisabled(context: SyncContext): Promise<void> {
-  const { database } = context;
-  if ((await database.read(photoSyncStateDocument)).isShowOnTVPending) {
-    await joinPhotoZone(context, await fetchVaultRecord(context));
-  }
-  // After a key reset, the other devices wait for this one's deletions.
-  if ((await database.read(photoRecoveryDocument)).deviceIds.length > 0) {
-    await registerDevice(context, false);
-  }
-}
+import { fetchVaultRecord, syncVaultRecord } from './vaultRecord';
 
 /** Pulls deletions before it uploads, so that a deleted set is never sent again. */
 export async function syncPhotos(context: SyncContext): Promise<void> {
   const { database } = context;
   if (!(await isPhotoSyncEnabled(database))) {
-    await syncWhileDisabled(context);
+    if ((await database.read(photoSyncStateDocument)).isShowOnTVPending) {
+      await syncVaultRecord(context, await fetchVaultRecord(context));
+    }
     return;
   }
   // Fetched first, so that the tombstones of an erase are pulled before its deleted zone stops sync.
-  const vault = await fetchVaultRecord(context);
-  const { generation } = await database.read(photoSyncStateDocument);
-  const isZoneMissing = generation !== null && !vault.remote && !vault.isKeyReset;
-  const [registrationError] = await attemptAsync(() => registerDevice(context, !isZoneMissing));
-  // A full iCloud must not block a restore.
-  if (registrationError && !isCloudError(registrationError, 'quotaExceeded')) {
-    throw registrationError;
-  }
+  const vaultRecord = await fetchVaultRecord(context);
   await pullPhotoDeletions(context);
-  const hasJoined = await joinPhotoZone(context, vault);
-  if (hasJoined) {
+  await syncVaultRecord(context, vaultRecord);
+  if (await isPhotoSyncEnabled(database)) {
     await pullPhotoSets(context);
-  }
-  if (registrationError) {
-    throw registrationError;
-  }
-  if (hasJoined) {
     await pushPhotoUploads(context);
     await database.transact(transaction =>
       updateDocument(transaction, photoSyncStateDocument, { lastSyncedAt: transaction.now }),

@@ -1,74 +1,69 @@
 import { z } from 'zod';
 import { parsePayload } from '../../../domain/sync/parsePayload';
-import { isCloudError } from '../../../services/sync/CloudError';
+import { catchMissingZone } from '../../../services/sync/CloudError';
+import type { TaggedRecord } from '../../../services/sync/CloudStore';
 import { requestInZone } from '../../../services/sync/requestInZone';
+import type { Transaction } from '../../database/transaction';
+import { verifyAccount } from '../syncAccount';
 import type { SyncContext } from '../SyncContext';
-import { photoRecoveryDocument, photoSyncStateDocument, updateDocument } from '../syncDocuments';
+import { photoSyncStateDocument, updateDocument } from '../syncDocuments';
 import { isPhotoSyncEnabled, restartPhotoSync } from './photoSyncSettings';
 
 export const VAULT_RECORD_NAME = 'vault';
 
-const vaultSchema = z.looseObject({
-  generation: z.string(),
-  showOnTV: z.boolean(),
-  /** True when this zone replaced one that a key reset made unreadable. */
-  isAfterKeyReset: z.boolean().optional(),
-});
+const vaultSchema = z.looseObject({ generation: z.string(), showOnTV: z.boolean() });
 
-export interface FetchedVault {
-  remote?: z.infer<typeof vaultSchema> | null;
-  changeTag?: string;
-  isKeyReset: boolean;
+async function leaveDeletedZone(transaction: Transaction): Promise<void> {
+  const wasZoneDeleted = await isPhotoSyncEnabled(transaction);
+  await restartPhotoSync(transaction, false);
+  await updateDocument(transaction, photoSyncStateDocument, {
+    wasZoneDeleted,
+    showOnTV: false,
+    isShowOnTVPending: false,
+  });
 }
 
-export async function fetchVaultRecord({ services }: SyncContext): Promise<FetchedVault> {
-  try {
-    const [record] = await services.cloudStore.fetchRecords('photos', [VAULT_RECORD_NAME]);
-    const remote = record && parsePayload(vaultSchema, record.payload);
-    return { remote, changeTag: record?.changeTag, isKeyReset: false };
-  } catch (error) {
-    if (!isCloudError(error, 'zoneNotFound', 'encryptionKeyReset')) {
-      throw error;
-    }
-    return { isKeyReset: isCloudError(error, 'encryptionKeyReset') };
-  }
+export async function fetchVaultRecord({
+  services,
+}: SyncContext): Promise<TaggedRecord | undefined> {
+  return (
+    await catchMissingZone(services.cloudStore.fetchRecords('photos', [VAULT_RECORD_NAME]))
+  )?.[0];
 }
 
-/** Creates or joins the zone, and syncs Show on TV. A replaced zone receives every set again. */
+/**
+ * Syncs the zone's generation and Show on TV. If the zone that this device joined was deleted or
+ * lost in a key reset, photo sync turns off, so no photo returns to iCloud unless the lifter asks.
+ */
 export async function syncVaultRecord(
-  { database, services }: SyncContext,
-  { remote, changeTag, isKeyReset }: FetchedVault,
+  context: SyncContext,
+  record: TaggedRecord | undefined,
 ): Promise<void> {
+  const { database, services } = context;
   const { cloudStore, createId } = services;
+  await verifyAccount(context);
+  const remote = record && parsePayload(vaultSchema, record.payload);
   const state = await database.read(photoSyncStateDocument);
-  const account = isKeyReset ? await database.read(photoRecoveryDocument) : remote;
+  const isZoneDeleted = state.generation !== null && state.generation !== remote?.generation;
+  if (isZoneDeleted || (!remote && !(await isPhotoSyncEnabled(database)))) {
+    await database.transact(leaveDeletedZone);
+    return;
+  }
+
   const generation = remote?.generation ?? createId();
-  const showOnTV = account && !state.isShowOnTVPending ? account.showOnTV : state.showOnTV;
+  const showOnTV = remote && !state.isShowOnTVPending ? remote.showOnTV : state.showOnTV;
   if (showOnTV !== remote?.showOnTV) {
-    const payload = JSON.stringify({
-      isAfterKeyReset: isKeyReset,
-      ...remote,
-      generation,
-      showOnTV,
-    });
-    const save = { name: VAULT_RECORD_NAME, payload, changeTag };
-    await requestInZone(
-      cloudStore,
-      'photos',
-      () => cloudStore.saveRecords('photos', [save], 'ifUnchanged'),
-      // The other code means a deletion or a key reset since the fetch, which the retry handles.
-      [isKeyReset ? 'encryptionKeyReset' : 'zoneNotFound'],
+    const payload = JSON.stringify({ ...remote, generation, showOnTV });
+    const save = { name: VAULT_RECORD_NAME, payload, changeTag: record?.changeTag };
+    await requestInZone(cloudStore, 'photos', () =>
+      cloudStore.saveRecords('photos', [save], 'ifUnchanged'),
     );
   }
   await database.transact(async transaction => {
-    const current = await transaction.read(photoSyncStateDocument);
-    if (current.generation !== null && current.generation !== generation) {
-      await restartPhotoSync(transaction, await isPhotoSyncEnabled(transaction));
-    }
+    const isCurrent = (await transaction.read(photoSyncStateDocument)).showOnTV === state.showOnTV;
     await updateDocument(transaction, photoSyncStateDocument, {
       generation,
-      isPaused: false,
-      ...(current.showOnTV === state.showOnTV && { showOnTV, isShowOnTVPending: false }),
+      ...(isCurrent && { showOnTV, isShowOnTVPending: false }),
     });
   });
 }
