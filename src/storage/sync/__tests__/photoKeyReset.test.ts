@@ -7,10 +7,14 @@ import {
 } from '../../../../test/support/storage/syncDevice';
 import { listPendingPhotoDeletes } from '../../photos/photoSyncQueue';
 
+/** Deletes a second set first, so that the reset also destroys a tombstone zone. */
 async function createResetDevices() {
-  const devices = await createSharedSet();
-  resetEncryptionKeys(devices.phone.cloud);
-  return devices;
+  const { phone, tablet, set } = await createSharedSet();
+  await phone.photoVault.deleteSet((await phone.savePhotoSet()).id, 'local');
+  await phone.runSync();
+  await tablet.runSync();
+  resetEncryptionKeys(phone.cloud);
+  return { phone, tablet, set };
 }
 
 async function uploadSetsAgain(device) {
