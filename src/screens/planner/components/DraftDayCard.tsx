@@ -10,6 +10,7 @@ import { getTrainedMuscles } from '../../../domain/movement/trainedMuscles';
 import type { DayChange } from '../../../domain/planner/planChanges';
 import { colors, iconSizes } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks';
 import { ChangeTag } from './ChangeTag';
 import { DraftExerciseRow } from './DraftExerciseRow';
 
@@ -35,7 +36,7 @@ export function DraftDayCard({ change, isAdjustment }: DraftDayCardProps): React
     : { trailing: <ChangeTag kind={kind} /> };
   const facts = [
     formatWeekday(day.weekday, 'weekday'),
-    formatCount(day.exercises.length, 'exercise').replace(' ', '\u00a0'),
+    preventLineBreaks(formatCount(day.exercises.length, 'exercise')),
   ];
   return (
     <ListGroup>

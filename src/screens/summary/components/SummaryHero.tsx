@@ -14,6 +14,7 @@ import { getVolumeChange, type VolumeChange } from '../../../domain/session/sess
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { selectMovementLibrary, selectTrainingSummary } from '../../../store/log/logSelectors';
 import { sizes, spacing, workoutSizes } from '../../../theme';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks';
 
 interface SummaryHeroProps {
   session: Session;
@@ -22,7 +23,7 @@ interface SummaryHeroProps {
 const MAX_LARGE_TITLE_LENGTH = 10;
 
 function describeVolumeChange({ percentage, previousDate }: VolumeChange): string {
-  const date = formatDate(previousDate, 'short').replace(' ', '\u00a0');
+  const date = preventLineBreaks(formatDate(previousDate, 'short'));
   return percentage === 0
     ? `Same volume as ${date}`
     : `${Math.abs(percentage)}% ${percentage > 0 ? 'more' : 'less'} volume than ${date}`;
