@@ -141,6 +141,14 @@ describe('a file saved by a spreadsheet', () => {
     }
   });
 
+  it('ignores an added Name column before the workout name', async () => {
+    const { workouts } = await parseHistory(
+      'Name,Date,Workout Name,Exercise Name,Set Order,Weight,Reps\n' +
+        'Sam,2026-06-03 18:00:00,Push,Bench Press,1,60,8',
+    );
+    expect(workouts[0].name).toBe('Push');
+  });
+
   it('asks for the date order when every date reads both ways', async () => {
     expect(await parseLogFile(buildStrongCsv({ date: '03/06/2026 18:05' }))).toEqual({
       status: 'ambiguous',

@@ -5,7 +5,7 @@ const FIELD_PATTERNS = {
   workoutNumber: /^workout$/,
   date: /^(date|starttime|datum|fecha|data)$/,
   endDate: /^endtime$/,
-  workoutName: /^((workout)?name|title|nomdelentraînement|nombredeentrenamiento|nomedotreino)$/,
+  workoutName: /^(workoutname|title|nomdelentraînement|nombredeentrenamiento|nomedotreino)$/,
   duration: /^((workout)?duration(sec)?|dauer|durée|duración|duração)$/,
   exercise:
     /^(exercise(name|title)?|namederübung|nomdelexercice|nombredelejercicio|nomedoexercício)$/,
@@ -60,7 +60,16 @@ export function normalizeHeader(header: string): string {
     .replace(/[\s_\-.:#*"'’()[\]]/g, '');
 }
 
-export function findField(header: string): Field | undefined {
+function findField(header: string): Field | undefined {
   const normalizedHeader = normalizeHeader(header);
   return FIELDS.find(field => FIELD_PATTERNS[field].test(normalizedHeader));
+}
+
+/** FitNotes for iOS heads the workout name `Name`, which yields to a more specific header. */
+export function findFields(headers: string[]): Array<Field | undefined> {
+  const fields = headers.map(findField);
+  const nameField = fields.includes('workoutName') ? undefined : 'workoutName';
+  return headers.map((header, index) =>
+    normalizeHeader(header) === 'name' ? nameField : fields[index],
+  );
 }

@@ -3,7 +3,7 @@ import type { WeightUnit } from '../../weight/weight';
 import { refuseFile, type ImportRefusal, type ImportSource } from '../importedHistory';
 import { parseDuration, parseNumber, parseUnit } from './cellValues';
 import {
-  findField,
+  findFields,
   normalizeHeader,
   REQUIRED_HEADERS,
   STRONG_FIELD_ORDERS,
@@ -43,7 +43,7 @@ function matchHeadersByName(headers: string[]): HeaderMatch {
       normalizedHeaders.includes(normalizeHeader(header)),
     ).length;
   const source = maxBy(SOURCES, countOwnHeaders) ?? 'Strong';
-  const fields = headers.map(findField);
+  const fields = findFields(headers);
   const missingHeaders = Object.entries(REQUIRED_HEADERS[source])
     .filter(([field]) => !fields.includes(field as Field))
     .map(([, header]) => header);
@@ -73,7 +73,7 @@ function matchHeadersByPosition(headers: string[], dataRows: string[][]): Header
   if (headers.some(header => DATA_OR_ENGLISH_PATTERN.test(normalizeHeader(header)))) {
     return undefined;
   }
-  const knownFields = dropRightWhile(headers, header => header.trim() === '').map(findField);
+  const knownFields = findFields(dropRightWhile(headers, header => header.trim() === ''));
   const order = STRONG_FIELD_ORDERS.find(
     fields =>
       fields.length === knownFields.length &&
