@@ -14,7 +14,7 @@ import { readPhotoSet } from './photoSetRepository';
 import type { VaultContext } from './VaultContext';
 
 export type ImageResult =
-  | { status: 'ready'; image: DecodedImage; isMirrored: boolean }
+  | { status: 'ready'; image: DecodedImage; isMirrored: boolean; aspectRatio: number }
   /** `damaged`: missing or not authentic. `unavailable`: a read failed and may succeed later. */
   | { status: 'damaged' | 'unavailable' | 'locked' };
 
@@ -63,7 +63,8 @@ export function createImageSession({ services, database }: VaultContext): ImageS
     }
     openImages.add(decoded);
     const image = { View: decoded.View, dispose: () => disposeImage(decoded) };
-    return { status: 'ready', image, isMirrored: photo.isMirrored };
+    const aspectRatio = photo.width / photo.height;
+    return { status: 'ready', image, isMirrored: photo.isMirrored, aspectRatio };
   }
 
   async function decryptImage(reference: PhotoSetReference, file: PhotoFile): Promise<ImageResult> {

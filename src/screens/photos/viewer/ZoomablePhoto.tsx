@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { describePhoto } from '../../../domain/photos/photoLabels';
+import { PHOTO_ASPECT_RATIO } from '../../../theme';
 import { useStoredImage } from '../components/useStoredImage';
 import { FullPhoto } from './FullPhoto';
-import { useAspectRatio } from './useAspectRatio';
 import type { ViewedPhoto } from './usePhotoViewer';
 import { ZoomableFrame } from './ZoomableFrame';
 
@@ -13,11 +13,11 @@ interface ZoomablePhotoProps extends ViewedPhoto {
 /** Keeps its zoom while mounted, so each photo needs its own `key`. */
 export function ZoomablePhoto({ set, pose, onSwipe }: ZoomablePhotoProps): ReactElement {
   const { result, reloadImage } = useStoredImage(set, pose, 'full');
-  const aspectRatio = useAspectRatio(set, pose);
+  const isReady = result?.status === 'ready';
   return (
     <ZoomableFrame
-      aspectRatio={aspectRatio}
-      isZoomable={result?.status === 'ready'}
+      aspectRatio={isReady ? result.aspectRatio : PHOTO_ASPECT_RATIO}
+      isZoomable={isReady}
       onSwipe={onSwipe}
     >
       <FullPhoto result={result} label={describePhoto(set, pose)} onRetry={reloadImage} />
