@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/text/AppText';
 import { readCurrentHeartRate } from '../../services/health/readHealthReadings';
-import { colors, iconSizes, spacing } from '../../theme';
+import { colors, iconSizes, maxFontScales, spacing } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { useHealthQuery } from './useHealthQuery';
 
@@ -23,7 +23,11 @@ export function LiveHeartRate(): ReactElement | null {
       style={styles.readout}
     >
       <Heart size={iconSizes.inline} color={colors.textDanger} fill={colors.textDanger} />
-      <AppText variant="footnoteStrong" color={colors.textPrimary}>
+      <AppText
+        variant="footnoteStrong"
+        color={colors.textPrimary}
+        maxFontSizeMultiplier={maxFontScales.fixed}
+      >
         {text}
       </AppText>
     </View>

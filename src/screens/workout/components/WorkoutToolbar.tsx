@@ -21,7 +21,7 @@ function UnmemoizedWorkoutToolbar({ name, startedAt }: WorkoutToolbarProps): Rea
   const isNarrow = useIsNarrowLayout();
   const requestFinish = useFinishRequest();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <IconButton isLarge icon={ChevronDown} label="Minimise workout" onPress={navigation.goBack} />
       <View style={styles.titles}>
         <Overline hasDot text={isNarrow ? name : `Live · ${name}`} numberOfLines={1} />
@@ -44,6 +44,7 @@ export const WorkoutToolbar = memo(UnmemoizedWorkoutToolbar);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrowRow: { gap: spacing.sm },
   titles: { flex: 1 },
   finish: { minWidth: sizes.headerButtonWidth },
 });
