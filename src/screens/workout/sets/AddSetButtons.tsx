@@ -41,10 +41,11 @@ export const AddSetButtons = memo(UnmemoizedAddSetButtons);
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginTop: spacing.iconGap,
     marginHorizontal: spacing.cardGap,
     borderTopWidth: borderWidths.thin,
     borderColor: colors.divider,
   },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
