@@ -42,9 +42,8 @@ test.describe('viewer', () => {
   test.beforeEach(async ({ page }) => {
     await page.clock.install();
     await unlockPhotos(page, { scenario: 'trained' });
-    await pressButton(page, 'Side photo, 10 Jan 2027');
-    await page.getByRole('button', { name: 'Zoom in' }).waitFor();
     viewer = new PhotoViewerPage(page);
+    await viewer.openPhoto('Side photo, 10 Jan 2027');
     await viewer.expectPhotoBox({ x: 0, width: FRAME_WIDTH });
   });
 
@@ -59,9 +58,8 @@ test.describe('viewer', () => {
     });
   }
 
-  test('a pinch zooms around its focal point, and the zoom stays', async ({ page }) => {
+  test('a pinch zooms around its focal point, and the zoom stays', async () => {
     await viewer.dragTouches([FOCAL_X - 20, FOCAL_X - 100], [FOCAL_X + 20, FOCAL_X + 100]);
-    await page.clock.runFor(1000);
 
     const { x, width } = await viewer.getPhotoBox();
     expect(width).toBeGreaterThan(2 * FRAME_WIDTH);
@@ -75,8 +73,8 @@ test.describe('viewer', () => {
   });
 
   test.describe('when zoomed', () => {
-    test.beforeEach(async ({ page }) => {
-      await pressButton(page, 'Zoom in');
+    test.beforeEach(async () => {
+      await viewer.pressZoomIn();
       await viewer.expectPhotoBox({ width: ZOOMED_WIDTH });
     });
 

@@ -3,9 +3,6 @@ import { test as baseTest, expect } from '@playwright/test';
 /** A Monday, inside the scenarios' gym hours. */
 export const DEFAULT_NOW = '2027-01-11T17:42:00Z';
 
-/** `pauseAt` rejects a time that has passed when the page receives it. */
-const CLOCK_PAUSE_OFFSET_MS = 5000;
-
 /** Fails the test on an uncaught exception in the page. */
 export const test = baseTest.extend({
   page: async ({ page }, provide) => {
@@ -24,7 +21,11 @@ export async function openApp(page, parameters = {}) {
 
 /** Stops the page's timers until the test runs or resumes them. Requires `page.clock.install`. */
 export async function pauseTimers(page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_OFFSET_MS);
+  const timestamp = await page.evaluate(() => Date.now());
+  // `pauseAt` rejects a time in the past, so `Date.now` stays fixed until the clock has paused.
+  await page.clock.setFixedTime(timestamp);
+  await page.clock.pauseAt(timestamp);
+  await page.clock.setSystemTime(timestamp);
 }
 
 export { expect };
