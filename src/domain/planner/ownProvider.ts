@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getUrlHost } from './transmission';
 
 const MAX_FIELD_LENGTH = 500;
 const MAX_PORT = 65_535;
@@ -75,5 +76,5 @@ export function createProviderFormSchema(
 }
 
 export function getProviderName({ presetId, baseUrl }: OwnProvider): string {
-  return presetId === 'custom' ? new URL(baseUrl).host : PROVIDER_PRESETS[presetId].label;
+  return presetId === 'custom' ? getUrlHost(baseUrl) : PROVIDER_PRESETS[presetId].label;
 }

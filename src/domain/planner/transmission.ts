@@ -6,6 +6,12 @@ export const transmissionSchema = z.object({ sentAt: timestampSchema, host: z.st
 /** When data left the phone, and the host that it was addressed to. */
 export type Transmission = z.infer<typeof transmissionSchema>;
 
+/** Returns the lowercase host and port of `url`. React Native's `URL` keeps the typed case. */
+export function getUrlHost(url: string): string {
+  const [, , host = ''] = url.split('/');
+  return host.toLowerCase();
+}
+
 export function createTransmission(url: string, sentAt: number): Transmission {
-  return { sentAt, host: new URL(url).host };
+  return { sentAt, host: getUrlHost(url) };
 }

@@ -1,4 +1,4 @@
-import { createProviderFormSchema } from '../ownProvider';
+import { createProviderFormSchema, getProviderName } from '../ownProvider';
 import { appendSentence, getRequestTextError } from '../requestText';
 
 const SAVED_BASE_URL = 'https://llm.example/v1';
@@ -39,6 +39,13 @@ it.each([' HTTPS://llm.example/v1/ ', 'https://llm.example/v1/chat/completions']
     expect(parseForm({ baseUrl }).data.baseUrl).toBe(SAVED_BASE_URL);
   },
 );
+
+it.each([
+  ['https://LLM.example:8443/v1', 'llm.example:8443'],
+  ['https://xn--a.example', 'xn--a.example'],
+])('names the custom provider at %s by its host', (baseUrl, expected) => {
+  expect(getProviderName(parseForm({ baseUrl }).data)).toBe(expected);
+});
 
 it.each([
   [SAVED_BASE_URL, true],
