@@ -1,8 +1,6 @@
 import { AppState } from 'react-native';
 import { createDeviceLifecycle } from '../lifecycle';
 
-jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
-
 const HERMES_CACHE_SIZE = 32;
 const HERMES_MERGE_INTERVAL_MS = 19 * 86_400_000;
 
