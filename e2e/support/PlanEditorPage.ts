@@ -110,10 +110,17 @@ export class PlanEditorPage {
     );
   }
 
+  /** react-native-sortables ignores touches until it positions its items absolutely. */
+  async waitUntilDraggable(exercise) {
+    const sortableItem = exercise.locator('xpath=ancestor::*[contains(@style, "position")][1]');
+    await expect(sortableItem).toHaveCSS('position', 'absolute');
+  }
+
   /** Drags `name` down by `distance` points, and drops it once it has displaced `displacedName`. */
   async dragExercise(name, distance, displacedName) {
     const exercise = this.getExercise(name);
-    // Hovering waits until the list has been measured and its layout is stable.
+    await this.waitUntilDraggable(exercise);
+    // Hovering waits until the layout is stable.
     await exercise.hover();
     const box = await exercise.boundingBox();
     const initialOffset = await this.getExerciseOffset(displacedName);
